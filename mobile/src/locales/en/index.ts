@@ -1,0 +1,39 @@
+import account from './account.json';
+import addresses from './addresses.json';
+import admin from './admin.json';
+import chat from './chat.json';
+import common from './common.json';
+import communities from './communities.json';
+import drive from './drive.json';
+import history from './history.json';
+import home from './home.json';
+import notifications from './notifications.json';
+import profile from './profile.json';
+import ratings from './ratings.json';
+import rides from './rides.json';
+import series from './series.json';
+import signIn from './sign-in.json';
+import tracking from './tracking.json';
+import validation from './validation.json';
+import wallet from './wallet.json';
+
+export const en = {
+  account,
+  addresses,
+  admin,
+  chat,
+  common,
+  communities,
+  drive,
+  history,
+  home,
+  notifications,
+  profile,
+  ratings,
+  rides,
+  series,
+  signIn,
+  tracking,
+  validation,
+  wallet,
+};

@@ -1,0 +1,22 @@
+function splitWords(name: string): string[] {
+  return name.trim().split(/\s+/);
+}
+
+export function getFirstName(name: string): string {
+  return splitWords(name)[0] ?? '';
+}
+
+/** The first letters of the first and last words. */
+export function getInitials(name: string): string {
+  const words = splitWords(name);
+  return words
+    .filter((_word, index) => index === 0 || index === words.length - 1)
+    .map(([firstLetter]) => firstLetter)
+    .join('')
+    .toUpperCase();
+}
+
+/** Joins the present parts of a detail line: "4.2 km · 5 min · 1 seat". */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
