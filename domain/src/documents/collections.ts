@@ -1,0 +1,19 @@
+import type { Community, Membership } from './community';
+import type { Notification } from './notification';
+import type { Offer, OpenRequest, Ping, Ride } from './ride';
+import type { KarmaEvent, User, UserDetails, Vehicle } from './user';
+
+/** The collections that the app can read. `firestore.rules` says who can read each. */
+export interface DocumentsByCollection {
+  users: User;
+  userDetails: UserDetails;
+  vehicles: Vehicle;
+  karmaEvents: KarmaEvent;
+  communities: Community;
+  memberships: Membership;
+  rides: Ride;
+  openRequests: OpenRequest;
+  offers: Offer;
+  pings: Ping;
+  notifications: Notification;
+}

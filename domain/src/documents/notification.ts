@@ -1,0 +1,42 @@
+import type { EpochMs } from '../time';
+
+export type NotificationType =
+  | 'offerReceived'
+  | 'offerAccepted'
+  | 'offerDeclined'
+  | 'driverOnTheWay'
+  | 'driverArrived'
+  | 'tripStarted'
+  | 'tripCompleted'
+  | 'tripOverdue'
+  | 'rideCancelled'
+  | 'rideExpired'
+  | 'seriesEnded'
+  | 'messageReceived'
+  | 'paymentSucceeded'
+  | 'paymentReceived'
+  | 'paymentFailed'
+  | 'paymentDue'
+  | 'paymentRefunded'
+  | 'applicationReceived'
+  | 'applicationApproved'
+  | 'applicationRejected'
+  | 'membershipSuspended'
+  | 'membershipReinstated'
+  | 'promotedToAdmin'
+  | 'demotedToMember'
+  | 'memberRenamed';
+
+/** `notifications/{notificationId}`: the reader's app or the email job turns it into text. */
+export interface Notification {
+  id: string;
+  userId: string;
+  type: NotificationType;
+  rideId: string | null;
+  /** The person the notification is about. */
+  actorId: string | null;
+  /** Values for the text: `scheduledAt` for a ride, `amountMinor` and `currency` for a payment. */
+  params: Record<string, string | number>;
+  read: boolean;
+  at: EpochMs;
+}

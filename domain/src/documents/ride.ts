@@ -1,0 +1,108 @@
+import type { Quote } from '../fare';
+import type { Coordinates, Waypoint } from '../geography';
+import type { RideStatus } from '../ride-status';
+import type { EpochMs } from '../time';
+import type { Vehicle } from './user';
+
+export const PARTY_CANCELLATION_REASONS = [
+  'plansChanged',
+  'foundAnotherRide',
+  'driverLate',
+  'riderAbsent',
+  'vehicleProblem',
+  'other',
+] as const;
+
+export type CancellationReason =
+  (typeof PARTY_CANCELLATION_REASONS)[number] | 'seriesEnded' | 'memberUnavailable' | 'notStarted';
+
+export interface RideWaypoint extends Waypoint {
+  /** The street or venue from the region's data, never from text that the rider typed. */
+  publicName: string;
+}
+
+/** What a rider asks for, priced by the server. */
+export interface PricedTrip extends Quote {
+  pickup: RideWaypoint;
+  destination: RideWaypoint;
+  seats: number;
+}
+
+/** `rides/{rideId}`: readable by its parties only. */
+export interface Ride extends PricedTrip {
+  id: string;
+  communityId: string;
+  seriesId: string | null;
+  riderId: string;
+  driverId: string | null;
+  partyIds: string[];
+  scheduledAt: EpochMs;
+  status: RideStatus;
+  pendingOfferCount: number;
+  /** Copied on matching. */
+  vehicle: Vehicle | null;
+  /** Copied on matching, and removed at `contactExpiresAt`. */
+  phones: { rider: string; driver: string } | null;
+  createdAt: EpochMs;
+  matchedAt: EpochMs | null;
+  arrivedAt: EpochMs | null;
+  startedAt: EpochMs | null;
+  endedAt: EpochMs | null;
+  /** `null` when the server cancelled the ride. */
+  cancelledBy: string | null;
+  cancellationReason: CancellationReason | null;
+  cancellationFeeMinor: number;
+  /** Set when the ride ends. Until then, a matched ride's chat is open. */
+  chatClosesAt: EpochMs | null;
+  /** When the ride ends by itself if it is still in this status. */
+  deadlineAt: EpochMs | null;
+  /** When the driver is reminded to complete the trip. */
+  completionReminderAt: EpochMs | null;
+  /** When the phone numbers and the last ping are deleted. */
+  contactExpiresAt: EpochMs | null;
+}
+
+/** `openRequests/{rideId}`: exists exactly while the ride is open, and identifies no house. */
+export interface OpenRequest {
+  id: string;
+  communityId: string;
+  seriesId: string | null;
+  riderId: string;
+  pickup: Waypoint;
+  destination: Waypoint;
+  seats: number;
+  scheduledAt: EpochMs;
+  distanceKm: number;
+  durationMin: number;
+  currency: string;
+  contributionMinor: number;
+}
+
+export type OfferStatus = 'pending' | 'accepted' | 'declined' | 'withdrawn';
+
+/** `offers/{rideId}_{driverId}` */
+export interface Offer {
+  id: string;
+  rideId: string;
+  communityId: string;
+  riderId: string;
+  driverId: string;
+  status: OfferStatus;
+  request: OpenRequest;
+  vehicle: Pick<Vehicle, 'make' | 'model' | 'colour'>;
+  /** How many rides this driver had completed for this rider when they offered. */
+  sharedRideCount: number;
+  createdAt: EpochMs;
+}
+
+export function getOfferId(rideId: string, driverId: string): string {
+  return `${rideId}_${driverId}`;
+}
+
+/** `pings/{rideId}`: the driver's newest position. */
+export interface Ping extends Coordinates {
+  driverId: string;
+  heading: number | null;
+  /** Stored as a server timestamp, so that it depends on neither phone's clock. */
+  at: EpochMs;
+}

@@ -1,0 +1,3 @@
+export const ACCOUNT_ERROR_CODES = {
+  signInCodeInvalid: 'UNAUTHORIZED',
+} as const;

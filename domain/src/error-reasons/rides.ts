@@ -1,0 +1,17 @@
+export const RIDE_ERROR_CODES = {
+  pickupTimePast: 'BAD_REQUEST',
+  pickupTimeTooFar: 'BAD_REQUEST',
+  tripTooShort: 'BAD_REQUEST',
+  quoteChanged: 'CONFLICT',
+  requestUnavailable: 'CONFLICT',
+  ownRequest: 'FORBIDDEN',
+  vehicleRequired: 'PRECONDITION_FAILED',
+  notEnoughSeats: 'PRECONDITION_FAILED',
+  driverTimeConflict: 'CONFLICT',
+  offerUnavailable: 'CONFLICT',
+  offerAlreadyAccepted: 'CONFLICT',
+  rideStatusChanged: 'CONFLICT',
+  tooEarlyToStart: 'PRECONDITION_FAILED',
+  anotherTripUnderWay: 'CONFLICT',
+  cancellationFeeChanged: 'CONFLICT',
+} as const;

@@ -1,0 +1,3 @@
+export const ROUTING_ERROR_CODES = {
+  routeUnavailable: 'UNPROCESSABLE_CONTENT',
+} as const;

@@ -1,0 +1,52 @@
+import type { Ride } from './documents/ride';
+import { calculateHalfContribution } from './fare';
+import { DAY_MS, type EpochMs, HOUR_MS, MINUTE_MS } from './time';
+
+export const MIN_RIDE_SEATS = 1;
+export const MAX_RIDE_SEATS = 6;
+
+export const REQUEST_EXPIRY_MS = 15 * MINUTE_MS;
+export const START_DRIVING_WINDOW_MS = 30 * MINUTE_MS;
+export const DRIVER_CONFLICT_WINDOW_MS = 60 * MINUTE_MS;
+export const LATE_CANCELLATION_WINDOW_MS = 10 * MINUTE_MS;
+export const DRIVER_LATENESS_LIMIT_MS = 15 * MINUTE_MS;
+export const UNSTARTED_RIDE_TIMEOUT_MS = 2 * HOUR_MS;
+/** Measured from the time at which the trip should have ended, like `TRIP_TIMEOUT_MS`. */
+export const TRIP_REMINDER_DELAY_MS = 30 * MINUTE_MS;
+export const TRIP_TIMEOUT_MS = 3 * HOUR_MS;
+/** Chat, phone numbers and the last ping outlast a ride by this long. */
+export const CONTACT_RETENTION_MS = DAY_MS;
+
+export function getFreeSeatCount(vehicle: { seats: number }): number {
+  return vehicle.seats - 1;
+}
+
+export function getEarliestDrivingTime(ride: Pick<Ride, 'scheduledAt'>): EpochMs {
+  return ride.scheduledAt - START_DRIVING_WINDOW_MS;
+}
+
+export function getOtherPartyId(ride: Pick<Ride, 'partyIds'>, userId: string): string | null {
+  return ride.partyIds.find((partyId) => partyId !== userId) ?? null;
+}
+
+type TimeSlot = Pick<Ride, 'scheduledAt' | 'durationMin'>;
+
+/** Whether one driver cannot take both: they start 60 minutes or less apart, or they overlap. */
+export function hasTimeConflict(first: TimeSlot, second: TimeSlot): boolean {
+  const [earlier, later] =
+    first.scheduledAt <= second.scheduledAt ? [first, second] : [second, first];
+  const gapMs = later.scheduledAt - earlier.scheduledAt;
+  return gapMs <= DRIVER_CONFLICT_WINDOW_MS || gapMs < earlier.durationMin * MINUTE_MS;
+}
+
+/** Returns the fee that `userId` pays for cancelling `ride` at `now`. */
+export function calculateCancellationFee(ride: Ride, userId: string, now: EpochMs): number {
+  if (userId !== ride.riderId || ride.matchedAt === null) return 0;
+  if (ride.scheduledAt - now >= LATE_CANCELLATION_WINDOW_MS) return 0;
+
+  const arrivalLimit = Math.max(ride.scheduledAt, ride.matchedAt) + DRIVER_LATENESS_LIMIT_MS;
+  const hasDriverArrivedInTime = ride.arrivedAt !== null && ride.arrivedAt <= arrivalLimit;
+  if (now >= arrivalLimit && !hasDriverArrivedInTime) return 0;
+
+  return calculateHalfContribution(ride.contributionMinor, ride.currency);
+}

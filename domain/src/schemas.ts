@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+const MAX_EPOCH_MS = Date.UTC(2200, 0, 1);
+
+/** A document id. The pattern excludes `/` and the `__name__` form that Firestore reserves. */
+export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/, 'invalid');
+
+/** An id that the app generates. It has no `_`, so it cannot collide with a derived id. */
+export const clientIdSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9-]{7,63}$/, 'invalid');
+
+export const epochMsSchema = z.int().min(0).max(MAX_EPOCH_MS);
+
+/** Text that may be empty or span lines. Schema messages are keys that the app translates. */
+export function createTextSchema(maxLength: number) {
+  return z.string().normalize('NFC').trim().max(maxLength, 'tooLong');
+}
+
+/** One required line of text, with each run of white space reduced to one space. */
+export function createLineSchema(maxLength: number) {
+  return z
+    .string()
+    .normalize('NFC')
+    .overwrite((text) => text.replace(/\s+/g, ' ').trim())
+    .min(1, 'required')
+    .max(maxLength, 'tooLong');
+}

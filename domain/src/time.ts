@@ -1,0 +1,10 @@
+/** Milliseconds since the Unix epoch. Every stored time uses it, so documents survive JSON. */
+export type EpochMs = number;
+
+/** A calendar date in the community's time zone, as `YYYY-MM-DD`. */
+export type LocalDate = string;
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
