@@ -1,0 +1,47 @@
+import { type AddressResult, getDistanceKm, POLYLINE_PRECISION } from '@liftgate/domain/geography';
+import { ApiError } from '@liftgate/functions/src/api/api-error';
+import type { RoutingService } from '@liftgate/functions/src/services/routing/routing-service';
+import polyline from '@mapbox/polyline';
+
+import { SAMPLE_WAYPOINTS } from './sample-waypoints';
+
+export interface FakeRoutingService extends RoutingService {
+  distanceKm: number;
+  durationMin: number;
+  isFailing: boolean;
+}
+
+const ADDRESSES: AddressResult[] = Object.values(SAMPLE_WAYPOINTS).map((waypoint) => ({
+  ...waypoint,
+  publicName: waypoint.address.replace(/ \d+$/, ''),
+  locality: 'Neubrandenburg',
+}));
+
+/** Every route is a straight line of `distanceKm` and `durationMin`: 10 km and 20 min at first. */
+export function createFakeRoutingService(): FakeRoutingService {
+  const service: FakeRoutingService = {
+    distanceKm: 10,
+    durationMin: 20,
+    isFailing: false,
+    async searchAddresses(query) {
+      const lowerCaseQuery = query.toLowerCase();
+      return ADDRESSES.filter(({ address }) => address.toLowerCase().includes(lowerCaseQuery));
+    },
+    async getNearestAddress(point) {
+      const byDistance = ADDRESSES.toSorted(
+        (first, second) => getDistanceKm(point, first) - getDistanceKm(point, second),
+      );
+      return byDistance[0] ?? null;
+    },
+    async getRoute(from, to) {
+      if (service.isFailing) throw new ApiError('routeUnavailable');
+      const points = [from, to].map(({ lat, lng }): [number, number] => [lat, lng]);
+      return {
+        distanceKm: service.distanceKm,
+        durationMin: service.durationMin,
+        polyline: polyline.encode(points, POLYLINE_PRECISION),
+      };
+    },
+  };
+  return service;
+}

@@ -1,0 +1,32 @@
+import { accountsRouter } from '../modules/accounts/router';
+import { addressesRouter } from '../modules/addresses/router';
+import { adminRouter } from '../modules/admin/router';
+import { authRouter } from '../modules/auth/router';
+import { communitiesRouter } from '../modules/communities/router';
+import { notificationsRouter } from '../modules/notifications/router';
+import { offersRouter } from '../modules/offers/router';
+import { passkeysRouter } from '../modules/passkeys/router';
+import { paymentsRouter } from '../modules/payments/router';
+import { ratingsRouter } from '../modules/ratings/router';
+import { ridesRouter } from '../modules/rides/router';
+import { seriesRouter } from '../modules/series/router';
+import { tripsRouter } from '../modules/trips/router';
+import { createRouter } from './trpc';
+
+export const apiRouter = createRouter({
+  accounts: accountsRouter,
+  addresses: addressesRouter,
+  admin: adminRouter,
+  auth: authRouter,
+  communities: communitiesRouter,
+  notifications: notificationsRouter,
+  offers: offersRouter,
+  passkeys: passkeysRouter,
+  payments: paymentsRouter,
+  ratings: ratingsRouter,
+  rides: ridesRouter,
+  series: seriesRouter,
+  trips: tripsRouter,
+});
+
+export type ApiRouter = typeof apiRouter;

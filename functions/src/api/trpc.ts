@@ -1,0 +1,65 @@
+import { initTRPC, type TRPCError } from '@trpc/server';
+import { ZodError } from 'zod';
+
+import { requireApproved } from '../modules/memberships/require-membership';
+import type { Services } from '../services/services';
+import { ApiError } from './api-error';
+
+export interface ApiContext {
+  services: Services;
+  /** The uid of the verified ID token, or `null` without one. */
+  userId: string | null;
+}
+
+export interface UserContext extends ApiContext {
+  userId: string;
+}
+
+export interface MemberContext extends UserContext {
+  communityId: string;
+}
+
+/** Replaces any other error, whose message could describe the server's internals. */
+export function toApiError(error: TRPCError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.cause instanceof ZodError) {
+    const fields = error.cause.issues.map((issue) => issue.path.join('.')).join(', ');
+    return new ApiError('invalidInput', { fields });
+  }
+  return new ApiError(error.code === 'INTERNAL_SERVER_ERROR' ? 'internal' : 'invalidInput');
+}
+
+const trpc = initTRPC.context<ApiContext>().create({
+  isDev: false,
+  errorFormatter({ shape, error }) {
+    const { message, reason, details } = toApiError(error);
+    return { ...shape, message, data: { ...shape.data, reason, details } };
+  },
+});
+
+export const createRouter = trpc.router;
+export const publicProcedure = trpc.procedure;
+
+const tokenProcedure = publicProcedure.use(({ ctx, next }) => {
+  if (ctx.userId === null) throw new ApiError('signedOut');
+  return next({ ctx: { userId: ctx.userId } });
+});
+
+/** An ID token outlives its account by up to an hour, so the user document decides. */
+export const userProcedure = tokenProcedure.use(async ({ ctx, next }) => {
+  const user = (await ctx.services.database.collection('users').doc(ctx.userId).get()).data();
+  if (!user || user.deletedAt !== null) throw new ApiError('signedOut');
+  return next();
+});
+
+export const memberProcedure = tokenProcedure.use(async ({ ctx, next }) => {
+  const snapshot = await ctx.services.database.collection('memberships').doc(ctx.userId).get();
+  const membership = requireApproved(snapshot.data());
+  return next({ ctx: { membership, communityId: membership.communityId } });
+});
+
+export const adminProcedure = memberProcedure.use(({ ctx, next }) => {
+  if (ctx.membership.role !== 'admin') throw new ApiError('notAdmin');
+  if (ctx.membership.isSuspensionPending) throw new ApiError('suspensionPending');
+  return next();
+});

@@ -1,0 +1,20 @@
+import type { DocumentsByCollection } from '@liftgate/domain/documents/collections';
+import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+
+import type { RateLimitWindow } from '../modules/rate-limits/consume-rate-limit';
+
+/** Adds the collections that only the server can read. */
+export interface ServerDocuments extends DocumentsByCollection {
+  rateLimits: RateLimitWindow;
+}
+
+/** Firestore, with each collection typed by its name. */
+export interface Database extends Omit<Firestore, 'collection'> {
+  collection<Name extends keyof ServerDocuments>(
+    name: Name,
+  ): CollectionReference<ServerDocuments[Name], ServerDocuments[Name]>;
+}
+
+export function toDatabase(firestore: Firestore): Database {
+  return firestore as Database;
+}

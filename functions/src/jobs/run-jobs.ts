@@ -1,0 +1,20 @@
+import * as logger from 'firebase-functions/logger';
+
+import { deleteExpiredRateLimits } from '../modules/rate-limits/delete-expired-rate-limits';
+import { describeError } from '../services/describe-error';
+import type { Services } from '../services/services';
+
+/** Each job is idempotent, because runs can overlap. */
+const JOBS: Record<string, (services: Services) => Promise<void>> = {
+  deleteExpiredRateLimits,
+};
+
+export async function runJobs(services: Services): Promise<void> {
+  for (const [job, runJob] of Object.entries(JOBS)) {
+    try {
+      await runJob(services);
+    } catch (error) {
+      logger.error('Job failed', { job, error: describeError(error) });
+    }
+  }
+}

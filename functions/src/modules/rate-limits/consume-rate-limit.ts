@@ -1,0 +1,53 @@
+import { type EpochMs, MINUTE_MS } from '@liftgate/domain/time';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { ApiError } from '../../api/api-error';
+import { readDocument } from '../../database/read-documents';
+import type { Services } from '../../services/services';
+
+export interface RateLimit {
+  name: string;
+  maxCount: number;
+  windowMs: number;
+}
+
+/** `rateLimits/{name}_{subject}` */
+export interface RateLimitWindow {
+  usedAt: EpochMs[];
+  expiresAt: EpochMs;
+}
+
+/**
+ * Throws `rateLimited` when `subject` has used up `limit` in the sliding window. Otherwise returns
+ * the function that records one use, to call among the transaction's writes.
+ * `subject` is a user id or a hash, never an email address.
+ */
+export async function checkRateLimit(
+  transaction: Transaction,
+  { database, clock }: Services,
+  limit: RateLimit,
+  subject: string,
+): Promise<() => void> {
+  const now = clock.getTime();
+  const reference = database.collection('rateLimits').doc(`${limit.name}_${subject}`);
+  const stored = await readDocument(transaction, reference);
+  const usedAt = stored?.usedAt.filter((time) => time > now - limit.windowMs) ?? [];
+  if (usedAt.length >= limit.maxCount) {
+    const retryAfterMs = Math.min(...usedAt) + limit.windowMs - now;
+    throw new ApiError('rateLimited', { retryAfterMin: Math.ceil(retryAfterMs / MINUTE_MS) });
+  }
+  return () => {
+    transaction.set(reference, { usedAt: [...usedAt, now], expiresAt: now + limit.windowMs });
+  };
+}
+
+export function consumeRateLimit(
+  services: Services,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  return services.database.runTransaction(async (transaction) => {
+    const recordUse = await checkRateLimit(transaction, services, limit, subject);
+    recordUse();
+  });
+}
