@@ -1,0 +1,146 @@
+rules_version = '2';
+
+// Anything not allowed here is denied. The functions use the Admin SDK and bypass these rules.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isSelf(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    function getMembership() {
+      return get(/databases/$(database)/documents/memberships/$(request.auth.uid)).data;
+    }
+
+    function getRide(rideId) {
+      return get(/databases/$(database)/documents/rides/$(rideId)).data;
+    }
+
+    // An ID token outlives its account by up to an hour.
+    function isOwner(userId) {
+      let user = get(/databases/$(database)/documents/users/$(userId)).data;
+      return isSelf(user.authSubject) && user.deletedAt == null;
+    }
+
+    function isApproved() {
+      return request.auth != null && getMembership().status == 'approved';
+    }
+
+    function isMemberOf(communityId) {
+      return isApproved() && getMembership().communityId == communityId;
+    }
+
+    function isAdminOf(communityId) {
+      return isMemberOf(communityId)
+        && getMembership().role == 'admin'
+        && !getMembership().isSuspensionPending;
+    }
+
+    function isPartyTo(ride) {
+      return isMemberOf(ride.communityId) && request.auth.uid in ride.partyIds;
+    }
+
+    function hasExactly(data, keys) {
+      return data.keys().hasAll(keys) && data.keys().hasOnly(keys);
+    }
+
+    function changesOnly(keys) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(keys);
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.trim().size() > 0 && value.size() <= maxLength;
+    }
+
+    function isBetween(value, minimum, maximum) {
+      return value is number && value >= minimum && value <= maximum;
+    }
+
+    function hasCoordinates(data) {
+      return isBetween(data.lat, -90, 90) && isBetween(data.lng, -180, 180);
+    }
+
+    // Accounts
+
+    match /users/{userId} {
+      allow get: if isSelf(userId) || isMemberOf(resource.data.communityId);
+    }
+
+    match /userDetails/{userId} {
+      allow get: if isSelf(userId);
+    }
+
+    match /vehicles/{userId} {
+      allow get, delete: if isSelf(userId);
+      allow create, update: if isOwner(userId) && isVehicle(request.resource.data);
+
+      function isVehicle(data) {
+        return hasExactly(data, ['make', 'model', 'colour', 'plate', 'seats'])
+          && isText(data.make, 40)
+          && isText(data.model, 40)
+          && isText(data.colour, 40)
+          && isText(data.plate, 16)
+          && data.seats is int
+          && isBetween(data.seats, 1, 7);
+      }
+    }
+
+    match /karmaEvents/{eventId} {
+      allow read: if isSelf(resource.data.userId);
+    }
+
+    // Communities
+
+    match /communities/{communityId} {
+      allow get: if isMemberOf(communityId);
+    }
+
+    match /memberships/{userId} {
+      allow read: if isSelf(userId) || isAdminOf(resource.data.communityId);
+    }
+
+    // Rides
+
+    match /openRequests/{rideId} {
+      allow read: if isMemberOf(resource.data.communityId);
+    }
+
+    match /rides/{rideId} {
+      allow read: if isPartyTo(resource.data);
+    }
+
+    match /offers/{offerId} {
+      allow read: if isMemberOf(resource.data.communityId)
+        && (isSelf(resource.data.riderId) || isSelf(resource.data.driverId));
+    }
+
+    match /pings/{rideId} {
+      allow get: if isPartyTo(getRide(rideId));
+      allow create, update: if isDriverUnderWay(getRide(rideId)) && isPing(request.resource.data);
+
+      function isDriverUnderWay(ride) {
+        return isMemberOf(ride.communityId)
+          && isSelf(ride.driverId)
+          && ride.status in ['driverArriving', 'inProgress'];
+      }
+
+      function isPing(data) {
+        return hasExactly(data, ['driverId', 'lat', 'lng', 'heading', 'at'])
+          && isSelf(data.driverId)
+          && hasCoordinates(data)
+          && (data.heading == null || isBetween(data.heading, 0, 360))
+          && data.at == request.time;
+      }
+    }
+
+    // Payments and ratings
+
+    // Chat and notifications
+
+    match /notifications/{notificationId} {
+      allow read: if isSelf(resource.data.userId);
+      allow update: if isSelf(resource.data.userId)
+        && changesOnly(['read'])
+        && request.resource.data.read == true;
+    }
+  }
+}

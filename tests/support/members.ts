@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+
+import { createDefaultPricing } from '@liftgate/domain/fare';
+
+import { SAMPLE_WAYPOINTS } from '../../dev/fakes/server/sample-waypoints';
+
+export const COMMUNITY_ID = 'linden-park';
+export const VEHICLE = {
+  make: 'Škoda',
+  model: 'Octavia',
+  colour: 'Blue',
+  plate: 'NB JK 482',
+  seats: 5,
+};
+
+export async function createCommunity(backend, overrides = {}) {
+  const community = {
+    id: COMMUNITY_ID,
+    name: 'Linden Park',
+    gate: SAMPLE_WAYPOINTS.gate,
+    radiusKm: 2,
+    timeZone: 'Europe/Berlin',
+    countryCode: 'DE',
+    rulesText: 'Be on time.',
+    pricing: createDefaultPricing('EUR'),
+    maxAdvanceDays: 30,
+    createdBy: 'founder',
+    createdAt: backend.clock.getTime(),
+    ...overrides,
+  };
+  await backend.database.doc(`communities/${community.id}`).set(community);
+  return community;
+}
+
+/** Creates a signed-in user with no membership. */
+export async function createUser(backend, { name = 'Maya Okafor', communityId = null } = {}) {
+  const id = `user-${randomUUID().slice(0, 8)}`;
+  const email = `${id}@example.com`;
+  await backend.database
+    .batch()
+    .set(backend.database.doc(`users/${id}`), {
+      id,
+      authSubject: id,
+      communityId,
+      name,
+      photoUrl: null,
+      ratingAvg: 0,
+      ratingCount: 0,
+      karma: 0,
+      rideCount: 0,
+      deletedAt: null,
+    })
+    .set(backend.database.doc(`userDetails/${id}`), { email, phone: null, home: null })
+    .commit();
+  return { id, name, email, api: backend.createCaller(id) };
+}
+
+/** Creates an approved member, unless `overrides` gives the membership another `status`. */
+export async function createMember(backend, overrides = {}) {
+  const membership = {
+    communityId: COMMUNITY_ID,
+    role: 'member',
+    status: 'approved',
+    isSuspensionPending: false,
+    name: 'Maya Okafor',
+    unit: '14B',
+    phone: '+491713920045',
+    ...overrides,
+  };
+  const isVisible = ['approved', 'suspended'].includes(membership.status);
+  const user = await createUser(backend, {
+    name: membership.name,
+    communityId: isVisible ? membership.communityId : null,
+  });
+  await backend.database.doc(`memberships/${user.id}`).set({ ...membership, userId: user.id });
+  return user;
+}
+
+/** Creates a member who can request rides. */
+export function createRider(backend, overrides = {}) {
+  return createMember(backend, overrides);
+}
+
+/** Creates a member who can offer to drive. */
+export async function createDriver(backend, { seats = VEHICLE.seats, ...overrides } = {}) {
+  const driver = await createMember(backend, {
+    name: 'Jonas Keller',
+    phone: '+491713920046',
+    ...overrides,
+  });
+  await backend.database.doc(`vehicles/${driver.id}`).set({ ...VEHICLE, seats });
+  return driver;
+}

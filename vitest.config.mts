@@ -1,0 +1,17 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: [
+      'domain/**/*.test.ts',
+      'functions/src/**/*.test.ts',
+      'dev/{fakes/server,functions,scripts,seed}/**/*.test.ts',
+      'tests/rules/**/*.test.ts',
+    ],
+    // Each test has its own Firebase project, and loading the SDKs once saves seconds a file.
+    isolate: false,
+    env: { METADATA_SERVER_DETECTION: 'none' },
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
