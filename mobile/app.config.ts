@@ -1,0 +1,100 @@
+import type { ExpoConfig } from 'expo/config';
+
+const RUNTIME_VARIABLES = [
+  'API_URL',
+  'FIREBASE_API_KEY',
+  'FIREBASE_APP_ID',
+  'FIREBASE_PROJECT_ID',
+  'PASSKEY_DOMAIN',
+];
+
+const BRAND_COLOR = '#0B7568';
+const LOCATION_USAGE =
+  'Liftgate shows where you are on the map, and shares your position with your rider while you drive them.';
+
+/** `assetDirectory` is relative to the Expo project that uses the config. */
+export function createAppConfig(assetDirectory: string): ExpoConfig {
+  const { env } = process;
+  const applicationId = env.APPLICATION_ID || 'app.liftgate';
+
+  return {
+    name: 'Liftgate',
+    slug: 'liftgate',
+    scheme: 'liftgate',
+    version: '1.0.0',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: `${assetDirectory}/icon.png`,
+    ios: {
+      bundleIdentifier: applicationId,
+      associatedDomains: env.PASSKEY_DOMAIN ? [`webcredentials:${env.PASSKEY_DOMAIN}`] : undefined,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: applicationId,
+      adaptiveIcon: {
+        foregroundImage: `${assetDirectory}/adaptive-icon.png`,
+        backgroundColor: BRAND_COLOR,
+      },
+      // The cache holds addresses and messages, which do not belong in a cloud backup.
+      allowBackup: false,
+      // expo-task-manager schedules a persisted job, which crashes without this permission.
+      permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
+    },
+    plugins: [
+      [
+        'expo-splash-screen',
+        {
+          image: `${assetDirectory}/splash-icon.png`,
+          imageWidth: 160,
+          backgroundColor: '#083B36',
+          dark: { backgroundColor: '#06211E' },
+        },
+      ],
+      [
+        'expo-location',
+        {
+          // Updates start in the foreground, so they continue without the "always" permission.
+          locationWhenInUsePermission: LOCATION_USAGE,
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+          isIosBackgroundLocationEnabled: true,
+          isAndroidBackgroundLocationEnabled: false,
+          isAndroidForegroundServiceEnabled: true,
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: 'Liftgate uses the camera to photograph your ID or take your picture.',
+          photosPermission: 'Liftgate uses the photo you choose as your ID or profile picture.',
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-notifications',
+        { icon: `${assetDirectory}/notification-icon.png`, color: BRAND_COLOR },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'react-native-maps',
+        {
+          androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_API_KEY,
+          iosGoogleMapsApiKey: env.GOOGLE_MAPS_IOS_API_KEY,
+        },
+      ],
+      '@react-native-community/datetimepicker',
+      'expo-localization',
+    ],
+    extra: { environment: Object.fromEntries(RUNTIME_VARIABLES.map((name) => [name, env[name]])) },
+  };
+}
+
+export default createAppConfig('./assets');

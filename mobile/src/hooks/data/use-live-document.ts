@@ -1,0 +1,24 @@
+import { useServices } from '../../contexts/services-context';
+import {
+  isPermissionDenied,
+  type CollectionName,
+  type DocumentOf,
+} from '../../services/document-store';
+import { useListener, type LiveResult } from './use-listener';
+
+/**
+ * `data` is null when the document is missing or the rules deny it. A denial ends the listener, so
+ * a document that may be created later needs a rule that allows reading it while it is missing.
+ */
+export function useLiveDocument<Name extends CollectionName>(
+  collection: Name,
+  id: string | null,
+): LiveResult<DocumentOf<Name> | null> {
+  const { store } = useServices();
+
+  const result = useListener<DocumentOf<Name> | null>(
+    ['document', collection, id],
+    id === null ? null : (observer) => store.watchDocument(collection, id, observer),
+  );
+  return isPermissionDenied(result.error) ? { ...result, data: null, error: null } : result;
+}

@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from './types';
+
+export type AdminParams = {
+  Admin: undefined;
+};
+
+export const adminScreens: ScreenDefinition[] = [];

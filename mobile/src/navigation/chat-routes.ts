@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from './types';
+
+export type ChatParams = {
+  Chat: { rideId: string };
+};
+
+export const chatScreens: ScreenDefinition[] = [];

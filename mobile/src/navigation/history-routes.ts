@@ -1,0 +1,3 @@
+import type { TabDefinition } from './types';
+
+export const historyTabs: TabDefinition[] = [];

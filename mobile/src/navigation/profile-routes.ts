@@ -1,0 +1,10 @@
+import type { ScreenDefinition, TabDefinition } from './types';
+
+export type ProfileParams = {
+  Vehicle: undefined;
+  MemberProfile: { userId: string };
+};
+
+export const profileTabs: TabDefinition[] = [];
+
+export const profileScreens: ScreenDefinition[] = [];

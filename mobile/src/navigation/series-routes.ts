@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from './types';
+
+export type SeriesParams = {
+  SeriesDetail: { seriesId: string };
+};
+
+export const seriesScreens: ScreenDefinition[] = [];

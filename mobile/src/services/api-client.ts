@@ -1,0 +1,49 @@
+import type { ApiRouter } from '@liftgate/functions/src/api/router';
+import { createTRPCClient, httpLink, type TRPCClient } from '@trpc/client';
+
+import type { AuthService } from './auth-service';
+import type { ServerClock } from './clock';
+
+export type ApiClient = TRPCClient<ApiRouter>;
+
+export const API_TIMEOUT_MS = 20_000;
+
+interface ApiClientOptions {
+  apiUrl: string;
+  auth: Pick<AuthService, 'getIdToken'>;
+  clock: ServerClock;
+}
+
+export function createApiClient({ apiUrl, auth, clock }: ApiClientOptions): ApiClient {
+  // Hermes has neither `AbortSignal.timeout` nor `AbortSignal.any`.
+  async function fetchWithTimeout(url: RequestInfo | URL, init?: RequestInit) {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), API_TIMEOUT_MS);
+    const sentAtMs = Date.now();
+    try {
+      const response = await fetch(url, { ...init, signal: controller.signal });
+      const serverTimeMs = Number(response.headers.get('x-server-time'));
+      if (serverTimeMs > 0) {
+        clock.recordServerTime({ serverTimeMs, sentAtMs, receivedAtMs: Date.now() });
+      }
+      return response;
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  return createTRPCClient<ApiRouter>({
+    links: [
+      httpLink({
+        url: `${apiUrl}/trpc`,
+        fetch: fetchWithTimeout,
+        // A query in the URL would put addresses in the platform's request log.
+        methodOverride: 'POST',
+        async headers() {
+          const idToken = await auth.getIdToken();
+          return idToken ? { authorization: `Bearer ${idToken}` } : {};
+        },
+      }),
+    ],
+  });
+}

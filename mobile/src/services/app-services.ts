@@ -1,0 +1,32 @@
+import type { ComponentType } from 'react';
+
+import type { ApiClient } from './api-client';
+import type { AuthService } from './auth-service';
+import type { Clock } from './clock';
+import type { ConnectivityService } from './connectivity-service';
+import type { DateTimePickerProps } from './date-time-picker';
+import type { DocumentStore } from './document-store';
+import type { KeyValueStorage } from './key-value-storage';
+import type { LinkService } from './link-service';
+import type { SharingService } from './sharing-service';
+
+/** What the app needs from Firebase and the API. */
+export interface BackendServices {
+  api: ApiClient;
+  auth: AuthService;
+  clock: Clock;
+  store: DocumentStore;
+}
+
+/** What the app needs from the phone. */
+export interface DeviceServices {
+  connectivity: ConnectivityService;
+  /** Returns a random UUID. */
+  createId: () => string;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  links: LinkService;
+  sharing: SharingService;
+  storage: KeyValueStorage;
+}
+
+export type AppServices = BackendServices & DeviceServices;

@@ -1,0 +1,58 @@
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
+import {
+  disableNetwork,
+  enableNetwork,
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  type Firestore,
+} from 'firebase/firestore';
+
+import { createApiClient } from './api-client';
+import type { BackendServices } from './app-services';
+import { createServerClock } from './clock';
+import type { ConnectivityService } from './connectivity-service';
+import { createFirebaseAuthService } from './firebase-auth-service';
+import { createFirestoreDocumentStore } from './firestore-document-store';
+
+export interface FirebaseClients {
+  auth: Auth;
+  firestore: Firestore;
+}
+
+export function createFirebaseClients(
+  options: FirebaseOptions,
+  persistence: Persistence,
+): FirebaseClients {
+  const app = initializeApp(options);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    // Eager collection drops a document with its last listener, so none outlasts a sign-out.
+    firestore: initializeFirestore(app, {
+      localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+    }),
+  };
+}
+
+export function createBackendServices(
+  clients: FirebaseClients,
+  apiUrl: string,
+  connectivity: ConnectivityService,
+): BackendServices {
+  const auth = createFirebaseAuthService(clients.auth);
+  const clock = createServerClock();
+
+  // Firestore cannot see the network state in React Native, and would wait out a backoff of up to
+  // a minute after a reconnection.
+  connectivity.onChange((isOnline) => {
+    void (isOnline ? enableNetwork(clients.firestore) : disableNetwork(clients.firestore));
+  });
+
+  return {
+    api: createApiClient({ apiUrl, auth, clock }),
+    auth,
+    clock,
+    store: createFirestoreDocumentStore(clients.firestore),
+  };
+}
