@@ -50,7 +50,12 @@ export async function createUser(backend, { name = 'Maya Okafor', communityId = 
       rideCount: 0,
       deletedAt: null,
     })
-    .set(backend.database.doc(`userDetails/${id}`), { email, phone: null, home: null })
+    .set(backend.database.doc(`userDetails/${id}`), {
+      email,
+      phone: null,
+      home: null,
+      language: 'en',
+    })
     .commit();
   return { id, name, email, api: backend.createCaller(id) };
 }

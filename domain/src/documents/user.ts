@@ -7,6 +7,7 @@ export interface User {
   authSubject: string;
   /** Set on approval and cleared on leaving. Members of this community can read the document. */
   communityId: string | null;
+  /** Empty until the user creates or applies to a community, and after deletion. */
   name: string;
   /** A small JPEG as a data URI. */
   photoUrl: string | null;
@@ -24,6 +25,8 @@ export interface UserDetails {
   phone: string | null;
   /** `null` until the member sets it; the community's gate stands in. */
   home: Waypoint | null;
+  /** The BCP 47 tag of the phone that last signed in. Mail is written in this language. */
+  language: string;
 }
 
 /** `vehicles/{userId}` */

@@ -1,11 +1,13 @@
 import type { DocumentsByCollection } from '@liftgate/domain/documents/collections';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
+import type { SignInCode } from '../modules/auth/sign-in-code';
 import type { RateLimitWindow } from '../modules/rate-limits/consume-rate-limit';
 
 /** Adds the collections that only the server can read. */
 export interface ServerDocuments extends DocumentsByCollection {
   rateLimits: RateLimitWindow;
+  signInCodes: SignInCode;
 }
 
 /** Firestore, with each collection typed by its name. */

@@ -1,5 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
+import { deleteExpiredSignInCodes } from '../modules/auth/delete-expired-sign-in-codes';
 import { deleteExpiredRateLimits } from '../modules/rate-limits/delete-expired-rate-limits';
 import { describeError } from '../services/describe-error';
 import type { Services } from '../services/services';
@@ -7,6 +8,7 @@ import type { Services } from '../services/services';
 /** Each job is idempotent, because runs can overlap. */
 const JOBS: Record<string, (services: Services) => Promise<void>> = {
   deleteExpiredRateLimits,
+  deleteExpiredSignInCodes,
 };
 
 export async function runJobs(services: Services): Promise<void> {

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const MAX_WRONG_ATTEMPTS_PER_CODE = 5;
+export const SIGN_IN_CODE_LIMIT = { name: 'signInCode', maxCount: 5, windowMs: HOUR_MS };
+export const WRONG_ATTEMPT_LIMIT = { name: 'signInAttempt', maxCount: 20, windowMs: DAY_MS };
+export const DEFAULT_LANGUAGE = 'en';
+
+const MAX_EMAIL_LENGTH = 254;
+
+export const emailSchema = z
+  .string()
+  .normalize('NFKC')
+  .trim()
+  .toLowerCase()
+  .min(1, 'required')
+  .max(MAX_EMAIL_LENGTH, 'tooLong')
+  .regex(z.regexes.html5Email, 'invalidEmail')
+  .regex(/\.[^.@]{2,}$/, 'invalidEmail');
+
+export const signInCodeSchema = z
+  .string()
+  .normalize('NFKC')
+  .overwrite((text) => text.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), 'invalidSignInCode');
+
+/** A BCP 47 language tag, which selects the language of the user's mail. */
+export const languageSchema = z
+  .string()
+  .regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,3}$/, 'invalid')
+  .default(DEFAULT_LANGUAGE);
+
+export const signInCodeRequestSchema = z.strictObject({
+  email: emailSchema,
+  language: languageSchema,
+});
+export type SignInCodeRequest = z.infer<typeof signInCodeRequestSchema>;
+
+export const signInCodeVerificationSchema = signInCodeRequestSchema.extend({
+  code: signInCodeSchema,
+});
+export type SignInCodeVerification = z.infer<typeof signInCodeVerificationSchema>;
