@@ -128,7 +128,14 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 
 
 export const radii = { input: 12, card: 16, sheet: 24, full: 999 } as const;
 
-export const sizes = { touchTarget: 44, button: 52, largeButton: 64, input: 52 } as const;
+export const sizes = {
+  touchTarget: 44,
+  button: 52,
+  largeButton: 64,
+  input: 52,
+  /** Bottom padding that lets the end of a tab screen scroll clear of the floating ride bar. */
+  rideBarClearance: 88,
+} as const;
 
 /** Only for what floats over a map or over scrolling content. */
 export const floatingShadow = { boxShadow: '0 2px 10px rgba(4, 33, 29, 0.2)' } as const;

@@ -1,3 +1,4 @@
+import { toMajorUnits } from '@liftgate/domain/money';
 import { getLocales } from 'expo-localization';
 
 import { i18n } from '../locales/i18n';
@@ -12,11 +13,10 @@ function formatDecimal(value: number, fractionDigits: number): string {
 }
 
 export function formatMoney(amountMinor: number, currency: string): string {
-  const format = new Intl.NumberFormat(getLocales()[0].languageTag, {
+  return toMajorUnits(amountMinor, currency).toLocaleString(getLocales()[0].languageTag, {
     style: 'currency',
     currency,
   });
-  return format.format(amountMinor / 10 ** (format.resolvedOptions().maximumFractionDigits ?? 2));
 }
 
 export function formatInteger(value: number): string {

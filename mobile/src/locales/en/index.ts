@@ -5,6 +5,7 @@ import chat from './chat.json';
 import common from './common.json';
 import communities from './communities.json';
 import drive from './drive.json';
+import { errors } from './errors';
 import history from './history.json';
 import home from './home.json';
 import notifications from './notifications.json';
@@ -25,6 +26,7 @@ export const en = {
   common,
   communities,
   drive,
+  errors,
   history,
   home,
   notifications,

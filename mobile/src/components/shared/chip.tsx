@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { radii, sizes, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/use-theme';
+import { Icon, type IconName } from './icon';
+import { Pressable } from './pressable';
+import { Text } from './text';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  accessibilityLabel?: string;
+  icon?: IconName;
+  isSelected?: boolean;
+  /** Defaults to `checkbox` when `isSelected` is given, and to `button` otherwise. */
+  role?: 'button' | 'checkbox' | 'radio' | 'tab';
+}
+
+export function Chip({
+  label,
+  onPress,
+  accessibilityLabel = label,
+  icon,
+  isSelected,
+  role = isSelected === undefined ? 'button' : 'checkbox',
+}: ChipProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'onPrimary' : 'text';
+  return (
+    <Pressable
+      label={accessibilityLabel}
+      onPress={onPress}
+      role={role}
+      aria-selected={role === 'tab' ? isSelected : undefined}
+      aria-checked={role === 'checkbox' || role === 'radio' ? isSelected : undefined}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Text variant="label" color={color} numberOfLines={1}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** Scrolls sideways to the screen's edges, through the screen margin. */
+export function ChipRow({
+  children,
+  role,
+}: {
+  children: ReactNode;
+  role?: 'tablist' | 'radiogroup';
+}) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role={role}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chip: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
+  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+}));

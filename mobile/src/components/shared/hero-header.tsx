@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { radii, spacing } from '../../constants/theme';
+import { useScreenPadding } from '../../hooks/use-screen-padding';
+import { createThemedStyles } from '../../hooks/use-theme';
+import { Landscape } from './artwork';
+import { BackButton } from './back-button';
+import { Row, Stack } from './stack';
+import { Text } from './text';
+
+const LANDSCAPE_HEIGHT = 104;
+
+export interface HeroHeaderProps {
+  title: string;
+  /** The small line above the title. */
+  subtitle?: string;
+  variant?: 'illustrated' | 'solid';
+  hasBackButton?: boolean;
+  /** Usually an `IconButton` with the `onHeader` variant. */
+  headerRight?: ReactNode;
+}
+
+/** The dark header and the rounded top edge of the surface that overlaps it. */
+export function HeroHeader({
+  title,
+  subtitle,
+  variant = 'illustrated',
+  hasBackButton = false,
+  headerRight,
+}: HeroHeaderProps) {
+  const styles = useStyles();
+  const padding = useScreenPadding();
+  return (
+    <View style={[styles.header, { paddingTop: padding.top }]}>
+      {variant === 'illustrated' && <Landscape scene="header" />}
+      <Row style={[styles.titleRow, styles[variant]]}>
+        {hasBackButton && <BackButton variant="onHeader" />}
+        <Stack gap="none" fill>
+          {subtitle ? (
+            <Text variant="label" color="onHeaderSecondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+          <Text role="heading" variant="title" color="onHeader" maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+        </Stack>
+        {headerRight}
+      </Row>
+      <View style={styles.surfaceEdge} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { backgroundColor: colors.headerBackground },
+  titleRow: { minHeight: 58, marginHorizontal: spacing.screen },
+  illustrated: { marginBottom: LANDSCAPE_HEIGHT },
+  solid: { marginBottom: spacing.lg },
+  surfaceEdge: {
+    height: radii.sheet,
+    // Covers the hairline that fractional heights leave under the artwork.
+    marginBottom: -1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,109 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing, type Tone } from '../../constants/theme';
+import { Card, Divider } from './card';
+import { Icon, IconTile, type IconName } from './icon';
+import { Pressable, type PressableProps } from './pressable';
+import { Row, Stack } from './stack';
+import { Text } from './text';
+
+export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Colours the icon; `error` also colours the title. */
+  tone?: Tone;
+  /** Replaces the icon, for example with an avatar. */
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+  isDisabled?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading = icon && <IconTile name={icon} tone={tone} />,
+  onPress,
+  trailing = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />,
+  accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
+  isDisabled = false,
+  ...accessibilityProps
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      <Stack gap="none" fill>
+        <Text variant="bodyStrong" color={tone === 'error' ? 'error' : 'text'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {trailing}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Pressable
+      label={accessibilityLabel}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[styles.row, isDisabled && styles.disabled]}
+      {...accessibilityProps}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+/** A label with its value at the far end. */
+export function ValueRow({ label, value }: { label: string; value: string }) {
+  return (
+    <Row justify="space-between" style={styles.valueRow}>
+      <Text color="textSecondary">{label}</Text>
+      <Text variant="bodyStrong" align="right" style={styles.value}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+/** A card of rows with a divider between each pair. */
+export function ListGroup({ children }: { children: ReactNode }) {
+  return (
+    <Card style={styles.group}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  disabled: { opacity: 0.5 },
+  valueRow: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
+  value: { flexGrow: 1, flexBasis: '40%' },
+  group: { gap: 0, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { sizes, spacing } from '../../constants/theme';
+import { useScreenPadding } from '../../hooks/use-screen-padding';
+import { createThemedStyles } from '../../hooks/use-theme';
+import { BackButton, type BackIcon } from './back-button';
+import { OfflineBanner } from './offline-banner';
+import { ScreenStatusBar } from './screen-status-bar';
+import { Row, Stack } from './stack';
+import { Text } from './text';
+
+export interface PlainScreenProps {
+  title?: string;
+  subtitle?: string;
+  backIcon?: BackIcon;
+  /** Goes between the back button and the title, for example an avatar. */
+  headerLeading?: ReactNode;
+  headerRight?: ReactNode;
+  offlineMessage?: string;
+  children: ReactNode;
+}
+
+/** The plain header over a body that does its own scrolling, such as a list or a chat. */
+export function PlainScreen({
+  title,
+  subtitle,
+  backIcon,
+  headerLeading,
+  headerRight,
+  offlineMessage,
+  children,
+}: PlainScreenProps) {
+  const styles = useStyles();
+  const padding = useScreenPadding();
+  return (
+    <View style={styles.screen}>
+      <ScreenStatusBar />
+      <Row
+        style={[
+          styles.header,
+          title !== undefined && styles.titledHeader,
+          { paddingTop: padding.top },
+        ]}
+      >
+        <BackButton icon={backIcon} />
+        {headerLeading}
+        <Stack gap="none" justify="center" fill style={styles.titles}>
+          {title ? (
+            <Text role="heading" variant="subheading" numberOfLines={subtitle ? 1 : 2}>
+              {title}
+            </Text>
+          ) : null}
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+        {headerRight}
+      </Row>
+      <OfflineBanner message={offlineMessage} />
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  titledHeader: {
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  titles: { minHeight: sizes.touchTarget },
+}));

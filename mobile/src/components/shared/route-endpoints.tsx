@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { radii, sizes, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/use-theme';
+import { Icon } from './icon';
+import { Pressable } from './pressable';
+import { Text } from './text';
+
+interface RouteEndpointsProps {
+  pickup: string;
+  destination: string;
+  onPressPickup?: () => void;
+  onPressDestination?: () => void;
+  /** Lines per address before it is cut short. */
+  numberOfLines?: number;
+}
+
+export function RouteEndpoints({
+  pickup,
+  destination,
+  onPressPickup,
+  onPressDestination,
+  numberOfLines = 2,
+}: RouteEndpointsProps) {
+  return (
+    <View>
+      <Endpoint
+        kind="pickup"
+        address={pickup}
+        onPress={onPressPickup}
+        numberOfLines={numberOfLines}
+      />
+      <Endpoint
+        kind="destination"
+        address={destination}
+        onPress={onPressDestination}
+        numberOfLines={numberOfLines}
+      />
+    </View>
+  );
+}
+
+interface EndpointProps {
+  kind: 'pickup' | 'destination';
+  address: string;
+  numberOfLines: number;
+  onPress?: () => void;
+}
+
+function Endpoint({ kind, address, numberOfLines, onPress }: EndpointProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = t(`route.${kind}`, { address });
+  const isPickup = kind === 'pickup';
+
+  const content = (
+    <>
+      <View style={styles.track}>
+        <View style={[styles.line, !isPickup && styles.visibleLine]} />
+        {isPickup ? (
+          <View style={styles.ring} />
+        ) : (
+          <Icon name="location" size={16} color="primary" />
+        )}
+        <View style={[styles.line, isPickup && styles.visibleLine]} />
+      </View>
+      <Text
+        variant="bodyStrong"
+        numberOfLines={numberOfLines}
+        accessibilityLabel={onPress ? undefined : label}
+        style={styles.address}
+      >
+        {address}
+      </Text>
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Pressable label={label} onPress={onPress} style={[styles.row, styles.pressableRow]}>
+      {content}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  pressableRow: { minHeight: sizes.touchTarget },
+  track: { width: 16, alignSelf: 'stretch', alignItems: 'center', gap: 2 },
+  line: { flex: 1, width: 2 },
+  visibleLine: { backgroundColor: colors.border },
+  ring: {
+    width: 12,
+    height: 12,
+    borderRadius: radii.full,
+    borderWidth: 3.5,
+    borderColor: colors.primary,
+  },
+  address: { flex: 1, marginVertical: spacing.xs },
+}));

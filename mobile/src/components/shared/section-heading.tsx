@@ -1,0 +1,29 @@
+import { sizes } from '../../constants/theme';
+import { Button, type ButtonProps } from './button';
+import { Row } from './stack';
+import { Text } from './text';
+
+const HEADING_HEIGHT = 32;
+
+interface SectionHeadingProps {
+  title: string;
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'accessibilityLabel'>;
+}
+
+export function SectionHeading({ title, action }: SectionHeadingProps) {
+  return (
+    <Row justify="space-between" style={{ minHeight: HEADING_HEIGHT }}>
+      <Text role="heading" variant="subheading">
+        {title}
+      </Text>
+      {action && (
+        <Button
+          variant="text"
+          size="small"
+          style={{ marginVertical: (HEADING_HEIGHT - sizes.touchTarget) / 2 }}
+          {...action}
+        />
+      )}
+    </Row>
+  );
+}

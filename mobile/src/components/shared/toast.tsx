@@ -1,0 +1,55 @@
+import { useEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { floatingShadow, radii, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/use-announcement';
+import { createThemedStyles } from '../../hooks/use-theme';
+import { Icon } from './icon';
+import { Row } from './stack';
+import { Text } from './text';
+
+const SUCCESS_DURATION_MS = 3000;
+const ERROR_DURATION_MS = 6000;
+
+export interface ToastContent {
+  message: string;
+  isError: boolean;
+}
+
+export function Toast({ content, onExpire }: { content: ToastContent; onExpire: () => void }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const color = content.isError ? 'onError' : 'background';
+  useAnnouncement(content.message);
+
+  useEffect(() => {
+    const timer = setTimeout(onExpire, content.isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [content, onExpire]);
+
+  return (
+    <Row
+      gap="sm"
+      style={[styles.toast, content.isError && styles.error, { top: insets.top + spacing.sm }]}
+    >
+      <Icon name={content.isError ? 'alert-circle' : 'checkmark-circle'} color={color} />
+      <Text role="alert" variant="label" color={color}>
+        {content.message}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+    ...floatingShadow,
+  },
+  error: { backgroundColor: colors.error },
+}));

@@ -1,0 +1,12 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../constants/theme';
+
+/** The distance from each screen edge at which content clears the system bars. */
+export function useScreenPadding(): { top: number; bottom: number } {
+  const insets = useSafeAreaInsets();
+  return {
+    top: Math.max(insets.top, spacing.sm) + spacing.sm,
+    bottom: Math.max(insets.bottom, spacing.sm) + spacing.sm,
+  };
+}
