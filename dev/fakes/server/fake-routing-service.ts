@@ -1,4 +1,5 @@
-import { type AddressResult, getDistanceKm, POLYLINE_PRECISION } from '@liftgate/domain/geography';
+import type { AddressSuggestion } from '@liftgate/domain/address-search';
+import { getDistanceKm, POLYLINE_PRECISION } from '@liftgate/domain/geography';
 import { ApiError } from '@liftgate/functions/src/api/api-error';
 import type { RoutingService } from '@liftgate/functions/src/services/routing/routing-service';
 import polyline from '@mapbox/polyline';
@@ -11,10 +12,12 @@ export interface FakeRoutingService extends RoutingService {
   isFailing: boolean;
 }
 
-const ADDRESSES: AddressResult[] = Object.values(SAMPLE_WAYPOINTS).map((waypoint) => ({
+const ADDRESSES: AddressSuggestion[] = Object.values(SAMPLE_WAYPOINTS).map((waypoint) => ({
   ...waypoint,
   publicName: waypoint.address.replace(/ \d+$/, ''),
   locality: 'Neubrandenburg',
+  kind: /\d$/.test(waypoint.address) ? 'house' : 'venue',
+  isApproximate: false,
 }));
 
 /** Every route is a straight line of `distanceKm` and `durationMin`: 10 km and 20 min at first. */
@@ -26,6 +29,13 @@ export function createFakeRoutingService(): FakeRoutingService {
     async searchAddresses(query) {
       const lowerCaseQuery = query.toLowerCase();
       return ADDRESSES.filter(({ address }) => address.toLowerCase().includes(lowerCaseQuery));
+    },
+    async listNotableDestinations() {
+      return ADDRESSES.filter(({ address }) => !address.startsWith(SAMPLE_WAYPOINTS.gate.address));
+    },
+    async getCoveredArea() {
+      const { lat, lng } = SAMPLE_WAYPOINTS.station;
+      return { name: 'Neubrandenburg', center: { lat, lng } };
     },
     async getNearestAddress(point) {
       const byDistance = ADDRESSES.toSorted(

@@ -1,9 +1,14 @@
-import type { AddressResult, Coordinates, Route } from '@liftgate/domain/geography';
+import type { AddressSuggestion, CoveredArea } from '@liftgate/domain/address-search';
+import type { Coordinates, Route } from '@liftgate/domain/geography';
 
 export interface RoutingService {
-  /** Results close to `near` rank first. */
-  searchAddresses(query: string, near: Coordinates | null): Promise<AddressResult[]>;
-  getNearestAddress(point: Coordinates): Promise<AddressResult | null>;
+  /** Results close to `near`, or else to the centre of the covered area, rank first. */
+  searchAddresses(query: string, near: Coordinates | null): Promise<AddressSuggestion[]>;
+  /** Returns the nearest school, station, airport and the like. */
+  listNotableDestinations(near: Coordinates): Promise<AddressSuggestion[]>;
+  /** Returns the building at `point` or else its street, and `null` away from any named road. */
+  getNearestAddress(point: Coordinates): Promise<AddressSuggestion | null>;
+  getCoveredArea(): Promise<CoveredArea>;
   /** Returns the driving route, or throws an `ApiError` with a routing reason. */
   getRoute(from: Coordinates, to: Coordinates): Promise<Route>;
 }

@@ -1,0 +1,72 @@
+import { access } from 'node:fs/promises';
+
+import { MAX_ROAD_DISTANCE_M } from '@liftgate/domain/address-search';
+import type { Coordinates, Route } from '@liftgate/domain/geography';
+import { z } from 'zod';
+
+import { ApiError } from '../../api/api-error';
+import { createValhallaConfig } from './valhalla-config';
+
+const NO_NEARBY_ROAD_CODE = 171;
+/** Too far apart, in unconnected networks, or without a legal path. */
+const NO_ROUTE_CODES = [154, 170, 442, 443];
+
+/** Keeps through-traffic out of estates. A penalty affects the choice of route, not its duration. */
+const ESTATE_PENALTY_SECONDS = 1800;
+const COSTING = {
+  costing: 'auto',
+  costing_options: {
+    auto: {
+      gate_penalty: ESTATE_PENALTY_SECONDS,
+      private_access_penalty: ESTATE_PENALTY_SECONDS,
+      destination_only_penalty: ESTATE_PENALTY_SECONDS,
+    },
+  },
+};
+
+const valhallaErrorSchema = z.object({ code: z.number() });
+const routeResponseSchema = z.object({
+  trip: z.object({
+    summary: z.object({ length: z.number(), time: z.number() }),
+    legs: z.tuple([z.object({ shape: z.string() })]),
+  }),
+});
+const locateResponseSchema = z.tuple([z.object({ edges: z.array(z.unknown()).nullable() })]);
+
+function toLocation({ lat, lng }: Coordinates) {
+  return { lat, lon: lng, search_cutoff: MAX_ROAD_DISTANCE_M };
+}
+
+export async function loadRoadRouter(regionDirectory: string) {
+  const config = createValhallaConfig(regionDirectory);
+  // Without its tiles, Valhalla starts and reports every point as far from a road.
+  await access(config.mjolnir.tile_dir);
+  const { Actor } = await import('@valhallajs/valhallajs');
+  const actor = new Actor(config);
+
+  async function isNearRoad(point: Coordinates): Promise<boolean> {
+    const response = await actor.locate({ ...COSTING, locations: [toLocation(point)] });
+    return Boolean(locateResponseSchema.parse(response)[0].edges?.length);
+  }
+
+  async function getRoute(from: Coordinates, to: Coordinates): Promise<Route> {
+    try {
+      const locations = [from, to].map(toLocation);
+      const response = await actor.route({ ...COSTING, locations, directions_type: 'none' });
+      const { summary, legs } = routeResponseSchema.parse(response).trip;
+      return {
+        distanceKm: summary.length,
+        durationMin: summary.time / 60,
+        polyline: legs[0].shape,
+      };
+    } catch (error) {
+      const code = valhallaErrorSchema.safeParse(error).data?.code ?? 0;
+      if (code !== NO_NEARBY_ROAD_CODE && !NO_ROUTE_CODES.includes(code)) throw error;
+      if (!(await isNearRoad(from))) throw new ApiError('pickupOffRoad');
+      if (!(await isNearRoad(to))) throw new ApiError('destinationOffRoad');
+      throw new ApiError('routeUnavailable');
+    }
+  }
+
+  return { getRoute };
+}

@@ -1,0 +1,13 @@
+import path from 'node:path';
+
+import { TILE_DIRECTORY_NAME } from './region-files';
+import defaults from './valhalla-defaults.json';
+
+/**
+ * The defaults are the output of `valhalla build_config`, reduced to car routing. They are
+ * committed because that command needs Python.
+ */
+export function createValhallaConfig(regionDirectory: string) {
+  const tileDirectory = path.resolve(regionDirectory, TILE_DIRECTORY_NAME);
+  return { ...defaults, mjolnir: { ...defaults.mjolnir, tile_dir: tileDirectory } };
+}

@@ -1,0 +1,27 @@
+import type { AddressEntry } from './region-files';
+
+/** English phrases that find a venue by its kind, whatever language its name is in. */
+export const VENUE_KEYWORDS: Partial<Record<AddressEntry['kind'], string[]>> = {
+  airport: ['airport', 'airport terminal'],
+  station: ['station', 'train station', 'railway station', 'metro station', 'subway station'],
+  busStation: ['bus station', 'coach station'],
+  school: ['school'],
+  nursery: ['nursery', 'kindergarten', 'preschool', 'daycare'],
+  university: ['university', 'college'],
+  hospital: ['hospital'],
+  doctor: ['doctor', 'clinic'],
+  pharmacy: ['pharmacy', 'chemist', 'drugstore'],
+  mall: ['mall', 'shopping centre', 'shopping center', 'shopping mall'],
+  supermarket: ['supermarket', 'groceries', 'grocery store'],
+  restaurant: ['restaurant'],
+  cafe: ['cafe', 'coffee'],
+  hotel: ['hotel'],
+  park: ['park'],
+  sports: ['sports', 'gym'],
+  worship: ['place of worship'],
+  library: ['library'],
+  cinema: ['cinema', 'movies'],
+  museum: ['museum'],
+  bank: ['bank'],
+  fuel: ['fuel', 'petrol station', 'gas station'],
+};
