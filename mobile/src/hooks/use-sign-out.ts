@@ -4,6 +4,11 @@ import { useServices } from '../contexts/services-context';
 
 /** Works offline too. The user's data leaves the phone when Auth reports the change. */
 export function useSignOut() {
-  const { auth } = useServices();
-  return useMutation({ mutationFn: () => auth.signOut() });
+  const { auth, location } = useServices();
+  return useMutation({
+    async mutationFn() {
+      await location.stopSharing();
+      await auth.signOut();
+    },
+  });
 }

@@ -8,6 +8,8 @@ import type { DateTimePickerProps } from './date-time-picker';
 import type { DocumentStore } from './document-store';
 import type { KeyValueStorage } from './key-value-storage';
 import type { LinkService } from './link-service';
+import type { LocationService } from './location/location-service';
+import type { MapService } from './map/map-service';
 import type { SharingService } from './sharing-service';
 
 /** What the app needs from Firebase and the API. */
@@ -25,8 +27,12 @@ export interface DeviceServices {
   createId: () => string;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   links: LinkService;
+  map: MapService;
   sharing: SharingService;
   storage: KeyValueStorage;
 }
 
-export type AppServices = BackendServices & DeviceServices;
+export interface AppServices extends BackendServices, DeviceServices {
+  /** Built from the backend services, because it writes pings. */
+  location: LocationService;
+}

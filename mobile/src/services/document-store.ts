@@ -25,6 +25,11 @@ export interface Observer<Value> {
   onError(error: Error): void;
 }
 
+export interface WatchOptions {
+  /** Reports this phone's own write only once the server has stored and timestamped it. */
+  skipsPendingWrites?: boolean;
+}
+
 /** In a top-level field of a write, stores the server's time, which is read back in epoch ms. */
 export const SERVER_TIME = Symbol('SERVER_TIME');
 
@@ -43,6 +48,7 @@ export interface DocumentStore {
     collection: Name,
     id: string,
     observer: Observer<DocumentOf<Name> | null>,
+    options?: WatchOptions,
   ): () => void;
   watchQuery<Name extends CollectionName>(
     spec: QuerySpec<Name>,

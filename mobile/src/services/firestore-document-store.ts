@@ -46,12 +46,13 @@ function decodeDocument<Name extends CollectionName>(snapshot: QueryDocumentSnap
  */
 export function createFirestoreDocumentStore(firestore: Firestore): DocumentStore {
   return {
-    watchDocument: (name, id, { onValue, onError }) =>
+    watchDocument: (name, id, { onValue, onError }, options) =>
       onSnapshot(
         doc(firestore, name, id),
         LISTEN_OPTIONS,
         (snapshot) => {
           if (snapshot.metadata.fromCache) return;
+          if (options?.skipsPendingWrites && snapshot.metadata.hasPendingWrites) return;
           onValue(snapshot.exists() ? decodeDocument<typeof name>(snapshot) : null);
         },
         onError,

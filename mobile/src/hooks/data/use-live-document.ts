@@ -3,6 +3,7 @@ import {
   isPermissionDenied,
   type CollectionName,
   type DocumentOf,
+  type WatchOptions,
 } from '../../services/document-store';
 import { useListener, type LiveResult } from './use-listener';
 
@@ -13,12 +14,13 @@ import { useListener, type LiveResult } from './use-listener';
 export function useLiveDocument<Name extends CollectionName>(
   collection: Name,
   id: string | null,
+  options?: WatchOptions,
 ): LiveResult<DocumentOf<Name> | null> {
   const { store } = useServices();
 
   const result = useListener<DocumentOf<Name> | null>(
     ['document', collection, id],
-    id === null ? null : (observer) => store.watchDocument(collection, id, observer),
+    id === null ? null : (observer) => store.watchDocument(collection, id, observer, options),
   );
   return isPermissionDenied(result.error) ? { ...result, data: null, error: null } : result;
 }
