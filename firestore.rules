@@ -134,6 +134,23 @@ service cloud.firestore {
 
     // Payments and ratings
 
+    match /paymentAccounts/{userId} {
+      allow get: if isSelf(userId);
+    }
+
+    match /walletTotals/{userId} {
+      allow get: if isSelf(userId);
+    }
+
+    match /transactions/{rideId} {
+      allow read: if isPartyTo(resource.data);
+    }
+
+    match /ratings/{ratingId} {
+      allow read: if isMemberOf(resource.data.communityId)
+        && (isSelf(resource.data.fromId) || resource.data.isPublished == true);
+    }
+
     // Chat and notifications
 
     match /notifications/{notificationId} {

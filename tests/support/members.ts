@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createDefaultPricing } from '@liftgate/domain/fare';
 
 import { SAMPLE_WAYPOINTS } from '../../dev/fakes/server/sample-waypoints';
+import { TEST_CARDS } from '../../dev/fakes/server/test-cards';
 
 export const COMMUNITY_ID = 'linden-park';
 export const VEHICLE = {
@@ -11,6 +12,11 @@ export const VEHICLE = {
   colour: 'Blue',
   plate: 'NB JK 482',
   seats: 5,
+};
+export const PAYOUT_ACCOUNT = {
+  method: 'bank',
+  holderName: 'Jonas Keller',
+  accountDetails: 'DE89 3704 0044 0532 0130 00',
 };
 
 export async function createCommunity(backend, overrides = {}) {
@@ -82,8 +88,12 @@ export async function createMember(backend, overrides = {}) {
 }
 
 /** Creates a member who can request rides. */
-export function createRider(backend, overrides = {}) {
-  return createMember(backend, overrides);
+export async function createRider(backend, { card = TEST_CARDS.visa, ...overrides } = {}) {
+  const rider = await createMember(backend, overrides);
+  await backend.database.doc(`paymentAccounts/${rider.id}`).set({
+    card: { providerRef: card.token, brand: card.brand, lastFourDigits: card.lastFourDigits },
+  });
+  return rider;
 }
 
 /** Creates a member who can offer to drive. */
@@ -94,5 +104,6 @@ export async function createDriver(backend, { seats = VEHICLE.seats, ...override
     ...overrides,
   });
   await backend.database.doc(`vehicles/${driver.id}`).set({ ...VEHICLE, seats });
+  await backend.database.doc(`paymentAccounts/${driver.id}`).set({ payoutAccount: PAYOUT_ACCOUNT });
   return driver;
 }

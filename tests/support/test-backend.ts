@@ -9,13 +9,14 @@ import { onTestFinished } from 'vitest';
 
 import { createFakeClock } from '../../dev/fakes/server/fake-clock';
 import { createFakeMailService } from '../../dev/fakes/server/fake-mail-service';
+import { createFakePaymentService } from '../../dev/fakes/server/fake-payment-service';
 import { createFakeRoutingService } from '../../dev/fakes/server/fake-routing-service';
 
 /** Monday, 07:00 in Berlin. */
 export const START_TIME = Date.parse('2027-02-01T06:00:00Z');
 
 /** Creates the server's services on an empty emulator project that ends with the current test. */
-export function createTestBackend() {
+export function createTestBackend(serviceOverrides = {}) {
   const emulatorHost = process.env.FIRESTORE_EMULATOR_HOST;
   if (!emulatorHost) throw new Error('FIRESTORE_EMULATOR_HOST is not set: run `npm test`');
 
@@ -28,7 +29,9 @@ export function createTestBackend() {
     clock: createFakeClock(START_TIME),
     routing: createFakeRoutingService(),
     mail: createFakeMailService(),
+    payments: createFakePaymentService(),
     config: { signingSecret: 'test-signing-secret-of-32-characters', passkeys: null },
+    ...serviceOverrides,
   };
 
   onTestFinished(async () => {

@@ -1,5 +1,7 @@
 import type { Community, Membership } from './community';
 import type { Notification } from './notification';
+import type { PaymentAccount, RideTransaction, WalletTotals } from './payment';
+import type { Rating } from './rating';
 import type { Offer, OpenRequest, Ping, Ride } from './ride';
 import type { KarmaEvent, User, UserDetails, Vehicle } from './user';
 
@@ -15,5 +17,9 @@ export interface DocumentsByCollection {
   openRequests: OpenRequest;
   offers: Offer;
   pings: Ping;
+  paymentAccounts: PaymentAccount;
+  transactions: RideTransaction;
+  walletTotals: WalletTotals;
+  ratings: Rating;
   notifications: Notification;
 }

@@ -2,10 +2,12 @@ import type { DocumentsByCollection } from '@liftgate/domain/documents/collectio
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
 import type { SignInCode } from '../modules/auth/sign-in-code';
+import type { PaymentTask } from '../modules/payments/payment-task';
 import type { RateLimitWindow } from '../modules/rate-limits/consume-rate-limit';
 
 /** Adds the collections that only the server can read. */
 export interface ServerDocuments extends DocumentsByCollection {
+  paymentTasks: PaymentTask;
   rateLimits: RateLimitWindow;
   signInCodes: SignInCode;
 }

@@ -3,6 +3,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Database } from '../database/database';
 import type { Clock } from './clock';
 import type { MailService } from './mail/mail-service';
+import type { PaymentService } from './payments/payment-service';
 import type { RoutingService } from './routing/routing-service';
 
 export interface ServerConfig {
@@ -25,5 +26,6 @@ export interface Services {
   clock: Clock;
   routing: RoutingService;
   mail: MailService;
+  payments: PaymentService;
   config: ServerConfig;
 }

@@ -1,0 +1,26 @@
+import { DateTime } from 'luxon';
+
+import type { PaymentAccount, PaymentMode, RideTransaction } from './documents/payment';
+import { DAY_MS, type EpochMs } from './time';
+
+export const CHARGE_RETRY_DELAY_MS = DAY_MS;
+
+/** Returns the calendar month of `time` in `timeZone`, as `YYYY-MM`. */
+export function getLocalMonth(time: EpochMs, timeZone: string): string {
+  return DateTime.fromMillis(time, { zone: timeZone, locale: 'en' }).toFormat('yyyy-MM');
+}
+
+export function isCardMissing(account: PaymentAccount | null, mode: PaymentMode): boolean {
+  return mode === 'card' && !account?.card;
+}
+
+/** A processor cannot pay out in cash, so card mode needs a bank account. */
+export function canReceivePayouts(account: PaymentAccount | null, mode: PaymentMode): boolean {
+  const method = account?.payoutAccount?.method;
+  return method === 'bank' || (method === 'cash' && mode === 'direct');
+}
+
+/** The automatic retry has failed too, so the rider must pay before requesting another ride. */
+export function isOverdue({ status, retryAt }: RideTransaction): boolean {
+  return status === 'failed' && retryAt === null;
+}

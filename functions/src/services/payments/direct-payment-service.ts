@@ -1,0 +1,14 @@
+import { ApiError } from '../../api/api-error';
+import type { PaymentService } from './payment-service';
+
+function refuseCardOperation(): Promise<never> {
+  return Promise.reject(new ApiError('cardsNotAccepted'));
+}
+
+/** For a deployment with no processor. It moves no money, so it never reports that it did. */
+export const directPaymentService: PaymentService = {
+  mode: 'direct',
+  saveCard: refuseCardOperation,
+  chargeCard: refuseCardOperation,
+  refundCharge: refuseCardOperation,
+};
