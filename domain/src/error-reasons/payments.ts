@@ -7,6 +7,7 @@ export const PAYMENT_ERROR_CODES = {
   cardInUse: 'PRECONDITION_FAILED',
   cardDeclined: 'PAYMENT_REQUIRED',
   bankAccountRequired: 'BAD_REQUEST',
+  paymentActionForbidden: 'FORBIDDEN',
   paymentStatusChanged: 'CONFLICT',
   rideNotCompleted: 'PRECONDITION_FAILED',
   ratingClosed: 'PRECONDITION_FAILED',

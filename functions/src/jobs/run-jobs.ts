@@ -2,6 +2,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { deleteExpiredSignInCodes } from '../modules/auth/delete-expired-sign-in-codes';
 import { runDuePaymentTasks } from '../modules/payments/run-due-payment-tasks';
+import { publishDueRatings } from '../modules/ratings/publish-due-ratings';
 import { deleteExpiredRateLimits } from '../modules/rate-limits/delete-expired-rate-limits';
 import { describeError } from '../services/describe-error';
 import type { Services } from '../services/services';
@@ -9,6 +10,7 @@ import type { Services } from '../services/services';
 /** Each job is idempotent, because runs can overlap. */
 const JOBS: Record<string, (services: Services) => Promise<void>> = {
   runDuePaymentTasks,
+  publishDueRatings,
   deleteExpiredRateLimits,
   deleteExpiredSignInCodes,
 };

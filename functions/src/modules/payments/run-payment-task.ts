@@ -1,19 +1,12 @@
 import type { RideTransaction } from '@liftgate/domain/documents/payment';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { readDocument, requireData } from '../../database/read-documents';
+import { readDocument } from '../../database/read-documents';
 import type { ChargeRequest, RefundRequest } from '../../services/payments/payment-service';
 import type { Services } from '../../services/services';
 import { createChargeRequest, PAYMENT_LEASE_MS, type PaymentTask } from './payment-task';
+import { readPayment } from './read-payment';
 import { recordDecline, recordPayment, recordRefund } from './record-outcome';
-
-export async function readPayment(
-  transaction: Transaction,
-  { database }: Services,
-  transactionId: string,
-): Promise<RideTransaction> {
-  return requireData(await transaction.get(database.collection('transactions').doc(transactionId)));
-}
 
 /** Takes the lease on the task if it is due. A charge with no card to use counts as a decline. */
 function claimTask(services: Services, transactionId: string): Promise<PaymentTask | null> {

@@ -1,3 +1,10 @@
-import { createRouter } from '../../api/trpc';
+import { rateRideSchema } from '@liftgate/domain/rating-rules';
 
-export const ratingsRouter = createRouter({});
+import { createRouter, memberProcedure } from '../../api/trpc';
+import { rateRide } from './rate-ride';
+
+export const ratingsRouter = createRouter({
+  rateRide: memberProcedure
+    .input(rateRideSchema)
+    .mutation(({ ctx, input }) => rateRide(ctx, input)),
+});

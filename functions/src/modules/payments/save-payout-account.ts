@@ -1,0 +1,37 @@
+import type { PayoutAccount } from '@liftgate/domain/documents/payment';
+import { canReceivePayouts } from '@liftgate/domain/payment-rules';
+
+import { ApiError } from '../../api/api-error';
+import type { MemberContext } from '../../api/trpc';
+import { requireActiveMember } from '../memberships/require-membership';
+
+const MAX_UPDATED_PAYMENTS = 200;
+
+/** Also updates the instructions on pending direct payments, so that nobody pays a closed account. */
+export async function savePayoutAccount(
+  context: MemberContext,
+  payoutAccount: PayoutAccount,
+): Promise<void> {
+  const { services, userId } = context;
+  const { database, payments } = services;
+  if (!canReceivePayouts({ payoutAccount }, payments.mode)) {
+    throw new ApiError('bankAccountRequired');
+  }
+
+  await database.runTransaction(async (transaction) => {
+    await requireActiveMember(transaction, services, context);
+    const pendingPayments = await transaction.get(
+      database
+        .collection('transactions')
+        .where('driverId', '==', userId)
+        .where('status', '==', 'pending')
+        .where('mode', '==', 'direct')
+        .limit(MAX_UPDATED_PAYMENTS),
+    );
+    const reference = database.collection('paymentAccounts').doc(userId);
+    transaction.set(reference, { payoutAccount }, { mergeFields: ['payoutAccount'] });
+    for (const { ref } of pendingPayments.docs) {
+      transaction.update(ref, { instructions: payoutAccount });
+    }
+  });
+}
