@@ -4,6 +4,7 @@ export const ACCOUNT_ERROR_CODES = {
   mailUnavailable: 'SERVICE_UNAVAILABLE',
   passkeysUnavailable: 'PRECONDITION_FAILED',
   passkeyRejected: 'UNAUTHORIZED',
+  passkeyUnknown: 'UNAUTHORIZED',
   tooManyPasskeys: 'PRECONDITION_FAILED',
   homeOutsideCommunity: 'BAD_REQUEST',
   photoInvalid: 'BAD_REQUEST',

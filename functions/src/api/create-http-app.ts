@@ -3,6 +3,7 @@ import express, { type Express, type Request } from 'express';
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import * as logger from 'firebase-functions/logger';
 
+import { createAssociationFileRouter } from '../modules/passkeys/association-files';
 import { describeError } from '../services/describe-error';
 import type { Services } from '../services/services';
 import { apiRouter } from './router';
@@ -61,5 +62,6 @@ export function createHttpApp(services: Services): Express {
       },
     }),
   );
+  app.use('/.well-known', createAssociationFileRouter(services.config));
   return app;
 }

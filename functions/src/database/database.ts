@@ -3,11 +3,13 @@ import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
 import type { SignInCode } from '../modules/auth/sign-in-code';
 import type { PaymentTask } from '../modules/payments/payment-task';
+import type { Passkey } from '../modules/passkeys/passkey';
 import type { RateLimitWindow } from '../modules/rate-limits/consume-rate-limit';
 
 /** Adds the collections that only the server can read. */
 export interface ServerDocuments extends DocumentsByCollection {
   paymentTasks: PaymentTask;
+  passkeys: Passkey;
   rateLimits: RateLimitWindow;
   signInCodes: SignInCode;
 }
