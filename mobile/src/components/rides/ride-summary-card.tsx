@@ -1,0 +1,62 @@
+import type { Ride } from '@liftgate/domain/documents/ride';
+import type { Waypoint } from '@liftgate/domain/geography';
+import { getOtherPartyId } from '@liftgate/domain/ride-rules';
+import { useTranslation } from 'react-i18next';
+
+import { useUserDetails, useUserId } from '../../contexts/session-context';
+import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
+import { useMemberName } from '../../hooks/use-member-name';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { formatMoney } from '../../utils/format-number';
+import { joinDetails } from '../../utils/format-text';
+import { PressableCard } from '../shared/card';
+import { DetailLine } from '../shared/detail-line';
+import { RouteEndpoints } from '../shared/route-endpoints';
+import { Row, Stack } from '../shared/stack';
+import { Text } from '../shared/text';
+import { getRideStatusLabel, RideStatusBadge } from './ride-status-badge';
+
+/** One of the user's own rides, as rider or driver. It opens Ride detail. */
+export function RideSummaryCard({ ride }: { ride: Ride }) {
+  const { t } = useTranslation(['rides', 'common']);
+  const navigation = useAppNavigation();
+  const userId = useUserId();
+  const { home } = useUserDetails();
+  const formatRideTime = useRideTimeFormatter();
+  const name = useMemberName(getOtherPartyId(ride, userId));
+  const isDriver = ride.driverId === userId;
+
+  const getAddress = ({ address }: Waypoint) =>
+    !isDriver && address === home?.address ? t('summary.home') : address;
+  const time = formatRideTime(ride.scheduledAt);
+  const pickup = getAddress(ride.pickup);
+  const destination = getAddress(ride.destination);
+  const details = joinDetails(
+    name && t(isDriver ? 'summary.drivingRider' : 'summary.withDriver', { name }),
+    ride.seriesId && t('summary.repeats'),
+    t('common:seats', { count: ride.seats }),
+    formatMoney(ride.contributionMinor, ride.currency),
+  );
+
+  return (
+    <PressableCard
+      label={t('summary.label', {
+        time,
+        status: getRideStatusLabel(ride),
+        pickup,
+        destination,
+        details,
+      })}
+      onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
+    >
+      <Stack gap="sm">
+        <Row gap="xs" justify="space-between" wrap>
+          <Text variant="button">{time}</Text>
+          <RideStatusBadge ride={ride} />
+        </Row>
+        <RouteEndpoints pickup={pickup} destination={destination} numberOfLines={1} />
+        <DetailLine icon={isDriver ? 'car-outline' : 'person-outline'} text={details} />
+      </Stack>
+    </PressableCard>
+  );
+}
