@@ -1,0 +1,28 @@
+import type { Waypoint } from '@liftgate/domain/geography';
+
+import { useCommunity, useUserId } from '../../contexts/session-context';
+import { isSameAddress } from '../../utils/is-same-address';
+import { useLiveQuery } from '../data/use-live-query';
+
+const RECENT_RIDE_COUNT = 20;
+
+/** The distinct destinations of the member's latest requests, newest first. */
+export function useRecentDestinations(): Waypoint[] {
+  const userId = useUserId();
+  const community = useCommunity();
+  const { data: rides = [] } = useLiveQuery({
+    collection: 'rides',
+    where: [
+      ['communityId', '==', community.id],
+      ['partyIds', 'array-contains', userId],
+      ['riderId', '==', userId],
+    ],
+    orderBy: [['createdAt', 'desc']],
+    limit: RECENT_RIDE_COUNT,
+  });
+  const destinations = rides.map(({ destination }) => destination);
+  return destinations.filter(
+    (destination, index) =>
+      destinations.findIndex((other) => isSameAddress(destination, other)) === index,
+  );
+}
