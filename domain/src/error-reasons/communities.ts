@@ -1,3 +1,18 @@
 export const COMMUNITY_ERROR_CODES = {
   inviteCodeUnknown: 'NOT_FOUND',
+  alreadyInCommunity: 'CONFLICT',
+  suspendedFromCommunity: 'FORBIDDEN',
+  gateOutsideCountry: 'BAD_REQUEST',
+  phoneInvalid: 'BAD_REQUEST',
+  applicationChanged: 'CONFLICT',
+  memberChanged: 'CONFLICT',
+  lastAdmin: 'PRECONDITION_FAILED',
+  communityHasMembers: 'PRECONDITION_FAILED',
+  leaveBlockedByRide: 'PRECONDITION_FAILED',
+  leaveBlockedByPayment: 'PRECONDITION_FAILED',
+  documentEmpty: 'BAD_REQUEST',
+  documentTooLarge: 'PAYLOAD_TOO_LARGE',
+  documentTypeUnsupported: 'UNSUPPORTED_MEDIA_TYPE',
+  documentIncomplete: 'PRECONDITION_FAILED',
+  documentUnavailable: 'NOT_FOUND',
 } as const;

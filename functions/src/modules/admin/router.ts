@@ -1,3 +1,38 @@
-import { createRouter } from '../../api/trpc';
+import {
+  applicationReferenceSchema,
+  communitySettingsSchema,
+  inviteCodeRotationSchema,
+  memberReferenceSchema,
+  rejectionSchema,
+} from '@liftgate/domain/community-inputs';
 
-export const adminRouter = createRouter({});
+import { adminProcedure, createRouter } from '../../api/trpc';
+import { changeRole } from './change-role';
+import { decideApplication } from './decide-application';
+import { rotateInviteCode } from './rotate-invite-code';
+import { updateSettings } from './update-settings';
+
+export const adminRouter = createRouter({
+  approveApplication: adminProcedure
+    .input(applicationReferenceSchema)
+    .mutation(({ ctx, input }) =>
+      decideApplication(ctx, input, { status: 'approved', rejectReason: null }),
+    ),
+  rejectApplication: adminProcedure
+    .input(rejectionSchema)
+    .mutation(({ ctx, input }) =>
+      decideApplication(ctx, input, { status: 'rejected', rejectReason: input.reason }),
+    ),
+  promoteMember: adminProcedure
+    .input(memberReferenceSchema)
+    .mutation(({ ctx, input }) => changeRole(ctx, input.userId, 'admin')),
+  demoteMember: adminProcedure
+    .input(memberReferenceSchema)
+    .mutation(({ ctx, input }) => changeRole(ctx, input.userId, 'member')),
+  updateSettings: adminProcedure
+    .input(communitySettingsSchema.partial())
+    .mutation(({ ctx, input }) => updateSettings(ctx, input)),
+  rotateInviteCode: adminProcedure
+    .input(inviteCodeRotationSchema)
+    .mutation(({ ctx, input }) => rotateInviteCode(ctx, input.currentCode)),
+});

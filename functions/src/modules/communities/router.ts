@@ -1,3 +1,28 @@
-import { createRouter } from '../../api/trpc';
+import {
+  applicationSchema,
+  communityCreationSchema,
+  invitationSchema,
+} from '@liftgate/domain/community-inputs';
+import { coordinatesSchema } from '@liftgate/domain/geography';
 
-export const communitiesRouter = createRouter({});
+import { createRouter, userProcedure } from '../../api/trpc';
+import { createCommunity } from './create-community';
+import { getGateLocale, listCurrencies } from './gate-locale';
+import { getCommunityPreview } from './get-community-preview';
+import { submitApplication } from './submit-application';
+import { withdrawApplication } from './withdraw-application';
+
+export const communitiesRouter = createRouter({
+  listCurrencies: userProcedure.query(() => listCurrencies()),
+  getGateLocale: userProcedure.input(coordinatesSchema).query(({ input }) => getGateLocale(input)),
+  createCommunity: userProcedure
+    .input(communityCreationSchema)
+    .mutation(({ ctx, input }) => createCommunity(ctx, input)),
+  getCommunityPreview: userProcedure
+    .input(invitationSchema)
+    .query(({ ctx, input }) => getCommunityPreview(ctx, input.inviteCode)),
+  submitApplication: userProcedure
+    .input(applicationSchema)
+    .mutation(({ ctx, input }) => submitApplication(ctx, input)),
+  withdrawApplication: userProcedure.mutation(({ ctx }) => withdrawApplication(ctx)),
+});

@@ -1,0 +1,31 @@
+import type { Membership } from '@liftgate/domain/documents/community';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { ApiError } from '../../api/api-error';
+import type { MemberContext } from '../../api/trpc';
+import { readDocument } from '../../database/read-documents';
+import { requireActiveMember } from '../memberships/require-membership';
+
+/** Checks the caller's role again inside the transaction: two admins can demote each other. */
+export function runAdminTransaction<Result>(
+  context: MemberContext,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return context.services.database.runTransaction(async (transaction) => {
+    const { role } = await requireActiveMember(transaction, context.services, context);
+    if (role !== 'admin') throw new ApiError('notAdmin');
+    return operation(transaction);
+  });
+}
+
+/** Reads the membership of `userId`. One in another community is reported as not found. */
+export async function readCommunityMembership(
+  transaction: Transaction,
+  { services, communityId }: MemberContext,
+  userId: string,
+): Promise<Membership> {
+  const reference = services.database.collection('memberships').doc(userId);
+  const membership = await readDocument(transaction, reference);
+  if (membership?.communityId !== communityId) throw new ApiError('notFound');
+  return membership;
+}

@@ -1,0 +1,46 @@
+import type { Membership } from '@liftgate/domain/documents/community';
+
+import { iteratePages } from '../../database/iterate-pages';
+import { readDocument } from '../../database/read-documents';
+import { processDocuments } from '../../jobs/process-documents';
+import type { Services } from '../../services/services';
+import { prepareMembershipRemoval } from '../memberships/end-membership';
+import { writeNotification } from '../notifications/write-notification';
+
+/** `communityClosures/{communityId}`: exists until the closed community's records are gone. */
+export interface CommunityClosure {
+  communityId: string;
+}
+
+function dismissUser(services: Services, { userId, communityId }: Membership): Promise<void> {
+  return services.database.runTransaction(async (transaction) => {
+    const reference = services.database.collection('memberships').doc(userId);
+    const membership = await readDocument(transaction, reference);
+    if (membership?.communityId !== communityId || membership.status === 'left') return;
+    const removeMembership = await prepareMembershipRemoval(transaction, services, membership);
+    removeMembership();
+    writeNotification(transaction, services, { userId, type: 'communityClosed' });
+  });
+}
+
+async function finishClosure(services: Services, communityId: string): Promise<void> {
+  const { database } = services;
+  const memberships = database.collection('memberships').where('communityId', '==', communityId);
+  for await (const page of iteratePages(memberships)) {
+    for (const snapshot of page) await dismissUser(services, snapshot.data());
+  }
+  for (const name of ['auditEntries', 'suspensions'] as const) {
+    const records = database.collection(name).where('communityId', '==', communityId);
+    for await (const page of iteratePages(records)) {
+      await Promise.all(page.map((snapshot) => snapshot.ref.delete()));
+    }
+  }
+  await database.collection('communityClosures').doc(communityId).delete();
+}
+
+/** Ends the applications and suspensions of closed communities, and deletes their audit logs. */
+export function finishClosures(services: Services): Promise<void> {
+  return processDocuments(services.database.collection('communityClosures'), (snapshot) =>
+    finishClosure(services, snapshot.id),
+  );
+}

@@ -1,0 +1,88 @@
+import { type Membership, VERIFIED_STATUSES } from '@liftgate/domain/documents/community';
+import { createMemberSearchFields } from '@liftgate/domain/member-search';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+
+import { readDocument, readDocuments } from '../../database/read-documents';
+import type { Services } from '../../services/services';
+import { prepareDocumentExpiry } from '../identity-documents/document-lifecycle';
+import { requireAnotherAdmin } from './active-admins';
+
+export async function isSoleMember(
+  transaction: Transaction,
+  { database }: Services,
+  membership: Membership,
+): Promise<boolean> {
+  if (membership.status !== 'approved') return false;
+  const members = await readDocuments(
+    transaction,
+    database
+      .collection('memberships')
+      .where('communityId', '==', membership.communityId)
+      .where('status', '==', 'approved')
+      .limit(2),
+  );
+  return members.length === 1;
+}
+
+/** Returns the write that sets `membership` to `left` and blanks what admins could read of it. */
+export async function prepareMembershipRemoval(
+  transaction: Transaction,
+  services: Services,
+  { userId, idDocument }: Membership,
+): Promise<() => void> {
+  const { database, clock } = services;
+  const expireDocument = await prepareDocumentExpiry(
+    transaction,
+    services,
+    { ownerId: userId, summary: idDocument },
+    clock.getTime(),
+  );
+  return () => {
+    expireDocument();
+    transaction.update(database.collection('users').doc(userId), { communityId: null });
+    transaction.update(database.collection('memberships').doc(userId), {
+      status: 'left',
+      role: 'member',
+      isSuspensionPending: false,
+      suspensionReason: null,
+      name: '',
+      unit: '',
+      phone: '',
+      ...createMemberSearchFields('', ''),
+      idDocument: null,
+      rejectReason: null,
+    });
+  };
+}
+
+/**
+ * Returns the write that ends the membership of `userId`, if they have one. A sole member's
+ * departure closes the community; otherwise the last admin is refused with `lastAdmin`.
+ */
+export async function prepareMembershipEnd(
+  transaction: Transaction,
+  services: Services,
+  userId: string,
+): Promise<() => void> {
+  const { database } = services;
+  const membership = await readDocument(transaction, database.collection('memberships').doc(userId));
+  if (!membership || membership.status === 'left') return () => {};
+
+  const { communityId } = membership;
+  const communityReference = database.collection('communities').doc(communityId);
+  const isClosing = await isSoleMember(transaction, services, membership);
+  if (!isClosing) await requireAnotherAdmin(transaction, services, membership);
+  const isCommunityOpen = (await transaction.get(communityReference)).exists;
+  const removeMembership = await prepareMembershipRemoval(transaction, services, membership);
+
+  return () => {
+    removeMembership();
+    if (isClosing) {
+      transaction.delete(communityReference);
+      transaction.delete(database.collection('inviteCodes').doc(communityId));
+      transaction.set(database.collection('communityClosures').doc(communityId), { communityId });
+    } else if (isCommunityOpen && VERIFIED_STATUSES.includes(membership.status)) {
+      transaction.update(communityReference, { memberCount: FieldValue.increment(-1) });
+    }
+  };
+}
