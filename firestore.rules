@@ -98,6 +98,14 @@ service cloud.firestore {
       allow read: if isSelf(userId) || isAdminOf(resource.data.communityId);
     }
 
+    match /inviteCodes/{communityId} {
+      allow get: if isAdminOf(communityId);
+    }
+
+    match /auditEntries/{entryId} {
+      allow read: if isAdminOf(resource.data.communityId);
+    }
+
     // Rides
 
     match /openRequests/{rideId} {

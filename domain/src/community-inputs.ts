@@ -74,7 +74,10 @@ export const inviteCodeRotationSchema = z.strictObject({
   currentCode: z.string().max(MAX_INVITE_CODE_INPUT_LENGTH),
 });
 
-const fareConstantSchema = z.number().min(0, 'amountInvalid').max(MAX_FARE_CONSTANT, 'amountTooHigh');
+const fareConstantSchema = z
+  .number()
+  .min(0, 'amountInvalid')
+  .max(MAX_FARE_CONSTANT, 'amountTooHigh');
 
 export const communitySettingsSchema = z.strictObject({
   rulesText: createTextSchema(MAX_RULES_LENGTH),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createDefaultPricing } from '@liftgate/domain/fare';
+import { createMemberSearchFields } from '@liftgate/domain/member-search';
 
 import { SAMPLE_WAYPOINTS } from '../../dev/fakes/server/sample-waypoints';
 import { TEST_CARDS } from '../../dev/fakes/server/test-cards';
@@ -30,6 +31,7 @@ export async function createCommunity(backend, overrides = {}) {
     rulesText: 'Be on time.',
     pricing: createDefaultPricing('EUR'),
     maxAdvanceDays: 30,
+    memberCount: 0,
     createdBy: 'founder',
     createdAt: backend.clock.getTime(),
     ...overrides,
@@ -70,12 +72,20 @@ export async function createUser(backend, { name = 'Maya Okafor', communityId = 
 export async function createMember(backend, overrides = {}) {
   const membership = {
     communityId: COMMUNITY_ID,
+    community: { name: 'Linden Park', countryCode: 'DE', timeZone: 'Europe/Berlin' },
     role: 'member',
     status: 'approved',
     isSuspensionPending: false,
     name: 'Maya Okafor',
     unit: '14B',
     phone: '+491713920045',
+    suspensionReason: null,
+    idDocument: null,
+    submittedAt: backend.clock.getTime(),
+    isResubmission: false,
+    rejectReason: null,
+    reviewedBy: null,
+    reviewedAt: null,
     ...overrides,
   };
   const isVisible = ['approved', 'suspended'].includes(membership.status);
@@ -83,7 +93,13 @@ export async function createMember(backend, overrides = {}) {
     name: membership.name,
     communityId: isVisible ? membership.communityId : null,
   });
-  await backend.database.doc(`memberships/${user.id}`).set({ ...membership, userId: user.id });
+  await backend.database
+    .doc(`memberships/${user.id}`)
+    .set({
+      ...membership,
+      ...createMemberSearchFields(membership.name, membership.unit),
+      userId: user.id,
+    });
   return user;
 }
 

@@ -36,6 +36,7 @@ export type NotificationType =
   | 'applicationRejected'
   | 'membershipSuspended'
   | 'membershipReinstated'
+  | 'communityClosed'
   | 'promotedToAdmin'
   | 'demotedToMember'
   | 'memberRenamed';

@@ -3,6 +3,7 @@ import express, { type Express, type Request } from 'express';
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import * as logger from 'firebase-functions/logger';
 
+import { createDocumentRoutes } from '../modules/identity-documents/document-routes';
 import { createAssociationFileRouter } from '../modules/passkeys/association-files';
 import { describeError } from '../services/describe-error';
 import type { Services } from '../services/services';
@@ -45,6 +46,7 @@ export function createHttpApp(services: Services): Express {
     });
     next();
   });
+  app.use(createDocumentRoutes(services));
   app.use(
     '/trpc',
     createExpressMiddleware({

@@ -3,6 +3,7 @@ import { addressesRouter } from '../modules/addresses/router';
 import { adminRouter } from '../modules/admin/router';
 import { authRouter } from '../modules/auth/router';
 import { communitiesRouter } from '../modules/communities/router';
+import { identityDocumentsRouter } from '../modules/identity-documents/router';
 import { notificationsRouter } from '../modules/notifications/router';
 import { offersRouter } from '../modules/offers/router';
 import { passkeysRouter } from '../modules/passkeys/router';
@@ -19,6 +20,7 @@ export const apiRouter = createRouter({
   admin: adminRouter,
   auth: authRouter,
   communities: communitiesRouter,
+  identityDocuments: identityDocumentsRouter,
   notifications: notificationsRouter,
   offers: offersRouter,
   passkeys: passkeysRouter,

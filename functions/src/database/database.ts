@@ -1,13 +1,26 @@
 import type { DocumentsByCollection } from '@liftgate/domain/documents/collections';
+import type { AuditEntry, InviteCode } from '@liftgate/domain/documents/community';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
 import type { SignInCode } from '../modules/auth/sign-in-code';
+import type { CommunityClosure } from '../modules/communities/finish-closures';
+import type {
+  IdentityDocument,
+  IdentityDocumentChunk,
+} from '../modules/identity-documents/identity-document-store';
+import type { SuspensionRecord } from '../modules/memberships/suspension-records';
 import type { PaymentTask } from '../modules/payments/payment-task';
 import type { Passkey } from '../modules/passkeys/passkey';
 import type { RateLimitWindow } from '../modules/rate-limits/consume-rate-limit';
 
 /** Adds the collections that only the server can read. */
 export interface ServerDocuments extends DocumentsByCollection {
+  auditEntries: AuditEntry;
+  inviteCodes: InviteCode;
+  communityClosures: CommunityClosure;
+  identityDocumentChunks: IdentityDocumentChunk;
+  identityDocuments: IdentityDocument;
+  suspensions: SuspensionRecord;
   paymentTasks: PaymentTask;
   passkeys: Passkey;
   rateLimits: RateLimitWindow;

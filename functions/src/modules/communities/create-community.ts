@@ -67,7 +67,10 @@ export async function createCommunity(
   const communityId = community.id;
 
   const result = await database.runTransaction(async (transaction) => {
-    const previous = await readDocument(transaction, database.collection('memberships').doc(userId));
+    const previous = await readDocument(
+      transaction,
+      database.collection('memberships').doc(userId),
+    );
     const earlierResult = await findEarlierResult(transaction, context, previous, community.name);
     if (earlierResult) return earlierResult;
     requireNoCurrentMembership(previous);

@@ -28,7 +28,10 @@ export async function submitApplication(
   const communityId = await requireInvitedCommunityId(context, input.inviteCode);
 
   const { submittedAt } = await database.runTransaction(async (transaction) => {
-    const previous = await readDocument(transaction, database.collection('memberships').doc(userId));
+    const previous = await readDocument(
+      transaction,
+      database.collection('memberships').doc(userId),
+    );
     const isRetry =
       previous?.status === 'pending' &&
       previous.communityId === communityId &&

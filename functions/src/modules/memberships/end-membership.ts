@@ -65,7 +65,10 @@ export async function prepareMembershipEnd(
   userId: string,
 ): Promise<() => void> {
   const { database } = services;
-  const membership = await readDocument(transaction, database.collection('memberships').doc(userId));
+  const membership = await readDocument(
+    transaction,
+    database.collection('memberships').doc(userId),
+  );
   if (!membership || membership.status === 'left') return () => {};
 
   const { communityId } = membership;
