@@ -1,9 +1,13 @@
 import type { Ride } from './documents/ride';
 import { calculateHalfContribution } from './fare';
+import type { RideStatus } from './ride-status';
 import { DAY_MS, type EpochMs, HOUR_MS, MINUTE_MS } from './time';
 
 export const MIN_RIDE_SEATS = 1;
 export const MAX_RIDE_SEATS = 6;
+export const MAX_RIDE_NOTE_LENGTH = 200;
+export const MAX_REQUESTS_PER_HOUR = 30;
+export const MAX_OFFERS_PER_HOUR = 60;
 
 export const REQUEST_EXPIRY_MS = 15 * MINUTE_MS;
 export const START_DRIVING_WINDOW_MS = 30 * MINUTE_MS;
@@ -16,6 +20,22 @@ export const TRIP_REMINDER_DELAY_MS = 30 * MINUTE_MS;
 export const TRIP_TIMEOUT_MS = 3 * HOUR_MS;
 /** Chat, phone numbers and the last ping outlast a ride by this long. */
 export const CONTACT_RETENTION_MS = DAY_MS;
+
+const STATUS_AFTER_DEADLINE: Partial<Record<RideStatus, RideStatus>> = {
+  open: 'expired',
+  matched: 'cancelled',
+  driverArriving: 'cancelled',
+  inProgress: 'completed',
+};
+
+/** Returns the ride's status at `now`, whether or not the job has applied its deadline yet. */
+export function getEffectiveStatus(
+  ride: Pick<Ride, 'status' | 'deadlineAt'>,
+  now: EpochMs,
+): RideStatus {
+  const isPastDeadline = ride.deadlineAt !== null && now >= ride.deadlineAt;
+  return isPastDeadline ? (STATUS_AFTER_DEADLINE[ride.status] ?? ride.status) : ride.status;
+}
 
 export function getFreeSeatCount(vehicle: { seats: number }): number {
   return vehicle.seats - 1;

@@ -2,7 +2,7 @@ import type { Community, Membership } from './community';
 import type { Notification } from './notification';
 import type { PaymentAccount, RideTransaction, WalletTotals } from './payment';
 import type { Rating } from './rating';
-import type { Offer, OpenRequest, Ping, Ride } from './ride';
+import type { Offer, OpenRequest, Ping, Ride, TrustedDriver } from './ride';
 import type { KarmaEvent, User, UserDetails, Vehicle } from './user';
 
 /** The collections that the app can read. `firestore.rules` says who can read each. */
@@ -16,6 +16,7 @@ export interface DocumentsByCollection {
   rides: Ride;
   openRequests: OpenRequest;
   offers: Offer;
+  trustedDrivers: TrustedDriver;
   pings: Ping;
   paymentAccounts: PaymentAccount;
   transactions: RideTransaction;

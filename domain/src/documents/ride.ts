@@ -14,7 +14,12 @@ export const PARTY_CANCELLATION_REASONS = [
 ] as const;
 
 export type CancellationReason =
-  (typeof PARTY_CANCELLATION_REASONS)[number] | 'seriesEnded' | 'memberUnavailable' | 'notStarted';
+  | (typeof PARTY_CANCELLATION_REASONS)[number]
+  | 'seriesEnded'
+  | 'seriesChanged'
+  | 'arrangementEnded'
+  | 'memberUnavailable'
+  | 'notStarted';
 
 export interface RideWaypoint extends Waypoint {
   /** The street or venue from the region's data, never from text that the rider typed. */
@@ -33,10 +38,16 @@ export interface Ride extends PricedTrip {
   id: string;
   communityId: string;
   seriesId: string | null;
+  /** The cancelled ride that this request stands in for. */
+  replacesRideId: string | null;
+  replacedByRideId: string | null;
   riderId: string;
   driverId: string | null;
   partyIds: string[];
   scheduledAt: EpochMs;
+  timeZone: string;
+  /** From the rider, for the matched driver only. */
+  note: string;
   status: RideStatus;
   pendingOfferCount: number;
   /** Copied on matching. */
@@ -56,6 +67,10 @@ export interface Ride extends PricedTrip {
   chatClosesAt: EpochMs | null;
   /** When the ride ends by itself if it is still in this status. */
   deadlineAt: EpochMs | null;
+  /** When drivers who asked to hear of new requests are told of this one. */
+  driverAlertAt: EpochMs | null;
+  /** When the rider is next warned that the request has no driver. */
+  unmatchedWarningAt: EpochMs | null;
   /** When the driver is reminded to complete the trip. */
   completionReminderAt: EpochMs | null;
   /** When the phone numbers and the last ping are deleted. */
@@ -97,6 +112,16 @@ export interface Offer {
 
 export function getOfferId(rideId: string, driverId: string): string {
   return `${rideId}_${driverId}`;
+}
+
+/** `trustedDrivers/{riderId}_{driverId}`: this driver's offers are accepted automatically. */
+export interface TrustedDriver {
+  riderId: string;
+  driverId: string;
+}
+
+export function getTrustedDriverId(riderId: string, driverId: string): string {
+  return `${riderId}_${driverId}`;
 }
 
 /** `pings/{rideId}`: the driver's newest position. */

@@ -4,11 +4,21 @@ import { deleteExpiredSignInCodes } from '../modules/auth/delete-expired-sign-in
 import { runDuePaymentTasks } from '../modules/payments/run-due-payment-tasks';
 import { publishDueRatings } from '../modules/ratings/publish-due-ratings';
 import { deleteExpiredRateLimits } from '../modules/rate-limits/delete-expired-rate-limits';
+import { applyRideDeadlines } from '../modules/rides/apply-ride-deadlines';
+import {
+  deleteExpiredContactData,
+  remindDriversToComplete,
+  warnUnmatchedRiders,
+} from '../modules/rides/timer-jobs';
 import { describeError } from '../services/describe-error';
 import type { Services } from '../services/services';
 
 /** Each job is idempotent, because runs can overlap. */
 const JOBS: Record<string, (services: Services) => Promise<void>> = {
+  applyRideDeadlines,
+  remindDriversToComplete,
+  warnUnmatchedRiders,
+  deleteExpiredContactData,
   runDuePaymentTasks,
   publishDueRatings,
   deleteExpiredRateLimits,

@@ -10,6 +10,17 @@ export function requireApproved(membership: Membership | undefined): Membership 
   return membership;
 }
 
+export function isActiveMember(
+  membership: Membership | undefined,
+  communityId: string,
+): membership is Membership {
+  return (
+    membership?.communityId === communityId &&
+    membership.status === 'approved' &&
+    !membership.isSuspensionPending
+  );
+}
+
 /**
  * Checks that the member may start something new. Reading the membership inside `transaction`
  * orders the operation before or after a concurrent suspension, departure or deletion.

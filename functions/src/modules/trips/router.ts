@@ -1,3 +1,21 @@
-import { createRouter } from '../../api/trpc';
+import { coordinatesSchema } from '@liftgate/domain/geography';
+import { rideReferenceSchema } from '@liftgate/domain/ride-inputs';
 
-export const tripsRouter = createRouter({});
+import { createRouter, memberProcedure } from '../../api/trpc';
+import { completeTrip } from './complete-trip';
+import { getRemainingRoute } from './get-remaining-route';
+import { markArrived } from './mark-arrived';
+import { startDriving } from './start-driving';
+import { startTrip } from './start-trip';
+
+const rideProcedure = memberProcedure.input(rideReferenceSchema);
+
+export const tripsRouter = createRouter({
+  startDriving: rideProcedure.mutation(({ ctx, input }) => startDriving(ctx, input.rideId)),
+  markArrived: rideProcedure.mutation(({ ctx, input }) => markArrived(ctx, input.rideId)),
+  startTrip: rideProcedure.mutation(({ ctx, input }) => startTrip(ctx, input.rideId)),
+  completeTrip: rideProcedure.mutation(({ ctx, input }) => completeTrip(ctx, input.rideId)),
+  getRemainingRoute: memberProcedure
+    .input(rideReferenceSchema.extend({ from: coordinatesSchema }))
+    .query(({ ctx, input }) => getRemainingRoute(ctx, input)),
+});

@@ -1,0 +1,71 @@
+import type { Ride } from '@liftgate/domain/documents/ride';
+import type { Vehicle } from '@liftgate/domain/documents/user';
+import type { ErrorReason } from '@liftgate/domain/error-reasons/error-reason';
+import { getEffectiveStatus, getFreeSeatCount, hasTimeConflict } from '@liftgate/domain/ride-rules';
+import { COMMITTED_STATUSES } from '@liftgate/domain/ride-status';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { readDocument } from '../../database/read-documents';
+import type { Services } from '../../services/services';
+import { isActiveMember } from '../memberships/require-membership';
+import { hasPayoutAccount } from '../payments/payment-readiness';
+import { readDriverRides } from '../rides/read-rides';
+
+/** A driver who can take a given ride, with what matching copies onto the ride. */
+export interface Pairing {
+  driverId: string;
+  vehicle: Vehicle;
+  phones: NonNullable<Ride['phones']>;
+}
+
+export interface PairingRefusal {
+  refusal: ErrorReason;
+}
+
+/** Applies every driver limit except the time conflict, which depends on the date. */
+export async function checkPairingIgnoringTime(
+  transaction: Transaction,
+  services: Services,
+  ride: Ride,
+  driverId: string,
+): Promise<Pairing | PairingRefusal> {
+  const { database, clock } = services;
+  if (driverId === ride.riderId) return { refusal: 'ownRequest' };
+  if (getEffectiveStatus(ride, clock.getTime()) !== 'open') {
+    return { refusal: 'requestUnavailable' };
+  }
+
+  const [rider, driver, vehicle, isPayable] = await Promise.all([
+    readDocument(transaction, database.collection('memberships').doc(ride.riderId)),
+    readDocument(transaction, database.collection('memberships').doc(driverId)),
+    readDocument(transaction, database.collection('vehicles').doc(driverId)),
+    hasPayoutAccount(transaction, services, driverId),
+  ]);
+  if (driver?.isSuspensionPending) return { refusal: 'suspensionPending' };
+  if (!isActiveMember(driver, ride.communityId)) return { refusal: 'notMember' };
+  if (!isActiveMember(rider, ride.communityId)) return { refusal: 'requestUnavailable' };
+  if (!vehicle) return { refusal: 'vehicleRequired' };
+  if (ride.seats > getFreeSeatCount(vehicle)) return { refusal: 'notEnoughSeats' };
+  if (!isPayable) return { refusal: 'payoutAccountRequired' };
+  return { driverId, vehicle, phones: { rider: rider.phone, driver: driver.phone } };
+}
+
+/** Applies every driver limit. Offering and each way of matching go through it. */
+export async function checkPairing(
+  transaction: Transaction,
+  services: Services,
+  ride: Ride,
+  driverId: string,
+): Promise<Pairing | PairingRefusal> {
+  const [pairing, driverRides] = await Promise.all([
+    checkPairingIgnoringTime(transaction, services, ride, driverId),
+    readDriverRides(transaction, services, driverId, COMMITTED_STATUSES),
+  ]);
+  if ('refusal' in pairing) return pairing;
+
+  const now = services.clock.getTime();
+  const hasConflict = driverRides.some(
+    (other) => getEffectiveStatus(other, now) === other.status && hasTimeConflict(ride, other),
+  );
+  return hasConflict ? { refusal: 'driverTimeConflict' } : pairing;
+}

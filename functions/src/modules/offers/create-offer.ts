@@ -1,0 +1,35 @@
+import { getOfferId, type Offer, type Ride } from '@liftgate/domain/documents/ride';
+
+import type { Services } from '../../services/services';
+import { toOpenRequest } from '../rides/write-open-ride';
+import type { Pairing } from './check-pairing';
+
+/** Firestore bills a count at one read for each 1,000 entries. */
+const MAX_SHARED_RIDE_COUNT = 999;
+
+export async function createOffer(
+  { database, clock }: Services,
+  ride: Ride,
+  { driverId, vehicle }: Pairing,
+): Promise<Offer> {
+  const sharedRides = await database
+    .collection('rides')
+    .where('riderId', '==', ride.riderId)
+    .where('driverId', '==', driverId)
+    .where('status', '==', 'completed')
+    .limit(MAX_SHARED_RIDE_COUNT)
+    .count()
+    .get();
+  return {
+    id: getOfferId(ride.id, driverId),
+    rideId: ride.id,
+    communityId: ride.communityId,
+    riderId: ride.riderId,
+    driverId,
+    status: 'pending',
+    request: toOpenRequest(ride),
+    vehicle: { make: vehicle.make, model: vehicle.model, colour: vehicle.colour },
+    sharedRideCount: sharedRides.data().count,
+    createdAt: clock.getTime(),
+  };
+}

@@ -1,0 +1,73 @@
+import type { Ride } from '@liftgate/domain/documents/ride';
+import { MAX_OFFERS_PER_HOUR } from '@liftgate/domain/ride-rules';
+import { HOUR_MS } from '@liftgate/domain/time';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { ApiError } from '../../api/api-error';
+import type { MemberContext } from '../../api/trpc';
+import { checkRateLimit } from '../rate-limits/consume-rate-limit';
+import { readRide } from '../rides/read-rides';
+import { writeRideNotification } from '../rides/write-ride-notification';
+import { checkPairing } from './check-pairing';
+import { createOffer } from './create-offer';
+import { isTrustedDriver } from './is-trusted-driver';
+import { readOffer } from './read-offer';
+import { writeMatch } from './write-match';
+
+export const OFFER_RATE_LIMIT = {
+  name: 'offers',
+  maxCount: MAX_OFFERS_PER_HOUR,
+  windowMs: HOUR_MS,
+};
+
+export async function readCommunityRide(
+  transaction: Transaction,
+  { services, communityId }: MemberContext,
+  rideId: string,
+): Promise<Ride> {
+  const ride = await readRide(transaction, services, rideId);
+  if (ride?.communityId !== communityId) throw new ApiError('notFound', { collection: 'rides' });
+  return ride;
+}
+
+export function offerRide(context: MemberContext, rideId: string): Promise<{ isMatched: boolean }> {
+  const { services, userId: driverId } = context;
+
+  return services.database.runTransaction(async (transaction) => {
+    const [ride, existingOffer] = await Promise.all([
+      readCommunityRide(transaction, context, rideId),
+      readOffer(transaction, services, rideId, driverId),
+    ]);
+    if (existingOffer?.status === 'pending') return { isMatched: false };
+    if (existingOffer?.status === 'accepted') return { isMatched: true };
+
+    const [pairing, isTrusted, recordOffer] = await Promise.all([
+      checkPairing(transaction, services, ride, driverId),
+      isTrustedDriver(transaction, services, ride, driverId),
+      checkRateLimit(transaction, services, OFFER_RATE_LIMIT, driverId),
+    ]);
+    if ('refusal' in pairing) throw new ApiError(pairing.refusal);
+    const offer = await createOffer(services, ride, pairing);
+
+    if (isTrusted) {
+      await writeMatch(transaction, services, ride, offer, pairing);
+      writeRideNotification(transaction, services, ride, {
+        userId: driverId,
+        type: 'offerAccepted',
+        actorId: ride.riderId,
+      });
+    } else {
+      transaction.set(services.database.collection('offers').doc(offer.id), offer);
+      transaction.update(services.database.collection('rides').doc(rideId), {
+        pendingOfferCount: ride.pendingOfferCount + 1,
+      });
+    }
+    writeRideNotification(transaction, services, ride, {
+      userId: ride.riderId,
+      type: isTrusted ? 'offerAcceptedAutomatically' : 'offerReceived',
+      actorId: driverId,
+    });
+    recordOffer();
+    return { isMatched: isTrusted };
+  });
+}

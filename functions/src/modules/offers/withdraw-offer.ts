@@ -1,0 +1,29 @@
+import type { OfferStatus } from '@liftgate/domain/documents/ride';
+
+import { ApiError } from '../../api/api-error';
+import type { MemberContext } from '../../api/trpc';
+import type { Services } from '../../services/services';
+import { writeOfferWithdrawal } from './pending-offers';
+import { readOffer } from './read-offer';
+
+/** Withdraws the offer if it is pending, and returns the status that it had. */
+export function withdrawDriverOffer(
+  services: Services,
+  rideId: string,
+  driverId: string,
+): Promise<OfferStatus | undefined> {
+  return services.database.runTransaction(async (transaction) => {
+    const offer = await readOffer(transaction, services, rideId, driverId);
+    if (offer?.status === 'pending') writeOfferWithdrawal(transaction, services, offer);
+    return offer?.status;
+  });
+}
+
+export async function withdrawOffer(
+  { services, userId }: MemberContext,
+  rideId: string,
+): Promise<void> {
+  const status = await withdrawDriverOffer(services, rideId, userId);
+  if (status === undefined) throw new ApiError('notFound', { collection: 'offers' });
+  if (status === 'accepted') throw new ApiError('offerAlreadyAccepted');
+}

@@ -1,0 +1,37 @@
+import type { Offer, Ride } from '@liftgate/domain/documents/ride';
+import { UNSTARTED_RIDE_TIMEOUT_MS } from '@liftgate/domain/ride-rules';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { Services } from '../../services/services';
+import { writeRideStatus } from '../rides/write-ride-status';
+import type { Pairing } from './check-pairing';
+import { declineOffers, readPendingOffers } from './pending-offers';
+
+/** Accepts `offer` and declines the rest. Reads, then writes. */
+export async function writeMatch(
+  transaction: Transaction,
+  services: Services,
+  ride: Ride,
+  offer: Offer,
+  { driverId, vehicle, phones }: Pairing,
+): Promise<void> {
+  const pendingOffers = await readPendingOffers(transaction, services, ride);
+  declineOffers(
+    transaction,
+    services,
+    pendingOffers.filter(({ id }) => id !== offer.id),
+  );
+  transaction.set(services.database.collection('offers').doc(offer.id), {
+    ...offer,
+    status: 'accepted',
+  });
+  writeRideStatus(transaction, services, ride, {
+    status: 'matched',
+    driverId,
+    partyIds: [ride.riderId, driverId],
+    vehicle,
+    phones,
+    matchedAt: services.clock.getTime(),
+    deadlineAt: ride.scheduledAt + UNSTARTED_RIDE_TIMEOUT_MS,
+  });
+}

@@ -1,0 +1,36 @@
+import { getNextUnmatchedWarningTime } from '@liftgate/domain/unmatched-warning';
+
+import type { Services } from '../../services/services';
+import { processDueRides } from './process-due-rides';
+import { writeRideNotification } from './write-ride-notification';
+
+export function warnUnmatchedRiders(services: Services): Promise<void> {
+  return processDueRides(services, 'unmatchedWarningAt', (transaction, ride) => {
+    writeRideNotification(transaction, services, ride, {
+      userId: ride.riderId,
+      type: 'requestUnmatched',
+      actorId: null,
+    });
+    return { unmatchedWarningAt: getNextUnmatchedWarningTime(ride, services.clock.getTime()) };
+  });
+}
+
+export function remindDriversToComplete(services: Services): Promise<void> {
+  return processDueRides(services, 'completionReminderAt', (transaction, ride) => {
+    if (ride.driverId !== null) {
+      writeRideNotification(transaction, services, ride, {
+        userId: ride.driverId,
+        type: 'tripOverdue',
+        actorId: ride.riderId,
+      });
+    }
+    return {};
+  });
+}
+
+export function deleteExpiredContactData(services: Services): Promise<void> {
+  return processDueRides(services, 'contactExpiresAt', (transaction, ride) => {
+    transaction.delete(services.database.collection('pings').doc(ride.id));
+    return { phones: null };
+  });
+}

@@ -1,0 +1,60 @@
+import type { Ride } from '@liftgate/domain/documents/ride';
+import { getOtherPartyId } from '@liftgate/domain/ride-rules';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+
+import { ApiError } from '../../api/api-error';
+import type { MemberContext } from '../../api/trpc';
+import type { Services } from '../../services/services';
+import { awardKarma } from '../karma/award-karma';
+import { collectPayment } from '../payments/collect-payment';
+import { createRideTransaction } from '../payments/create-ride-transaction';
+import { readOwnRide } from '../rides/read-rides';
+import { writeRideNotification } from '../rides/write-ride-notification';
+import { writeRideStatus } from '../rides/write-ride-status';
+
+/** `completedBy` is `null` when the trip's deadline completes it. Reads, then writes. */
+export async function writeCompletion(
+  transaction: Transaction,
+  services: Services,
+  ride: Ride,
+  completedBy: string | null,
+): Promise<void> {
+  if (ride.status !== 'inProgress' || ride.driverId === null) {
+    throw new ApiError('rideStatusChanged', { status: ride.status });
+  }
+  await createRideTransaction(transaction, services, ride, {
+    kind: 'contribution',
+    amountMinor: ride.contributionMinor,
+  });
+  writeRideStatus(transaction, services, ride, { status: 'completed' });
+  awardKarma(transaction, services, { userId: ride.driverId, rideId: ride.id, reason: 'drove' });
+
+  for (const userId of ride.partyIds) {
+    transaction.update(services.database.collection('users').doc(userId), {
+      rideCount: FieldValue.increment(1),
+    });
+    if (userId !== completedBy) {
+      writeRideNotification(transaction, services, ride, {
+        userId,
+        type: 'tripCompleted',
+        actorId: getOtherPartyId(ride, userId),
+      });
+    }
+  }
+}
+
+/** The steps that follow the completion's commit. Jobs repeat them after a crash. */
+export async function finishCompletedTrip(services: Services, ride: Ride): Promise<void> {
+  await collectPayment(services, ride.id);
+}
+
+export async function completeTrip(context: MemberContext, rideId: string): Promise<void> {
+  const { services, userId } = context;
+
+  const completedRide = await services.database.runTransaction(async (transaction) => {
+    const ride = await readOwnRide(transaction, context, rideId, 'driver');
+    if (ride.status !== 'completed') await writeCompletion(transaction, services, ride, userId);
+    return ride;
+  });
+  await finishCompletedTrip(services, completedRide);
+}

@@ -1,0 +1,35 @@
+import { getEarliestDrivingTime, getEffectiveStatus } from '@liftgate/domain/ride-rules';
+import { UNDER_WAY_STATUSES } from '@liftgate/domain/ride-status';
+
+import { ApiError } from '../../api/api-error';
+import type { MemberContext } from '../../api/trpc';
+import { requireActiveMember } from '../memberships/require-membership';
+import { readDriverRides, readOwnRide } from '../rides/read-rides';
+import { writeRideNotification } from '../rides/write-ride-notification';
+import { writeRideStatus } from '../rides/write-ride-status';
+import { requireRideStatus } from './require-ride-status';
+
+export function startDriving(context: MemberContext, rideId: string): Promise<void> {
+  const { services, userId } = context;
+
+  return services.database.runTransaction(async (transaction) => {
+    const ride = await readOwnRide(transaction, context, rideId, 'driver');
+    const now = services.clock.getTime();
+    requireRideStatus(ride, ['matched', 'driverArriving'], now);
+    if (ride.status === 'driverArriving') return;
+    if (now < getEarliestDrivingTime(ride)) throw new ApiError('tooEarlyToStart');
+
+    await requireActiveMember(transaction, services, context);
+    const tripsUnderWay = await readDriverRides(transaction, services, userId, UNDER_WAY_STATUSES);
+    if (tripsUnderWay.some((trip) => getEffectiveStatus(trip, now) === trip.status)) {
+      throw new ApiError('anotherTripUnderWay');
+    }
+
+    writeRideStatus(transaction, services, ride, { status: 'driverArriving' });
+    writeRideNotification(transaction, services, ride, {
+      userId: ride.riderId,
+      type: 'driverOnTheWay',
+      actorId: userId,
+    });
+  });
+}

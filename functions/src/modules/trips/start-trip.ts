@@ -1,0 +1,43 @@
+import { TRIP_REMINDER_DELAY_MS, TRIP_TIMEOUT_MS } from '@liftgate/domain/ride-rules';
+import { MINUTE_MS } from '@liftgate/domain/time';
+
+import { ApiError } from '../../api/api-error';
+import type { MemberContext } from '../../api/trpc';
+import { readDocument } from '../../database/read-documents';
+import { isActiveMember, requireActiveMember } from '../memberships/require-membership';
+import { readOwnRide } from '../rides/read-rides';
+import { writeRideNotification } from '../rides/write-ride-notification';
+import { writeRideStatus } from '../rides/write-ride-status';
+import { requireRideStatus } from './require-ride-status';
+
+export function startTrip(context: MemberContext, rideId: string): Promise<void> {
+  const { services, userId } = context;
+
+  return services.database.runTransaction(async (transaction) => {
+    const ride = await readOwnRide(transaction, context, rideId, 'driver');
+    const now = services.clock.getTime();
+    requireRideStatus(ride, ['driverArriving', 'inProgress'], now);
+    if (ride.status === 'inProgress') return;
+
+    // A suspension of either party cancels this ride in a later transaction.
+    await requireActiveMember(transaction, services, context);
+    const riderReference = services.database.collection('memberships').doc(ride.riderId);
+    if (!isActiveMember(await readDocument(transaction, riderReference), ride.communityId)) {
+      throw new ApiError('rideStatusChanged', { status: 'cancelled' });
+    }
+
+    const expectedEndAt = now + ride.durationMin * MINUTE_MS;
+    writeRideStatus(transaction, services, ride, {
+      status: 'inProgress',
+      arrivedAt: ride.arrivedAt ?? now,
+      startedAt: now,
+      completionReminderAt: expectedEndAt + TRIP_REMINDER_DELAY_MS,
+      deadlineAt: expectedEndAt + TRIP_TIMEOUT_MS,
+    });
+    writeRideNotification(transaction, services, ride, {
+      userId: ride.riderId,
+      type: 'tripStarted',
+      actorId: userId,
+    });
+  });
+}
