@@ -1,3 +1,4 @@
+import { PrivacyScreen } from '../screens/account/privacy-screen';
 import type { ScreenDefinition } from './types';
 
 export type AccountParams = {
@@ -8,4 +9,6 @@ export type AccountParams = {
 export const accountScreens: ScreenDefinition[] = [];
 
 /** Reachable when signed out too. */
-export const publicScreens: ScreenDefinition[] = [];
+export const publicScreens: ScreenDefinition[] = [
+  { name: 'Privacy', getComponent: () => PrivacyScreen, path: 'privacy' },
+];

@@ -1,3 +1,4 @@
+import { VehicleScreen } from '../screens/profile/vehicle-screen';
 import type { ScreenDefinition, TabDefinition } from './types';
 
 export type ProfileParams = {
@@ -7,4 +8,6 @@ export type ProfileParams = {
 
 export const profileTabs: TabDefinition[] = [];
 
-export const profileScreens: ScreenDefinition[] = [];
+export const profileScreens: ScreenDefinition[] = [
+  { name: 'Vehicle', getComponent: () => VehicleScreen, path: 'vehicle' },
+];
