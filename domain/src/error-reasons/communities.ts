@@ -7,6 +7,7 @@ export const COMMUNITY_ERROR_CODES = {
   applicationChanged: 'CONFLICT',
   memberChanged: 'CONFLICT',
   lastAdmin: 'PRECONDITION_FAILED',
+  soleMember: 'PRECONDITION_FAILED',
   communityHasMembers: 'PRECONDITION_FAILED',
   leaveBlockedByRide: 'PRECONDITION_FAILED',
   leaveBlockedByPayment: 'PRECONDITION_FAILED',

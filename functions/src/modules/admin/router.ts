@@ -4,12 +4,15 @@ import {
   inviteCodeRotationSchema,
   memberReferenceSchema,
   rejectionSchema,
+  suspensionSchema,
 } from '@liftgate/domain/community-inputs';
 
 import { adminProcedure, createRouter } from '../../api/trpc';
 import { changeRole } from './change-role';
 import { decideApplication } from './decide-application';
+import { reinstateMember } from './reinstate-member';
 import { rotateInviteCode } from './rotate-invite-code';
+import { suspendMember } from './suspend-member';
 import { updateSettings } from './update-settings';
 
 export const adminRouter = createRouter({
@@ -29,6 +32,8 @@ export const adminRouter = createRouter({
   demoteMember: adminProcedure
     .input(memberReferenceSchema)
     .mutation(({ ctx, input }) => changeRole(ctx, input.userId, 'member')),
+  suspendMember: adminProcedure.input(suspensionSchema).mutation(({ ctx, input }) => suspendMember(ctx, input)),
+  reinstateMember: adminProcedure.input(memberReferenceSchema).mutation(({ ctx, input }) => reinstateMember(ctx, input.userId)),
   updateSettings: adminProcedure
     .input(communitySettingsSchema.partial())
     .mutation(({ ctx, input }) => updateSettings(ctx, input)),

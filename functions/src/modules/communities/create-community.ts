@@ -9,6 +9,7 @@ import { readDocument } from '../../database/read-documents';
 import { writeAuditEntry } from '../admin/write-audit-entry';
 import { deleteExpiredUserDocuments } from '../identity-documents/delete-documents';
 import { isActiveAdmin } from '../memberships/active-admins';
+import { finishRideRelease } from '../memberships/ride-releases';
 import {
   prepareMembershipStart,
   requireNoCurrentMembership,
@@ -65,6 +66,7 @@ export async function createCommunity(
   const { database } = services;
   const community = buildCommunity(context, input);
   const communityId = community.id;
+  await finishRideRelease(services, userId);
 
   const result = await database.runTransaction(async (transaction) => {
     const previous = await readDocument(

@@ -9,6 +9,7 @@ import { createRouter, userProcedure } from '../../api/trpc';
 import { createCommunity } from './create-community';
 import { getGateLocale, listCurrencies } from './gate-locale';
 import { getCommunityPreview } from './get-community-preview';
+import { leaveCommunity } from './leave-community';
 import { submitApplication } from './submit-application';
 import { withdrawApplication } from './withdraw-application';
 
@@ -25,4 +26,6 @@ export const communitiesRouter = createRouter({
     .input(applicationSchema)
     .mutation(({ ctx, input }) => submitApplication(ctx, input)),
   withdrawApplication: userProcedure.mutation(({ ctx }) => withdrawApplication(ctx)),
+  leaveCommunity: userProcedure.mutation(({ ctx }) => leaveCommunity(ctx, { isClosing: false })),
+  closeCommunity: userProcedure.mutation(({ ctx }) => leaveCommunity(ctx, { isClosing: true })),
 });

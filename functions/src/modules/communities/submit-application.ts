@@ -6,6 +6,7 @@ import { readDocument } from '../../database/read-documents';
 import { deleteExpiredUserDocuments } from '../identity-documents/delete-documents';
 import { prepareDocumentAttachment } from '../identity-documents/document-lifecycle';
 import { listOtherAdminIds } from '../memberships/active-admins';
+import { finishRideRelease } from '../memberships/ride-releases';
 import {
   prepareMembershipStart,
   requireNoCurrentMembership,
@@ -26,6 +27,7 @@ export async function submitApplication(
   const { database } = services;
   const { documentId } = input;
   const communityId = await requireInvitedCommunityId(context, input.inviteCode);
+  await finishRideRelease(services, userId);
 
   const { submittedAt } = await database.runTransaction(async (transaction) => {
     const previous = await readDocument(
