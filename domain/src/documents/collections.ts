@@ -1,4 +1,4 @@
-import type { Community, Membership } from './community';
+import type { AuditEntry, Community, InviteCode, Membership } from './community';
 import type { Notification } from './notification';
 import type { PaymentAccount, RideTransaction, WalletTotals } from './payment';
 import type { Rating } from './rating';
@@ -13,6 +13,8 @@ export interface DocumentsByCollection {
   karmaEvents: KarmaEvent;
   communities: Community;
   memberships: Membership;
+  inviteCodes: InviteCode;
+  auditEntries: AuditEntry;
   rides: Ride;
   openRequests: OpenRequest;
   offers: Offer;

@@ -1,5 +1,4 @@
 import type { DocumentsByCollection } from '@liftgate/domain/documents/collections';
-import type { AuditEntry, InviteCode } from '@liftgate/domain/documents/community';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
 import type { SignInCode } from '../modules/auth/sign-in-code';
@@ -8,6 +7,7 @@ import type {
   IdentityDocument,
   IdentityDocumentChunk,
 } from '../modules/identity-documents/identity-document-store';
+import type { RideRelease } from '../modules/memberships/ride-releases';
 import type { SuspensionRecord } from '../modules/memberships/suspension-records';
 import type { PaymentTask } from '../modules/payments/payment-task';
 import type { Passkey } from '../modules/passkeys/passkey';
@@ -15,11 +15,10 @@ import type { RateLimitWindow } from '../modules/rate-limits/consume-rate-limit'
 
 /** Adds the collections that only the server can read. */
 export interface ServerDocuments extends DocumentsByCollection {
-  auditEntries: AuditEntry;
-  inviteCodes: InviteCode;
   communityClosures: CommunityClosure;
   identityDocumentChunks: IdentityDocumentChunk;
   identityDocuments: IdentityDocument;
+  rideReleases: RideRelease;
   suspensions: SuspensionRecord;
   paymentTasks: PaymentTask;
   passkeys: Passkey;

@@ -1,6 +1,10 @@
 import * as logger from 'firebase-functions/logger';
 
 import { deleteExpiredSignInCodes } from '../modules/auth/delete-expired-sign-in-codes';
+import { finishClosures } from '../modules/communities/finish-closures';
+import { deleteExpiredDocuments } from '../modules/identity-documents/delete-documents';
+import { applyPendingSuspensions } from '../modules/memberships/apply-suspension';
+import { finishRideReleases } from '../modules/memberships/ride-releases';
 import { runDuePaymentTasks } from '../modules/payments/run-due-payment-tasks';
 import { publishDueRatings } from '../modules/ratings/publish-due-ratings';
 import { deleteExpiredRateLimits } from '../modules/rate-limits/delete-expired-rate-limits';
@@ -21,6 +25,10 @@ const JOBS: Record<string, (services: Services) => Promise<void>> = {
   deleteExpiredContactData,
   runDuePaymentTasks,
   publishDueRatings,
+  finishRideReleases,
+  applyPendingSuspensions,
+  finishClosures,
+  deleteExpiredDocuments,
   deleteExpiredRateLimits,
   deleteExpiredSignInCodes,
 };

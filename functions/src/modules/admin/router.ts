@@ -32,8 +32,12 @@ export const adminRouter = createRouter({
   demoteMember: adminProcedure
     .input(memberReferenceSchema)
     .mutation(({ ctx, input }) => changeRole(ctx, input.userId, 'member')),
-  suspendMember: adminProcedure.input(suspensionSchema).mutation(({ ctx, input }) => suspendMember(ctx, input)),
-  reinstateMember: adminProcedure.input(memberReferenceSchema).mutation(({ ctx, input }) => reinstateMember(ctx, input.userId)),
+  suspendMember: adminProcedure
+    .input(suspensionSchema)
+    .mutation(({ ctx, input }) => suspendMember(ctx, input)),
+  reinstateMember: adminProcedure
+    .input(memberReferenceSchema)
+    .mutation(({ ctx, input }) => reinstateMember(ctx, input.userId)),
   updateSettings: adminProcedure
     .input(communitySettingsSchema.partial())
     .mutation(({ ctx, input }) => updateSettings(ctx, input)),

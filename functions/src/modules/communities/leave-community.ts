@@ -5,6 +5,7 @@ import { deleteExpiredUserDocuments } from '../identity-documents/delete-documen
 import { isSoleMember, prepareMembershipEnd } from '../memberships/end-membership';
 import { finishRideRelease, writeRideRelease } from '../memberships/ride-releases';
 import { hasUnsettledPayment } from '../payments/payment-readiness';
+import { applyMemberRideDeadlines } from '../rides/apply-ride-deadlines';
 import { hasCommittedRide } from '../rides/read-rides';
 
 /** `isClosing` must be `true` exactly when the caller is the sole member. */
@@ -12,6 +13,7 @@ export async function leaveCommunity(
   { services, userId }: UserContext,
   { isClosing }: { isClosing: boolean },
 ): Promise<void> {
+  await applyMemberRideDeadlines(services, userId);
   await services.database.runTransaction(async (transaction) => {
     const reference = services.database.collection('memberships').doc(userId);
     const membership = await readDocument(transaction, reference);

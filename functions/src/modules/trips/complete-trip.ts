@@ -6,6 +6,7 @@ import { ApiError } from '../../api/api-error';
 import type { MemberContext } from '../../api/trpc';
 import type { Services } from '../../services/services';
 import { awardKarma } from '../karma/award-karma';
+import { applyPendingSuspension } from '../memberships/apply-suspension';
 import { collectPayment } from '../payments/collect-payment';
 import { createRideTransaction } from '../payments/create-ride-transaction';
 import { readOwnRide } from '../rides/read-rides';
@@ -45,6 +46,7 @@ export async function writeCompletion(
 
 /** The steps that follow the completion's commit. Jobs repeat them after a crash. */
 export async function finishCompletedTrip(services: Services, ride: Ride): Promise<void> {
+  await Promise.all(ride.partyIds.map((userId) => applyPendingSuspension(services, userId)));
   await collectPayment(services, ride.id);
 }
 
