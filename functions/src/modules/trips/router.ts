@@ -3,6 +3,7 @@ import { rideReferenceSchema } from '@liftgate/domain/ride-inputs';
 
 import { createRouter, memberProcedure } from '../../api/trpc';
 import { completeTrip } from './complete-trip';
+import { getDatabaseTime } from './get-database-time';
 import { getRemainingRoute } from './get-remaining-route';
 import { markArrived } from './mark-arrived';
 import { startDriving } from './start-driving';
@@ -15,6 +16,7 @@ export const tripsRouter = createRouter({
   markArrived: rideProcedure.mutation(({ ctx, input }) => markArrived(ctx, input.rideId)),
   startTrip: rideProcedure.mutation(({ ctx, input }) => startTrip(ctx, input.rideId)),
   completeTrip: rideProcedure.mutation(({ ctx, input }) => completeTrip(ctx, input.rideId)),
+  getDatabaseTime: memberProcedure.query(({ ctx }) => getDatabaseTime(ctx)),
   getRemainingRoute: memberProcedure
     .input(rideReferenceSchema.extend({ from: coordinatesSchema }))
     .query(({ ctx, input }) => getRemainingRoute(ctx, input)),
