@@ -14,10 +14,8 @@ export async function acceptOffer(
   const { services } = context;
 
   const isAccepted = await services.database.runTransaction(async (transaction) => {
-    const [ride, offer] = await Promise.all([
-      readOwnRide(transaction, context, rideId, 'rider'),
-      readOffer(transaction, services, rideId, driverId),
-    ]);
+    const ride = await readOwnRide(transaction, context, rideId, 'rider');
+    const offer = await readOffer(transaction, services, rideId, driverId);
     if (offer?.status === 'accepted') return ride.status !== 'cancelled';
     if (offer?.status !== 'pending') return false;
 

@@ -34,17 +34,15 @@ export function offerRide(context: MemberContext, rideId: string): Promise<{ isM
   const { services, userId: driverId } = context;
 
   return services.database.runTransaction(async (transaction) => {
-    const [ride, existingOffer] = await Promise.all([
-      readCommunityRide(transaction, context, rideId),
-      readOffer(transaction, services, rideId, driverId),
-    ]);
+    const ride = await readCommunityRide(transaction, context, rideId);
+    const existingOffer = await readOffer(transaction, services, rideId, driverId);
     if (existingOffer?.status === 'pending') return { isMatched: false };
     if (existingOffer?.status === 'accepted') return { isMatched: true };
 
-    const [pairing, isTrusted, recordOffer] = await Promise.all([
+    const recordOffer = await checkRateLimit(transaction, services, OFFER_RATE_LIMIT, driverId);
+    const [pairing, isTrusted] = await Promise.all([
       checkPairing(transaction, services, ride, driverId),
       isTrustedDriver(transaction, services, ride, driverId),
-      checkRateLimit(transaction, services, OFFER_RATE_LIMIT, driverId),
     ]);
     if ('refusal' in pairing) throw new ApiError(pairing.refusal);
     const offer = await createOffer(services, ride, pairing);
