@@ -1,3 +1,5 @@
+import { SignInCodeScreen } from '../screens/sign-in/sign-in-code-screen';
+import { SignInScreen } from '../screens/sign-in/sign-in-screen';
 import type { ScreenDefinition } from './types';
 
 export type SignInParams = {
@@ -5,4 +7,7 @@ export type SignInParams = {
   SignInCode: { email: string };
 };
 
-export const signInScreens: ScreenDefinition[] = [];
+export const signInScreens: ScreenDefinition[] = [
+  { name: 'SignIn', getComponent: () => SignInScreen },
+  { name: 'SignInCode', getComponent: () => SignInCodeScreen },
+];

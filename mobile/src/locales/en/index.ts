@@ -1,6 +1,7 @@
 import account from './account.json';
 import addresses from './addresses.json';
 import admin from './admin.json';
+import app from './app.json';
 import chat from './chat.json';
 import common from './common.json';
 import communities from './communities.json';
@@ -22,6 +23,7 @@ export const en = {
   account,
   addresses,
   admin,
+  app,
   chat,
   common,
   communities,

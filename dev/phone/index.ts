@@ -1,0 +1,15 @@
+import { createApp } from '@liftgate/mobile/src/app/create-app';
+import { createNativeLocationService } from '@liftgate/mobile/src/services/location/native-location-service';
+import {
+  createNativeAuthPersistence,
+  createNativeDeviceServices,
+} from '@liftgate/mobile/src/services/native-services';
+import { registerRootComponent } from 'expo';
+
+import { createEmulatorBackend } from '../fakes/app/emulator-backend';
+
+const device = createNativeDeviceServices();
+const backend = createEmulatorBackend(createNativeAuthPersistence(), device.connectivity);
+const location = createNativeLocationService(backend);
+
+registerRootComponent(createApp({ ...backend, ...device, location }));

@@ -1,0 +1,22 @@
+import '@expo/metro-runtime';
+
+import { createApp } from '@liftgate/mobile/src/app/create-app';
+import { registerRootComponent } from 'expo';
+import { browserSessionPersistence } from 'firebase/auth';
+
+import { createEmulatorBackend } from '../fakes/app/emulator-backend';
+import { createSimulatedLocationService } from '../fakes/app/simulated-location-service';
+import { launchOptions } from '../panel/launch-options';
+import { locationSimulator } from './preview-location';
+import { createBrowserDeviceServices } from './services/browser-services';
+
+async function startPreview() {
+  const device = createBrowserDeviceServices();
+  const backend = createEmulatorBackend(browserSessionPersistence, device.connectivity);
+  const location = createSimulatedLocationService(backend, locationSimulator);
+  if (launchOptions.signInToken) await backend.auth.signInWithToken(launchOptions.signInToken);
+
+  registerRootComponent(createApp({ ...backend, ...device, location }));
+}
+
+void startPreview();

@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from './src/app/create-app';
+import { createBackendServices, createFirebaseClients } from './src/services/firebase-backend';
+import { createNativeLocationService } from './src/services/location/native-location-service';
+import {
+  createNativeAuthPersistence,
+  createNativeDeviceServices,
+} from './src/services/native-services';
+import { readConfiguration } from './src/services/read-configuration';
+
+const configuration = readConfiguration();
+const device = createNativeDeviceServices();
+const clients = createFirebaseClients(configuration.firebase, createNativeAuthPersistence());
+const backend = createBackendServices(clients, configuration.apiUrl, device.connectivity);
+const location = createNativeLocationService(backend);
+
+registerRootComponent(createApp({ ...backend, ...device, location }));

@@ -1,0 +1,16 @@
+import { useIsRestoring } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { SessionContext } from '../contexts/session-context';
+import { useLiveSession } from '../hooks/use-live-session';
+import { SessionLoadingScreen } from '../screens/status/session-loading-screen';
+
+/** Renders `children` once the session is known, from the persisted cache if it is there. */
+export function SessionProvider({ children }: { children: ReactNode }) {
+  const isRestoring = useIsRestoring();
+  const session = useLiveSession();
+
+  if (isRestoring) return null;
+  if (!session.data) return <SessionLoadingScreen session={session} />;
+  return <SessionContext value={session.data}>{children}</SessionContext>;
+}

@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '../contexts/services-context';
+import { UserScopeContext } from '../contexts/session-context';
+import { RootNavigator } from '../navigation/root-navigator';
+import { watchUserScope, type UserScope } from '../services/user-scope';
+import { DataProvider } from './data-provider';
+import { SessionProvider } from './session-provider';
+import { SignedInApp } from './signed-in-app';
+
+export function SessionRoot() {
+  const services = useServices();
+  const [scope, setScope] = useState<UserScope | null>();
+  useEffect(() => watchUserScope(services, setScope), [services]);
+
+  // The splash screen is still showing.
+  if (scope === undefined) return null;
+
+  return (
+    <DataProvider key={scope?.id} storage={scope?.storage ?? null}>
+      {scope ? (
+        <UserScopeContext value={scope}>
+          <SessionProvider>
+            <SignedInApp />
+          </SessionProvider>
+        </UserScopeContext>
+      ) : (
+        <RootNavigator stackName="signedOut" />
+      )}
+    </DataProvider>
+  );
+}

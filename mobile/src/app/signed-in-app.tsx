@@ -1,0 +1,13 @@
+import { useSession, type Session } from '../contexts/session-context';
+import { RootNavigator } from '../navigation/root-navigator';
+import type { StackName } from '../navigation/stacks';
+
+function getStackName({ membership }: Session): StackName {
+  if (!membership || membership.status === 'left') return 'noCommunity';
+  return membership.status === 'approved' ? 'approved' : 'unapproved';
+}
+
+export function SignedInApp() {
+  const stackName = getStackName(useSession());
+  return <RootNavigator key={stackName} stackName={stackName} />;
+}

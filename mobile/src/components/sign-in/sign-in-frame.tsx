@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { radii, sizes, spacing } from '../../constants/theme';
+import { useScreenPadding } from '../../hooks/use-screen-padding';
+import { createThemedStyles } from '../../hooks/use-theme';
+import { Landscape, Logo } from '../shared/artwork';
+import { OfflineBanner } from '../shared/offline-banner';
+import { ScreenStatusBar } from '../shared/screen-status-bar';
+import { Stack } from '../shared/stack';
+import { Text } from '../shared/text';
+
+// The part of the artwork below the dark sky, where white text would not be legible.
+const LANDSCAPE_HEIGHT = 220;
+
+export function SignInFrame({ children }: { children: ReactNode }) {
+  const { t } = useTranslation(['signIn', 'common']);
+  const styles = useStyles();
+  const padding = useScreenPadding();
+
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={sizes.button * 2}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.screen}
+      contentContainerStyle={styles.content}
+    >
+      <ScreenStatusBar isOverDarkHeader />
+      <View style={[styles.hero, { paddingTop: padding.top }]}>
+        <Landscape scene="signIn" />
+        <Stack align="center" gap="xs" style={styles.brand}>
+          <Logo />
+          <Text role="heading" variant="display" color="onHeader" maxFontSizeMultiplier={1.2}>
+            {t('common:appName')}
+          </Text>
+          <Text variant="label" color="onHeader" align="center" maxFontSizeMultiplier={1.2}>
+            {t('tagline')}
+          </Text>
+        </Stack>
+        <View style={styles.surfaceEdge} />
+      </View>
+      <Stack style={[styles.surface, { paddingBottom: padding.bottom }]}>
+        <OfflineBanner isInset message={t('offline')} />
+        {children}
+      </Stack>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { backgroundColor: colors.background },
+  content: { flexGrow: 1 },
+  hero: { flexGrow: 1, justifyContent: 'flex-end', backgroundColor: colors.headerBackground },
+  brand: { flexGrow: 1, justifyContent: 'center', marginBottom: LANDSCAPE_HEIGHT },
+  surfaceEdge: {
+    height: radii.sheet,
+    marginBottom: -1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+  surface: { paddingHorizontal: spacing.screen },
+}));

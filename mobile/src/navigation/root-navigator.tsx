@@ -1,0 +1,67 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useMemo, useState, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePendingLink } from '../contexts/pending-link-context';
+import { useTheme } from '../hooks/use-theme';
+import { getDeepLinkAction } from './deep-links';
+import { stacks, type StackDefinition, type StackName } from './stacks';
+
+const Stack = createNativeStackNavigator();
+
+function useNavigationTheme() {
+  const { colors, isDark } = useTheme();
+  return useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, ...colors, card: colors.surface } };
+  }, [colors, isDark]);
+}
+
+/** Mount it with `stackName` as its key, so that a new session state starts a new history. */
+export function RootNavigator({ stackName }: { stackName: StackName }) {
+  const { t } = useTranslation();
+  const theme = useNavigationTheme();
+  const navigation = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const { pendingUrl, setPendingUrl } = usePendingLink();
+  const { initialRouteName, screens }: StackDefinition = stacks[stackName];
+
+  useEffect(() => {
+    if (!isReady || pendingUrl === null) return;
+    const action = getDeepLinkAction(pendingUrl, screens);
+    if (action) navigation.dispatch(action);
+    if (action || stackName !== 'signedOut') setPendingUrl(null);
+  }, [isReady, navigation, pendingUrl, screens, setPendingUrl, stackName]);
+
+  function handleReady() {
+    setIsReady(true);
+    hideSplashScreen();
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      onReady={handleReady}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
+      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+        {screens.map(({ name, getComponent, options }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={getComponent as () => ComponentType}
+            options={options}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

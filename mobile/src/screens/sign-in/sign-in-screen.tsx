@@ -1,0 +1,46 @@
+import { SIGN_IN_CODE_LENGTH } from '@liftgate/domain/sign-in';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/shared/button';
+import { FormTextField } from '../../components/shared/form-text-field';
+import { ErrorNotice } from '../../components/shared/notice';
+import { Stack } from '../../components/shared/stack';
+import { Text } from '../../components/shared/text';
+import { SignInFrame } from '../../components/sign-in/sign-in-frame';
+import { useEmailForm } from '../../hooks/sign-in/use-email-form';
+
+export function SignInScreen() {
+  const { t } = useTranslation('signIn');
+  const form = useEmailForm();
+
+  return (
+    <SignInFrame>
+      <Stack gap="none">
+        <Text role="heading" variant="heading">
+          {t('title')}
+        </Text>
+        <Text color="textSecondary">{t('intro', { length: SIGN_IN_CODE_LENGTH })}</Text>
+      </Stack>
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('email')}
+        placeholder={t('emailPlaceholder')}
+        icon="mail-outline"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={form.submit}
+      />
+      <ErrorNotice error={form.error} />
+      <Button
+        label={t('submit')}
+        onPress={form.submit}
+        isLoading={form.isSending}
+        requiresNetwork
+      />
+    </SignInFrame>
+  );
+}

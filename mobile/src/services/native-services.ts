@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { getReactNativePersistence, type Persistence } from 'firebase/auth';
+
+import type { DeviceServices } from './app-services';
+import { nativeMapService } from './map/native-map-service';
+import { createNativeConnectivityService } from './native-connectivity-service';
+import { NativeDateTimePicker } from './native-date-time-picker';
+import { nativeLinkService } from './native-link-service';
+import { nativeSharingService } from './native-sharing-service';
+import { createSecureStorage } from './secure-storage';
+
+export function createNativeAuthPersistence(): Persistence {
+  return getReactNativePersistence(createSecureStorage(AsyncStorage));
+}
+
+export function createNativeDeviceServices(): DeviceServices {
+  return {
+    connectivity: createNativeConnectivityService(),
+    createId: randomUUID,
+    DateTimePicker: NativeDateTimePicker,
+    links: nativeLinkService,
+    map: nativeMapService,
+    sharing: nativeSharingService,
+    storage: AsyncStorage,
+  };
+}
