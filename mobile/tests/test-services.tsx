@@ -53,6 +53,7 @@ export function createTestServices({ api, userId, nowMs }: TestServicesOptions) 
 
   return {
     api: createTestApi(api),
+    apiUrl: 'https://api.example.com',
     auth: {
       onUserChange(listener) {
         listener(user.getValue());
@@ -68,6 +69,8 @@ export function createTestServices({ api, userId, nowMs }: TestServicesOptions) 
     connectivity: { onChange: () => () => {} },
     createId: () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`,
     DateTimePicker: TestDateTimePicker,
+    documentViewer: { openPdf: jest.fn(async () => {}) },
+    filePicker: { pickPhoto: jest.fn(async () => null), pickPdf: jest.fn(async () => null) },
     links: {
       getInitialUrl: jest.fn(async () => null),
       onUrl: openedUrl.subscribe,

@@ -33,7 +33,13 @@ function readBlob(blob: Blob, fileName: string): Promise<PickedFile> {
 async function encodePhoto(file: File, options: PhotoOptions): Promise<Blob> {
   const image = await createImageBitmap(file);
   const { crop, size } = getPhotoGeometry(image, options);
-  const cropped = await createImageBitmap(image, crop.originX, crop.originY, crop.width, crop.height);
+  const cropped = await createImageBitmap(
+    image,
+    crop.originX,
+    crop.originY,
+    crop.width,
+    crop.height,
+  );
   const canvas = new OffscreenCanvas(size.width, size.height);
   canvas.getContext('2d')?.drawImage(cropped, 0, 0, size.width, size.height);
   return canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY });

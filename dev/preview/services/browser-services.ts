@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { previewMapService } from '../map/preview-map-service';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
+import { browserDocumentViewerService, browserFilePickerService } from './browser-file-services';
 import { browserLinkService } from './browser-link-service';
 import { browserSharingService } from './browser-sharing-service';
 
@@ -33,6 +34,8 @@ export function createBrowserDeviceServices(): DeviceServices {
     connectivity: browserConnectivityService,
     createId: randomUUID,
     DateTimePicker: BrowserDateTimePicker,
+    documentViewer: browserDocumentViewerService,
+    filePicker: browserFilePickerService,
     links: browserLinkService,
     map: previewMapService,
     sharing: browserSharingService,

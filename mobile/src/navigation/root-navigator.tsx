@@ -37,7 +37,8 @@ export function RootNavigator({ stackName }: { stackName: StackName }) {
     if (!isReady || pendingUrl === null) return;
     const action = getDeepLinkAction(pendingUrl, screens);
     if (action) navigation.dispatch(action);
-    if (action || stackName !== 'signedOut') setPendingUrl(null);
+    // In any other stack, a link with no screen waits for the sign-in or the membership it needs.
+    if (action || stackName === 'approved') setPendingUrl(null);
   }, [isReady, navigation, pendingUrl, screens, setPendingUrl, stackName]);
 
   function handleReady() {

@@ -6,6 +6,8 @@ import type { Clock } from './clock';
 import type { ConnectivityService } from './connectivity-service';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { DocumentStore } from './document-store';
+import type { DocumentViewerService } from './files/document-viewer-service';
+import type { FilePickerService } from './files/file-picker-service';
 import type { KeyValueStorage } from './key-value-storage';
 import type { LinkService } from './link-service';
 import type { LocationService } from './location/location-service';
@@ -15,6 +17,8 @@ import type { SharingService } from './sharing-service';
 /** What the app needs from Firebase and the API. */
 export interface BackendServices {
   api: ApiClient;
+  /** The base of the signed paths that the API returns. */
+  apiUrl: string;
   auth: AuthService;
   clock: Clock;
   store: DocumentStore;
@@ -26,6 +30,8 @@ export interface DeviceServices {
   /** Returns a random UUID. */
   createId: () => string;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  documentViewer: DocumentViewerService;
+  filePicker: FilePickerService;
   links: LinkService;
   map: MapService;
   sharing: SharingService;

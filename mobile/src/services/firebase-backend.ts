@@ -51,6 +51,7 @@ export function createBackendServices(
 
   return {
     api: createApiClient({ apiUrl, auth, clock }),
+    apiUrl,
     auth,
     clock,
     store: createFirestoreDocumentStore(clients.firestore),

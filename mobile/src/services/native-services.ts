@@ -3,6 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 
 import type { DeviceServices } from './app-services';
+import { nativeDocumentViewerService } from './files/native-document-viewer-service';
+import { nativeFilePickerService } from './files/native-file-picker-service';
 import { nativeMapService } from './map/native-map-service';
 import { createNativeConnectivityService } from './native-connectivity-service';
 import { NativeDateTimePicker } from './native-date-time-picker';
@@ -19,6 +21,8 @@ export function createNativeDeviceServices(): DeviceServices {
     connectivity: createNativeConnectivityService(),
     createId: randomUUID,
     DateTimePicker: NativeDateTimePicker,
+    documentViewer: nativeDocumentViewerService,
+    filePicker: nativeFilePickerService,
     links: nativeLinkService,
     map: nativeMapService,
     sharing: nativeSharingService,
