@@ -1,6 +1,7 @@
 import type { DocumentsByCollection } from '@liftgate/domain/documents/collections';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
+import type { AccountDeletion } from '../modules/accounts/erase-account';
 import type { SignInCode } from '../modules/auth/sign-in-code';
 import type { CommunityClosure } from '../modules/communities/finish-closures';
 import type {
@@ -21,6 +22,7 @@ export interface ServerDocuments extends DocumentsByCollection {
   rideReleases: RideRelease;
   suspensions: SuspensionRecord;
   paymentTasks: PaymentTask;
+  accountDeletions: AccountDeletion;
   passkeys: Passkey;
   rateLimits: RateLimitWindow;
   signInCodes: SignInCode;

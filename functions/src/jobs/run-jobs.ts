@@ -1,5 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
+import { eraseDeletedAccounts } from '../modules/accounts/erase-account';
 import { deleteExpiredSignInCodes } from '../modules/auth/delete-expired-sign-in-codes';
 import { finishClosures } from '../modules/communities/finish-closures';
 import { deleteExpiredDocuments } from '../modules/identity-documents/delete-documents';
@@ -29,6 +30,7 @@ const JOBS: Record<string, (services: Services) => Promise<void>> = {
   applyPendingSuspensions,
   finishClosures,
   deleteExpiredDocuments,
+  eraseDeletedAccounts,
   deleteExpiredRateLimits,
   deleteExpiredSignInCodes,
 };

@@ -1,0 +1,16 @@
+import { getDistanceKm, type Waypoint } from '@liftgate/domain/geography';
+
+import { ApiError } from '../../api/api-error';
+import type { MemberContext } from '../../api/trpc';
+import { getCommunity } from '../rides/get-community';
+
+export async function updateHome(
+  { services, userId, communityId }: MemberContext,
+  home: Waypoint | null,
+): Promise<void> {
+  const { gate, radiusKm } = await getCommunity(services, communityId);
+  if (home && getDistanceKm(gate, home) > radiusKm) {
+    throw new ApiError('homeOutsideCommunity', { radiusKm });
+  }
+  await services.database.collection('userDetails').doc(userId).update({ home });
+}

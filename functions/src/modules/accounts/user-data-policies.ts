@@ -1,0 +1,21 @@
+import { communityUserData } from '../communities/user-data';
+import { notificationUserData } from '../notifications/user-data';
+import { offerUserData } from '../offers/user-data';
+import { passkeyUserData } from '../passkeys/user-data';
+import { paymentUserData } from '../payments/user-data';
+import { ratingUserData } from '../ratings/user-data';
+import { rideUserData } from '../rides/user-data';
+import { accountUserData } from './user-data';
+import type { UserDataPolicies } from './user-data-policy';
+
+/** A new collection fails to compile here until its module's `user-data.ts` gives it a policy. */
+export const USER_DATA_POLICIES: UserDataPolicies = {
+  ...accountUserData,
+  ...passkeyUserData,
+  ...communityUserData,
+  ...rideUserData,
+  ...offerUserData,
+  ...paymentUserData,
+  ...ratingUserData,
+  ...notificationUserData,
+};

@@ -1,0 +1,27 @@
+import type { ServerDocuments } from '../../database/database';
+import type { Services } from '../../services/services';
+import {
+  createOwnedDocumentsPolicy,
+  deleteAll,
+  type UserDataPolicies,
+} from '../accounts/user-data-policy';
+
+async function deleteForEitherParty(
+  { database }: Services,
+  name: keyof Pick<ServerDocuments, 'offers' | 'trustedDrivers'>,
+  userId: string,
+): Promise<void> {
+  await deleteAll(database.collection(name).where('riderId', '==', userId));
+  await deleteAll(database.collection(name).where('driverId', '==', userId));
+}
+
+export const offerUserData = {
+  offers: {
+    ...createOwnedDocumentsPolicy('offers', 'driverId'),
+    eraseData: (services, userId) => deleteForEitherParty(services, 'offers', userId),
+  },
+  trustedDrivers: {
+    ...createOwnedDocumentsPolicy('trustedDrivers', 'riderId'),
+    eraseData: (services, userId) => deleteForEitherParty(services, 'trustedDrivers', userId),
+  },
+} satisfies Partial<UserDataPolicies>;
