@@ -7,9 +7,10 @@ import {
 import { registerRootComponent } from 'expo';
 
 import { createEmulatorBackend } from '../fakes/app/emulator-backend';
+import { TestCardSheet } from '../fakes/app/test-card-sheet';
 
 const device = createNativeDeviceServices();
 const backend = createEmulatorBackend(createNativeAuthPersistence(), device.connectivity);
 const location = createNativeLocationService(backend);
 
-registerRootComponent(createApp({ ...backend, ...device, location }));
+registerRootComponent(createApp({ ...backend, ...device, location, CardCollector: TestCardSheet }));

@@ -6,6 +6,7 @@ import { browserSessionPersistence } from 'firebase/auth';
 
 import { createEmulatorBackend } from '../fakes/app/emulator-backend';
 import { createSimulatedLocationService } from '../fakes/app/simulated-location-service';
+import { TestCardSheet } from '../fakes/app/test-card-sheet';
 import { launchOptions } from '../panel/launch-options';
 import { locationSimulator } from './preview-location';
 import { createBrowserDeviceServices } from './services/browser-services';
@@ -16,7 +17,9 @@ async function startPreview() {
   const location = createSimulatedLocationService(backend, locationSimulator);
   if (launchOptions.signInToken) await backend.auth.signInWithToken(launchOptions.signInToken);
 
-  registerRootComponent(createApp({ ...backend, ...device, location }));
+  registerRootComponent(
+    createApp({ ...backend, ...device, location, CardCollector: TestCardSheet }),
+  );
 }
 
 void startPreview();

@@ -24,3 +24,10 @@ export function canReceivePayouts(account: PaymentAccount | null, mode: PaymentM
 export function isOverdue({ status, retryAt }: RideTransaction): boolean {
   return status === 'failed' && retryAt === null;
 }
+
+/** A short code that finds the same payment on its receipt and on a statement. */
+export function getPaymentReference({ id }: Pick<RideTransaction, 'id'>): string {
+  // Rides of one series share the start of their ids, and rides of one day share the end.
+  const characters = id.replace(/[^A-Za-z0-9]/g, '').toUpperCase();
+  return `LG-${characters.slice(0, 4)}-${characters.slice(-6)}`;
+}

@@ -2,8 +2,9 @@ import { DEFAULT_LANGUAGE } from '@liftgate/domain/sign-in';
 import { createInstance } from 'i18next';
 
 import signIn from './en/sign-in.json';
+import statement from './en/statement.json';
 
-const en = { ...signIn };
+const en = { ...signIn, ...statement };
 
 export type TextKey = keyof typeof en;
 

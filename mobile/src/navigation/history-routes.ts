@@ -1,3 +1,6 @@
+import { HistoryScreen } from '../screens/history/history-screen';
 import type { TabDefinition } from './types';
 
-export const historyTabs: TabDefinition[] = [];
+export const historyTabs: TabDefinition[] = [
+  { name: 'History', getComponent: () => HistoryScreen },
+];

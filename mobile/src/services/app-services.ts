@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { ApiClient } from './api-client';
 import type { AuthService } from './auth-service';
+import type { CardCollectorProps } from './card-collector';
 import type { Clock } from './clock';
 import type { ConnectivityService } from './connectivity-service';
 import type { DateTimePickerProps } from './date-time-picker';
@@ -41,4 +42,6 @@ export interface DeviceServices {
 export interface AppServices extends BackendServices, DeviceServices {
   /** Built from the backend services, because it writes pings. */
   location: LocationService;
+  /** Absent unless the deployment has a card processor. */
+  CardCollector?: ComponentType<CardCollectorProps>;
 }

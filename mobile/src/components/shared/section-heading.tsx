@@ -7,7 +7,7 @@ const HEADING_HEIGHT = 32;
 
 interface SectionHeadingProps {
   title: string;
-  action?: Pick<ButtonProps, 'label' | 'onPress' | 'accessibilityLabel'>;
+  action?: Omit<ButtonProps, 'variant' | 'size' | 'style'>;
 }
 
 export function SectionHeading({ title, action }: SectionHeadingProps) {
