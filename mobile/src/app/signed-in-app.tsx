@@ -1,3 +1,4 @@
+import { LocationSharing } from '../components/tracking/location-sharing';
 import { useSession, type Session } from '../contexts/session-context';
 import { RootNavigator } from '../navigation/root-navigator';
 import type { StackName } from '../navigation/stacks';
@@ -9,5 +10,10 @@ function getStackName({ membership }: Session): StackName {
 
 export function SignedInApp() {
   const stackName = getStackName(useSession());
-  return <RootNavigator key={stackName} stackName={stackName} />;
+  return (
+    <>
+      {stackName === 'approved' && <LocationSharing />}
+      <RootNavigator key={stackName} stackName={stackName} />
+    </>
+  );
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
+import { ActiveRideBar } from '../components/tracking/active-ride-bar';
 import { historyTabs } from './history-routes';
 import { profileTabs } from './profile-routes';
 import { rideTabs } from './ride-routes';
@@ -12,7 +13,11 @@ const Tabs = createBottomTabNavigator<TabParams>();
 const tabs = [...rideTabs, ...historyTabs, ...walletTabs, ...profileTabs];
 
 function renderTabBar(props: BottomTabBarProps) {
-  return <TabBar {...props} />;
+  return (
+    <TabBar {...props}>
+      <ActiveRideBar />
+    </TabBar>
+  );
 }
 
 export function TabNavigator() {

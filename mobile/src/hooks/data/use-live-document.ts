@@ -7,6 +7,10 @@ import {
 } from '../../services/document-store';
 import { useListener, type LiveResult } from './use-listener';
 
+export function getDocumentQueryKey(collection: CollectionName, id: string | null) {
+  return ['document', collection, id];
+}
+
 /**
  * `data` is null when the document is missing or the rules deny it. A denial ends the listener, so
  * a document that may be created later needs a rule that allows reading it while it is missing.
@@ -19,7 +23,7 @@ export function useLiveDocument<Name extends CollectionName>(
   const { store } = useServices();
 
   const result = useListener<DocumentOf<Name> | null>(
-    ['document', collection, id],
+    getDocumentQueryKey(collection, id),
     id === null ? null : (observer) => store.watchDocument(collection, id, observer, options),
   );
   return isPermissionDenied(result.error) ? { ...result, data: null, error: null } : result;

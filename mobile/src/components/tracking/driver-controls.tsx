@@ -1,0 +1,58 @@
+import type { Ride } from '@liftgate/domain/documents/ride';
+import { getEarliestDrivingTime } from '@liftgate/domain/ride-rules';
+import { SECOND_MS } from '@liftgate/domain/time';
+import type { TripPhase } from '@liftgate/domain/tracking';
+import { useTranslation } from 'react-i18next';
+
+import { useCommunity } from '../../contexts/session-context';
+import { useAdvanceTrip } from '../../hooks/tracking/use-advance-trip';
+import { useOtherParty } from '../../hooks/tracking/use-other-party';
+import { useSharingConsent } from '../../hooks/tracking/use-sharing-consent';
+import { useNow } from '../../hooks/use-now';
+import { formatDay, formatTime } from '../../utils/format-time';
+import { Button } from '../shared/button';
+import { DetailLine } from '../shared/detail-line';
+import { Stack } from '../shared/stack';
+import { SharingStatus } from './sharing-status';
+
+const CLOCK_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
+
+/** The driver's one large button, with the reason when it cannot be used. */
+export function DriverControls({ ride, phase }: { ride: Ride; phase: TripPhase }) {
+  const { t } = useTranslation('tracking');
+  const { timeZone } = useCommunity();
+  const nowMs = useNow(CLOCK_REFRESH_INTERVAL_MS);
+  const { name } = useOtherParty(ride);
+  const consent = useSharingConsent(ride.id, name);
+  const advanceTrip = useAdvanceTrip(ride, consent.enableSharing);
+
+  const isScheduled = phase === 'scheduled';
+  const earliestTimeMs = getEarliestDrivingTime(ride);
+  const isTooEarly = isScheduled && nowMs < earliestTimeMs;
+
+  return (
+    <>
+      {isTooEarly && !consent.blocker ? (
+        <Stack align="center">
+          <DetailLine
+            icon="time-outline"
+            text={t('driver.startsFrom', {
+              day: formatDay(earliestTimeMs, timeZone, nowMs),
+              time: formatTime(earliestTimeMs, timeZone),
+            })}
+          />
+        </Stack>
+      ) : (
+        <SharingStatus consent={consent} riderName={name} isUnderWay={!isScheduled} />
+      )}
+      <Button
+        label={t(`driver.actions.${phase}`)}
+        size="large"
+        requiresNetwork
+        isDisabled={isTooEarly || (isScheduled && consent.blocker !== null)}
+        isLoading={advanceTrip.isPending}
+        onPress={() => advanceTrip.mutate(phase)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import type { Ride } from '@liftgate/domain/documents/ride';
+import type { TripPhase } from '@liftgate/domain/tracking';
+import { useTranslation } from 'react-i18next';
+
+import { useUnreadMessageCount } from '../../hooks/chat/use-unread-message-count';
+import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
+import { useCallOtherParty } from '../../hooks/tracking/use-call-other-party';
+import { useOtherParty } from '../../hooks/tracking/use-other-party';
+import { useSharingConsent } from '../../hooks/tracking/use-sharing-consent';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { formatMoney } from '../../utils/format-number';
+import { MemberRow } from '../rides/member-row';
+import { RideProgress } from '../rides/ride-progress';
+import { Card } from '../shared/card';
+import { IconButton } from '../shared/icon-button';
+import { Row } from '../shared/stack';
+import { StatusBadge } from '../shared/status-badge';
+import { CancelRideButton } from './cancel-ride-button';
+import { DriverEstimate } from './trip-estimate';
+import { TripHeadline } from './trip-headline';
+
+export function DriverSheet({ ride, phase }: { ride: Ride; phase: TripPhase }) {
+  const { t } = useTranslation(['tracking', 'common']);
+  const navigation = useAppNavigation();
+  const formatRideTime = useRideTimeFormatter();
+  const { name } = useOtherParty(ride);
+  const { blocker, isSharingEnabled } = useSharingConsent(ride.id, name);
+  const callRider = useCallOtherParty(ride);
+  const unreadCount = useUnreadMessageCount(ride.id);
+  const fareBadge = (
+    <StatusBadge label={formatMoney(ride.contributionMinor, ride.currency)} isLarge />
+  );
+
+  const contactButtons = (
+    <Row gap="sm">
+      <IconButton
+        icon="chatbubble-outline"
+        label={t('chatWith', { name })}
+        badgeCount={unreadCount}
+        onPress={() => navigation.navigate('Chat', { rideId: ride.id })}
+      />
+      {callRider && (
+        <IconButton icon="call-outline" label={t('callPerson', { name })} onPress={callRider} />
+      )}
+    </Row>
+  );
+
+  return (
+    <>
+      {phase === 'scheduled' ? (
+        <TripHeadline
+          title={formatRideTime(ride.scheduledAt)}
+          subtitle={t('driver.pickUpAt', { address: ride.pickup.address })}
+          badge={fareBadge}
+        />
+      ) : (
+        <DriverEstimate
+          ride={ride}
+          name={name}
+          badge={fareBadge}
+          isSharing={isSharingEnabled && !blocker}
+        />
+      )}
+      <RideProgress status={ride.status} />
+      <Card>
+        <MemberRow
+          userId={ride.riderId}
+          detail={t('common:seats', { count: ride.seats })}
+          trailing={contactButtons}
+        />
+      </Card>
+      <CancelRideButton ride={ride} />
+    </>
+  );
+}

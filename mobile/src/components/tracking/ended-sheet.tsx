@@ -1,0 +1,79 @@
+import type { Ride } from '@liftgate/domain/documents/ride';
+import { useTranslation } from 'react-i18next';
+
+import { useCommunity, useUserId } from '../../contexts/session-context';
+import { useOtherParty } from '../../hooks/tracking/use-other-party';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { formatTime } from '../../utils/format-time';
+import { Button, type ButtonProps } from '../shared/button';
+import { Stack } from '../shared/stack';
+import { TripHeadline } from './trip-headline';
+
+/** For a ride with no car to follow: it has ended, or a link led here before it was matched. */
+export function EndedSheet({ ride }: { ride: Ride }) {
+  const { t } = useTranslation('tracking');
+  const navigation = useAppNavigation();
+  const userId = useUserId();
+  const { timeZone } = useCommunity();
+  const { name, isUserDriving } = useOtherParty(ride);
+  const canRate = ride.status === 'completed';
+  const { id: rideId, status, replacedByRideId } = ride;
+
+  function describeCancellation() {
+    if (ride.cancelledBy === null) return t('ended.cancelledByServer');
+    return ride.cancelledBy === userId
+      ? t('ended.cancelledByYou')
+      : t('ended.cancelledByOther', { name });
+  }
+
+  function describeOutcome() {
+    if (status === 'open') return { title: t('ended.open'), subtitle: t('ended.openMessage') };
+    if (status === 'expired')
+      return { title: t('ended.expired'), subtitle: t('ended.expiredMessage') };
+    if (status === 'cancelled')
+      return { title: t('ended.cancelled'), subtitle: describeCancellation() };
+    return {
+      title: isUserDriving ? t('ended.driverCompleted') : t('ended.riderCompleted'),
+      subtitle: t('ended.completedAt', {
+        address: ride.destination.address,
+        time: formatTime(ride.endedAt ?? ride.scheduledAt, timeZone),
+      }),
+    };
+  }
+
+  function getMainAction(): ButtonProps | null {
+    if (canRate) {
+      return {
+        label: t('ended.rate', { name }),
+        icon: 'star-outline',
+        onPress: () => navigation.navigate('Rate', { rideId }),
+      };
+    }
+    if (isUserDriving || status === 'open' || status === 'completed') return null;
+    if (replacedByRideId) {
+      return {
+        label: t('ended.viewReplacement'),
+        onPress: () => navigation.replace('RideDetail', { rideId: replacedByRideId }),
+      };
+    }
+    return {
+      label: t('ended.requestAgain'),
+      onPress: () => navigation.replace('RequestRide', { copyRideId: rideId }),
+    };
+  }
+
+  const mainAction = getMainAction();
+  return (
+    <>
+      <TripHeadline {...describeOutcome()} />
+      <Stack gap="sm">
+        {mainAction && <Button {...mainAction} />}
+        <Button
+          label={t('rideDetails')}
+          variant="secondary"
+          onPress={() => navigation.popTo('RideDetail', { rideId })}
+        />
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import type { Ride } from '@liftgate/domain/documents/ride';
+import type { Coordinates } from '@liftgate/domain/geography';
+import { UNDER_WAY_STATUSES } from '@liftgate/domain/ride-status';
+import { decodePolyline } from '@liftgate/domain/route-progress';
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, sizes, spacing } from '../../constants/theme';
+import { useScreenPadding } from '../../hooks/use-screen-padding';
+import { MapCanvas, type MapCanvasHandle } from '../map/map-canvas';
+import { PlaceMarker } from '../map/place-marker';
+import { RouteLine } from '../map/route-line';
+import { IconButton } from '../shared/icon-button';
+import { LiveCar } from './live-car';
+
+export function TrackingMap({ ride }: { ride: Ride }) {
+  const { t } = useTranslation('tracking');
+  const screenPadding = useScreenPadding();
+  const mapRef = useRef<MapCanvasHandle>(null);
+  const [carFocus, setCarFocus] = useState<Coordinates[] | null>(null);
+  const [pannedFocus, setPannedFocus] = useState<Coordinates[] | null>(null);
+  const routePoints = useMemo(() => decodePolyline(ride.polyline), [ride.polyline]);
+
+  const isUnderWay = UNDER_WAY_STATUSES.includes(ride.status);
+  const isCollecting = ride.status === 'driverArriving';
+  const pickupFocus = useMemo(() => [ride.pickup], [ride.pickup]);
+  const focusWithoutCar = isCollecting ? pickupFocus : routePoints;
+  const focus = (isUnderWay && carFocus) || focusWithoutCar;
+
+  function recenterMap() {
+    setPannedFocus(null);
+    mapRef.current?.recenter();
+  }
+
+  return (
+    <>
+      <MapCanvas
+        ref={mapRef}
+        focus={focus}
+        padding={{ top: screenPadding.top + sizes.touchTarget, bottom: radii.sheet }}
+        onCenterChange={() => setPannedFocus(focus)}
+      >
+        {!isCollecting && !(isUnderWay && carFocus) && <RouteLine points={routePoints} />}
+        {ride.status !== 'inProgress' && <PlaceMarker kind="pickup" position={ride.pickup} />}
+        {!isCollecting && <PlaceMarker kind="destination" position={ride.destination} />}
+        {isUnderWay && <LiveCar ride={ride} onFocusChange={setCarFocus} />}
+      </MapCanvas>
+      {pannedFocus === focus && (
+        <View style={styles.recenterButton}>
+          <IconButton
+            icon="locate-outline"
+            variant="floating"
+            label={t('recenter')}
+            onPress={recenterMap}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  recenterButton: { position: 'absolute', right: spacing.screen, bottom: radii.sheet + spacing.md },
+});

@@ -1,0 +1,73 @@
+import { getTripPhase } from '@liftgate/domain/tracking';
+import { useTranslation } from 'react-i18next';
+
+import { BackButton } from '../../components/shared/back-button';
+import { EmptyState } from '../../components/shared/empty-state';
+import { MapScreen } from '../../components/shared/map-screen';
+import { QueryState } from '../../components/shared/query-state';
+import { DirectionsButton } from '../../components/tracking/directions-button';
+import { DriverControls } from '../../components/tracking/driver-controls';
+import { DriverSheet } from '../../components/tracking/driver-sheet';
+import { EndedSheet } from '../../components/tracking/ended-sheet';
+import { RiderSheet } from '../../components/tracking/rider-sheet';
+import { SafetyButton } from '../../components/tracking/safety-button';
+import { TrackingMap } from '../../components/tracking/tracking-map';
+import { TrackingSkeleton } from '../../components/tracking/tracking-skeleton';
+import { useUserId } from '../../contexts/session-context';
+import { useLiveDocument } from '../../hooks/data/use-live-document';
+import type { ScreenProps } from '../../navigation/types';
+
+export function LiveTrackingScreen({ route }: ScreenProps<'LiveTracking'>) {
+  const { t } = useTranslation('tracking');
+  const userId = useUserId();
+  const rideQuery = useLiveDocument('rides', route.params.rideId);
+  const ride = rideQuery.data;
+  const closeButton = <BackButton icon="chevron-down" variant="floating" />;
+
+  if (!ride) {
+    return (
+      <MapScreen map={null} topLeft={closeButton}>
+        <QueryState
+          query={rideQuery}
+          isCompact
+          skeleton={<TrackingSkeleton />}
+          empty={
+            <EmptyState
+              icon="map-outline"
+              title={t('missing.title')}
+              message={t('missing.message')}
+              isCompact
+            />
+          }
+        />
+      </MapScreen>
+    );
+  }
+
+  const phase = getTripPhase(ride);
+  const frame = { map: <TrackingMap key={ride.id} ride={ride} />, topLeft: closeButton };
+
+  if (phase === null) {
+    return (
+      <MapScreen {...frame}>
+        <EndedSheet ride={ride} />
+      </MapScreen>
+    );
+  }
+  if (ride.driverId === userId) {
+    return (
+      <MapScreen
+        {...frame}
+        topRight={<DirectionsButton ride={ride} />}
+        footer={<DriverControls ride={ride} phase={phase} />}
+      >
+        <DriverSheet ride={ride} phase={phase} />
+      </MapScreen>
+    );
+  }
+  return (
+    <MapScreen {...frame} topRight={<SafetyButton ride={ride} />}>
+      <RiderSheet ride={ride} phase={phase} />
+    </MapScreen>
+  );
+}
