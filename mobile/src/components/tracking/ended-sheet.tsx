@@ -2,11 +2,13 @@ import type { Ride } from '@liftgate/domain/documents/ride';
 import { useTranslation } from 'react-i18next';
 
 import { useCommunity, useUserId } from '../../contexts/session-context';
+import { useCanRate } from '../../hooks/ratings/use-can-rate';
 import { useOtherParty } from '../../hooks/tracking/use-other-party';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { formatTime } from '../../utils/format-time';
 import { Button, type ButtonProps } from '../shared/button';
 import { Stack } from '../shared/stack';
+import { PaymentStatus } from '../wallet/payment-status';
 import { TripHeadline } from './trip-headline';
 
 /** For a ride with no car to follow: it has ended, or a link led here before it was matched. */
@@ -16,7 +18,7 @@ export function EndedSheet({ ride }: { ride: Ride }) {
   const userId = useUserId();
   const { timeZone } = useCommunity();
   const { name, isUserDriving } = useOtherParty(ride);
-  const canRate = ride.status === 'completed';
+  const canRate = useCanRate(ride);
   const { id: rideId, status, replacedByRideId } = ride;
 
   function describeCancellation() {
@@ -66,6 +68,7 @@ export function EndedSheet({ ride }: { ride: Ride }) {
   return (
     <>
       <TripHeadline {...describeOutcome()} />
+      <PaymentStatus ride={ride} />
       <Stack gap="sm">
         {mainAction && <Button {...mainAction} />}
         <Button
