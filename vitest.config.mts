@@ -6,7 +6,7 @@ export default defineConfig({
       'domain/**/*.test.ts',
       'functions/src/**/*.test.ts',
       'dev/{fakes/server,functions,scripts,seed}/**/*.test.ts',
-      'tests/rules/**/*.test.ts',
+      'tests/{indexes,rules}/**/*.test.ts',
     ],
     // Each test has its own Firebase project, and loading the SDKs once saves seconds a file.
     isolate: false,
