@@ -52,6 +52,11 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  {
+    // Playwright reads a fixture's dependencies from its destructured parameter, even an empty one.
+    files: ['tests/e2e/support/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   restrictImports(['domain/**/*.ts'], [DEV_IMPORTS, MOBILE_IMPORTS, FUNCTIONS_IMPORTS]),
   restrictImports(['functions/**/*.ts'], [DEV_IMPORTS, MOBILE_IMPORTS]),
   restrictImports(

@@ -1,0 +1,62 @@
+import { createServer } from 'node:http';
+import path from 'node:path';
+
+import sirv from 'sirv';
+
+import { startDevBackend } from './backend';
+import { createRunDirectory, LOOPBACK_HOST } from './emulators';
+import { runScript } from './lifecycle';
+import { resolveFromRoot } from './paths';
+import { findFreePorts } from './ports';
+import { findChromium, requireEmulatorPrerequisites } from './prerequisites';
+import { runQuietly, runVisibly } from './processes';
+
+/** Tests the minified build. The default is a development build, in which React warns. */
+const RELEASE_FLAG = '--release';
+const FUNCTION_WORKER_COUNT = 2;
+const SERVER_LOG_PATTERN = /"severity":"(ERROR|WARNING)"/;
+
+async function servePreview(outputDirectory: string, port: number, isRelease: boolean) {
+  await runQuietly({
+    file: 'expo',
+    args: [
+      'export',
+      '-p',
+      'web',
+      '--output-dir',
+      outputDirectory,
+      ...(isRelease ? [] : ['--dev', '--no-minify']),
+    ],
+    cwd: resolveFromRoot('dev/preview'),
+    env: { EXPO_OFFLINE: '1' },
+  });
+  createServer(sirv(outputDirectory, { single: true })).listen(port, LOOPBACK_HOST);
+}
+
+await runScript(async () => {
+  requireEmulatorPrerequisites();
+  findChromium();
+  const args = process.argv.slice(2);
+  const runDirectory = await createRunDirectory();
+  const ports = await findFreePorts();
+
+  console.log('Exporting the preview and starting the emulators…');
+  await Promise.all([
+    servePreview(path.join(runDirectory, 'preview'), ports.preview, args.includes(RELEASE_FLAG)),
+    startDevBackend({
+      runDirectory,
+      ports,
+      functions: { maxWorkerCount: FUNCTION_WORKER_COUNT },
+      shouldWatch: false,
+      onLine: (line) => SERVER_LOG_PATTERN.test(line) && console.error(line),
+    }),
+  ]);
+  console.log(`Ready after ${Math.round(process.uptime())} s.`);
+
+  return runVisibly({
+    file: 'playwright',
+    args: ['test', ...args.filter((arg) => arg !== RELEASE_FLAG)],
+    // The fixtures import the server, whose imports Playwright's own loader cannot all resolve.
+    env: { NODE_OPTIONS: '--import tsx' },
+  });
+});

@@ -1,0 +1,26 @@
+import { type EpochMs } from '@liftgate/domain/time';
+import { DateTime } from 'luxon';
+
+import { devClock } from '../../functions/dev-clock';
+import { readDevState, updateDevState } from '../../functions/dev-state';
+
+/** Returns `timeOfDay` (`HH:mm`) in the sample community, `dayOffset` days from the server's today. */
+export function getLocalTime(dayOffset: number, timeOfDay: string): EpochMs {
+  const zone = 'Europe/Berlin';
+  const date = DateTime.fromMillis(devClock.getTime(), { zone }).plus({ days: dayOffset });
+  return DateTime.fromISO(`${date.toISODate()}T${timeOfDay}`, { zone }).toMillis();
+}
+
+/** Runs `action` with the server's clock set to `time`, then puts the clock back. */
+export async function runAtTime<Result>(
+  time: EpochMs,
+  action: () => Promise<Result>,
+): Promise<Result> {
+  const { clockOffsetMs } = readDevState();
+  devClock.setTime(time);
+  try {
+    return await action();
+  } finally {
+    updateDevState({ clockOffsetMs });
+  }
+}

@@ -1,0 +1,48 @@
+import type { BrowserContext, Page } from '@playwright/test';
+
+import { getDevServices } from '../../../dev/functions/dev-services';
+import { getStackSettings } from '../../../dev/functions/stack-settings';
+
+export interface PhoneOptions {
+  /** A deep link's path, such as `wallet` or `rides/<id>`. */
+  path?: string;
+  locale?: string;
+  isPanelVisible?: boolean;
+}
+
+/** Launches the preview in `context`, signed in as `person` unless that is `null`. */
+export async function launchApp(
+  context: BrowserContext,
+  person: { id: string } | null,
+  { path = '', isPanelVisible = false }: PhoneOptions,
+): Promise<Page> {
+  const { ports } = getStackSettings();
+  await context.addInitScript(
+    (options) => {
+      if (location.hostname !== 'localhost') return;
+      // A reload is a restart of the phone, which must restore its own session.
+      const isRestart = sessionStorage.getItem('hasLaunched') !== null;
+      sessionStorage.setItem('hasLaunched', 'true');
+      globalThis.liftgateLaunchOptions = isRestart ? { ...options, signInToken: null } : options;
+    },
+    {
+      host: '127.0.0.1',
+      authPort: ports.auth,
+      firestorePort: ports.firestore,
+      functionsPort: ports.functions,
+      signInToken: person && (await getDevServices().auth.createCustomToken(person.id)),
+      isPanelVisible,
+    },
+  );
+  const page = await context.newPage();
+  await page.goto(`http://localhost:${ports.preview}/${path}`);
+  return page;
+}
+
+/** Opens a deep link in the running app, which is much faster than launching it again. */
+export async function openLink(page: Page, path: string): Promise<void> {
+  await page.evaluate((linkPath) => {
+    history.pushState(null, '', `/${linkPath}`);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+}

@@ -1,0 +1,53 @@
+import { expect, type Page } from '@playwright/test';
+
+import { resolveFromRoot } from '../../../dev/scripts/paths';
+import { listAccessibilityViolations } from './accessibility';
+
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const QUIET_PERIOD_MS = 150;
+const SETTLE_TIMEOUT_MS = 2_000;
+
+/** Waits until the DOM stops changing. A spinner never stops, hence the timeout. */
+async function waitUntilSettled(page: Page): Promise<void> {
+  await page.evaluate(
+    async ([quietPeriodMs, timeoutMs]) => {
+      await document.fonts.ready;
+      await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+      let observer;
+      await new Promise((resolve) => {
+        let quietTimer = setTimeout(resolve, quietPeriodMs);
+        observer = new MutationObserver(() => {
+          clearTimeout(quietTimer);
+          quietTimer = setTimeout(resolve, quietPeriodMs);
+        });
+        observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+        setTimeout(resolve, timeoutMs);
+      });
+      observer.disconnect();
+    },
+    [QUIET_PERIOD_MS, SETTLE_TIMEOUT_MS],
+  );
+}
+
+async function saveScreenshot(page: Page, fileName: string): Promise<void> {
+  await waitUntilSettled(page);
+  await page.screenshot({ path: resolveFromRoot('screenshots', `${fileName}.png`) });
+}
+
+/**
+ * Saves `screenshots/<name>-dark.png` and `-light.png`, and checks accessibility in both. With
+ * `small`, also saves `-small.png` at 320 × 568. A violation fails the test without stopping it.
+ */
+export async function capture(page: Page, name: string, { small = false } = {}): Promise<void> {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await saveScreenshot(page, `${name}-${colorScheme}`);
+    const violations = await listAccessibilityViolations(page);
+    expect.soft(violations, `accessibility of ${name}-${colorScheme}`).toEqual([]);
+  }
+  if (!small) return;
+  const viewport = page.viewportSize();
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await saveScreenshot(page, `${name}-small`);
+  await page.setViewportSize(viewport);
+}
