@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../constants/theme';
+import { radii, sizes, spacing } from '../constants/theme';
 
 /** The distance from each screen edge at which content clears the system bars. */
 export function useScreenPadding(): { top: number; bottom: number } {
@@ -9,4 +9,9 @@ export function useScreenPadding(): { top: number; bottom: number } {
     top: Math.max(insets.top, spacing.sm) + spacing.sm,
     bottom: Math.max(insets.bottom, spacing.sm) + spacing.sm,
   };
+}
+
+/** What `MapScreen`'s floating controls and sheet cover of its map. */
+export function useMapPadding(): { top: number; bottom: number } {
+  return { top: useScreenPadding().top + sizes.touchTarget, bottom: radii.sheet };
 }

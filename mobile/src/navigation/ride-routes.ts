@@ -1,11 +1,28 @@
+import type { Waypoint } from '@liftgate/domain/geography';
+
+import { DriveScreen } from '../screens/drive/drive-screen';
+import { HomeScreen } from '../screens/home/home-screen';
+import { UpcomingRidesScreen } from '../screens/home/upcoming-rides-screen';
+import { CancelRideScreen } from '../screens/rides/cancel-ride-screen';
+import { RequestRideScreen } from '../screens/rides/request-ride-screen';
+import { RideDetailScreen } from '../screens/rides/ride-detail-screen';
 import type { ScreenDefinition, TabDefinition } from './types';
 
 export type RideParams = {
-  RequestRide: { copyRideId?: string } | undefined;
+  RequestRide: { copyRideId?: string; destination?: Waypoint; scheduledAt?: number } | undefined;
   RideDetail: { rideId: string };
   CancelRide: { rideId: string };
+  UpcomingRides: undefined;
 };
 
-export const rideTabs: TabDefinition[] = [];
+export const rideTabs: TabDefinition[] = [
+  { name: 'Home', getComponent: () => HomeScreen },
+  { name: 'Drive', getComponent: () => DriveScreen },
+];
 
-export const rideScreens: ScreenDefinition[] = [];
+export const rideScreens: ScreenDefinition[] = [
+  { name: 'RequestRide', getComponent: () => RequestRideScreen },
+  { name: 'RideDetail', getComponent: () => RideDetailScreen, path: 'rides/:rideId' },
+  { name: 'CancelRide', getComponent: () => CancelRideScreen },
+  { name: 'UpcomingRides', getComponent: () => UpcomingRidesScreen },
+];

@@ -1,8 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { floatingShadow, radii, sizes, spacing, type ColorName } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { useTheme } from '../../hooks/use-theme';
+import { CountBadge } from './count-badge';
 import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
@@ -33,6 +35,7 @@ export interface ButtonProps {
   variant?: keyof typeof VARIANT_COLORS;
   size?: keyof typeof SIZE_TEXT_VARIANTS;
   icon?: IconName;
+  badgeCount?: number;
   isLoading?: boolean;
   isDisabled?: boolean;
   /** Disables the button while the phone is offline. Set it on every submit. */
@@ -59,11 +62,13 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   icon,
+  badgeCount = 0,
   isLoading = false,
   isDisabled = false,
   requiresNetwork = false,
   style,
 }: ButtonProps) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const isUnavailable = isDisabled || (requiresNetwork && !isOnline);
@@ -75,7 +80,11 @@ export function Button({
 
   return (
     <Pressable
-      label={accessibilityLabel}
+      label={
+        badgeCount > 0
+          ? t('unreadLabel', { label: accessibilityLabel, count: badgeCount })
+          : accessibilityLabel
+      }
       onPress={onPress}
       disabled={isUnavailable || isLoading}
       aria-busy={isLoading}
@@ -95,6 +104,7 @@ export function Button({
         <Text variant={SIZE_TEXT_VARIANTS[size]} color={foreground} align="center">
           {label}
         </Text>
+        <CountBadge count={badgeCount} />
       </View>
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors[foreground]} style={StyleSheet.absoluteFill} />

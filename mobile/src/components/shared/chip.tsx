@@ -7,6 +7,8 @@ import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
 
+const MAX_CHIP_WIDTH = 240;
+
 interface ChipProps {
   label: string;
   onPress: () => void;
@@ -69,6 +71,7 @@ export function ChipRow({
 
 const useStyles = createThemedStyles((colors) => ({
   chip: {
+    maxWidth: MAX_CHIP_WIDTH,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

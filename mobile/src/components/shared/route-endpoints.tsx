@@ -51,7 +51,9 @@ interface EndpointProps {
 function Endpoint({ kind, address, numberOfLines, onPress }: EndpointProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const label = t(`route.${kind}`, { address });
+  // A ride's addresses are erased when its rider deletes their account.
+  const text = address || t('route.removed');
+  const label = t(`route.${kind}`, { address: text });
   const isPickup = kind === 'pickup';
 
   const content = (
@@ -71,7 +73,7 @@ function Endpoint({ kind, address, numberOfLines, onPress }: EndpointProps) {
         accessibilityLabel={onPress ? undefined : label}
         style={styles.address}
       >
-        {address}
+        {text}
       </Text>
     </>
   );

@@ -1,0 +1,59 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '../../constants/theme';
+import { useServices } from '../../contexts/services-context';
+import { useHomeWaypoint } from '../../hooks/rides/use-home-waypoint';
+import { useDevicePosition } from '../../hooks/use-device-position';
+import { useMapPadding } from '../../hooks/use-screen-padding';
+import { MapCanvas, type MapCanvasHandle } from '../map/map-canvas';
+import { PlaceMarker } from '../map/place-marker';
+import { IconButton } from '../shared/icon-button';
+import { useOverlays } from '../shared/overlay-provider';
+
+/** Centred on the user's position, or on their home while the position is unknown. */
+export function HomeMap() {
+  const { t } = useTranslation('home');
+  const { links } = useServices();
+  const { confirm } = useOverlays();
+  const home = useHomeWaypoint();
+  const { position, locate } = useDevicePosition();
+  const padding = useMapPadding();
+  const mapRef = useRef<MapCanvasHandle>(null);
+
+  async function showPosition() {
+    const foundPosition = await locate();
+    mapRef.current?.recenter();
+    if (foundPosition) return;
+
+    const shouldOpenSettings = await confirm({
+      title: t('locationOff.title'),
+      message: t('locationOff.message'),
+      confirmLabel: t('locationOff.confirm'),
+      cancelLabel: t('locationOff.cancel'),
+    });
+    if (shouldOpenSettings) await links.openSettings();
+  }
+
+  return (
+    <>
+      <MapCanvas ref={mapRef} focus={[position ?? home]} padding={padding}>
+        <PlaceMarker kind="home" position={home} />
+        {position && <PlaceMarker kind="user" position={position} />}
+      </MapCanvas>
+      <View style={styles.locateButton}>
+        <IconButton
+          icon="locate-outline"
+          variant="floating"
+          label={t('locate')}
+          onPress={() => void showPosition()}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  locateButton: { position: 'absolute', right: spacing.screen, bottom: radii.sheet + spacing.xl },
+});

@@ -1,0 +1,46 @@
+import { MAX_RIDE_NOTE_LENGTH } from '@liftgate/domain/ride-rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../shared/button';
+import { ListRow } from '../shared/list-row';
+import { ModalSheet } from '../shared/modal-sheet';
+import { TextField } from '../shared/text-field';
+
+/** Each keystroke goes to the draft, so dismissing the sheet loses nothing. */
+export function NoteRow({ value, onChange }: { value: string; onChange: (note: string) => void }) {
+  const { t } = useTranslation(['rides', 'common', 'validation']);
+  const [isEditing, setIsEditing] = useState(false);
+  const error = value.length > MAX_RIDE_NOTE_LENGTH ? t('validation:tooLong') : undefined;
+
+  return (
+    <>
+      <ListRow
+        icon="reader-outline"
+        tone={error ? 'error' : 'primary'}
+        title={t('note.title')}
+        subtitle={error ?? (value.trim() || t('note.optional'))}
+        onPress={() => setIsEditing(true)}
+      />
+      <ModalSheet
+        isVisible={isEditing}
+        title={t('note.title')}
+        onDismiss={() => setIsEditing(false)}
+      >
+        <TextField
+          label={t('note.label')}
+          isLabelHidden
+          placeholder={t('note.placeholder')}
+          hint={t('note.hint')}
+          error={error}
+          characterLimit={MAX_RIDE_NOTE_LENGTH}
+          multiline
+          autoFocus
+          value={value}
+          onChangeText={onChange}
+        />
+        <Button label={t('common:actions.done')} onPress={() => setIsEditing(false)} />
+      </ModalSheet>
+    </>
+  );
+}

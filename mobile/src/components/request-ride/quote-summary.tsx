@@ -1,0 +1,88 @@
+import type { Quote } from '@liftgate/domain/fare';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { QuoteState } from '../../hooks/rides/use-quote';
+import { useAnnouncement } from '../../hooks/use-announcement';
+import { getErrorMessage } from '../../utils/error-message';
+import { formatDistance, formatDuration, formatMoney } from '../../utils/format-number';
+import { joinDetails } from '../../utils/format-text';
+import { Notice } from '../shared/notice';
+import { Skeleton, SkeletonGroup } from '../shared/skeleton';
+import { Row, Stack } from '../shared/stack';
+import { Text } from '../shared/text';
+
+const SUMMARY_HEIGHT = 50;
+
+export function QuoteSummary({ state }: { state: QuoteState }) {
+  const { t } = useTranslation(['rides', 'common']);
+
+  switch (state.status) {
+    case 'incomplete':
+      return <Notice tone="neutral" message={t('request.quoteHint')} />;
+    case 'offline':
+      return <Notice tone="neutral" message={t('request.quoteOffline')} />;
+    case 'unavailable':
+      return (
+        <Notice
+          tone="error"
+          title={t('request.unavailable')}
+          message={getErrorMessage(state.error)}
+          action={{ label: t('common:actions.retry'), onPress: state.retry }}
+        />
+      );
+    case 'loading':
+      return <QuoteSkeleton />;
+    case 'ready':
+      return <QuoteFigures quote={state.quote} />;
+  }
+}
+
+function QuoteFigures({ quote }: { quote: Quote }) {
+  const { t } = useTranslation('rides');
+  const contribution = formatMoney(quote.contributionMinor, quote.currency);
+  useAnnouncement(joinDetails(t('request.share'), contribution));
+
+  return (
+    <Row justify="space-between" align="flex-end" style={styles.summary}>
+      <Stack gap="none" fill>
+        <Text variant="label">
+          {joinDetails(formatDistance(quote.distanceKm), formatDuration(quote.durationMin))}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {t('request.equivalentFare')}{' '}
+          <Text variant="caption" color="textSecondary" style={styles.struck}>
+            {formatMoney(quote.equivalentFareMinor, quote.currency)}
+          </Text>
+        </Text>
+      </Stack>
+      <Stack accessible gap="none" align="flex-end">
+        <Text variant="caption" color="textSecondary">
+          {t('request.share')}
+        </Text>
+        <Text variant="headline" color="primary">
+          {contribution}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+function QuoteSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Row justify="space-between" style={styles.summary}>
+        <Stack gap="sm" fill>
+          <Skeleton width="45%" height={12} />
+          <Skeleton width="70%" height={12} />
+        </Stack>
+        <Skeleton width={84} height={32} />
+      </Row>
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { minHeight: SUMMARY_HEIGHT },
+  struck: { textDecorationLine: 'line-through' },
+});

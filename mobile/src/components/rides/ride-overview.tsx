@@ -1,0 +1,60 @@
+import type { Ride } from '@liftgate/domain/documents/ride';
+import { useTranslation } from 'react-i18next';
+
+import { spacing } from '../../constants/theme';
+import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
+import { useAnnouncement } from '../../hooks/use-announcement';
+import {
+  formatDistance,
+  formatDuration,
+  formatInteger,
+  formatMoney,
+} from '../../utils/format-number';
+import { Card } from '../shared/card';
+import { RouteEndpoints } from '../shared/route-endpoints';
+import { Row } from '../shared/stack';
+import { StatRow } from '../shared/stat-row';
+import { Text } from '../shared/text';
+import { RideOutcomeNotice } from './ride-outcome-notice';
+import { RideProgress } from './ride-progress';
+import { getRideStatusLabel, RideStatusBadge } from './ride-status-badge';
+
+/** When, where and how much. */
+export function RideOverview({ ride, isDriver }: { ride: Ride; isDriver: boolean }) {
+  const { t } = useTranslation('rides');
+  const formatRideTime = useRideTimeFormatter();
+  useAnnouncement(getRideStatusLabel(ride));
+
+  const isCalledOff = ride.status === 'cancelled' || ride.status === 'expired';
+  const shareLabel = isDriver ? t('detail.driverShare') : t('detail.riderShare');
+
+  return (
+    <>
+      <Row gap="xs" justify="space-between" wrap>
+        <Text role="heading" variant="heading">
+          {formatRideTime(ride.scheduledAt)}
+        </Text>
+        <RideStatusBadge ride={ride} />
+      </Row>
+      <RideProgress status={ride.status} />
+      {isCalledOff && <RideOutcomeNotice ride={ride} />}
+      <RouteEndpoints
+        pickup={ride.pickup.address}
+        destination={ride.destination.address}
+        numberOfLines={4}
+      />
+      <Card style={{ padding: spacing.md }}>
+        <StatRow
+          stats={[
+            { value: formatDistance(ride.distanceKm), label: formatDuration(ride.durationMin) },
+            { value: formatInteger(ride.seats), label: t('detail.seats', { count: ride.seats }) },
+            {
+              value: formatMoney(ride.contributionMinor, ride.currency),
+              label: isCalledOff ? t('detail.unchargedShare') : shareLabel,
+            },
+          ]}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { CommunityPill } from '../../components/home/community-pill';
+import { DestinationBar } from '../../components/home/destination-bar';
+import { DestinationChips } from '../../components/home/destination-chips';
+import { HomeMap } from '../../components/home/home-map';
+import { UpcomingRides } from '../../components/home/upcoming-rides';
+import { NotificationBell } from '../../components/notifications/notification-bell';
+import { RatingPrompt } from '../../components/ratings/rating-prompt';
+import { MapScreen } from '../../components/shared/map-screen';
+
+export function HomeScreen() {
+  return (
+    <MapScreen
+      isTabScreen
+      maxSheetRatio={0.6}
+      map={<HomeMap />}
+      topLeft={<CommunityPill />}
+      topRight={<NotificationBell variant="floating" />}
+    >
+      <DestinationBar />
+      <DestinationChips />
+      <RatingPrompt />
+      <UpcomingRides />
+    </MapScreen>
+  );
+}

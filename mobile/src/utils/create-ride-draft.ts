@@ -1,0 +1,31 @@
+import type { Ride } from '@liftgate/domain/documents/ride';
+import type { Waypoint } from '@liftgate/domain/geography';
+import { MIN_RIDE_SEATS } from '@liftgate/domain/ride-rules';
+
+import type { RideDraft } from '../hooks/rides/use-ride-draft';
+import { toWaypoint } from './to-waypoint';
+
+export function createRideDraft(
+  pickup: Waypoint,
+  { destination, scheduledAt }: { destination?: Waypoint; scheduledAt?: number } = {},
+): RideDraft {
+  return {
+    pickup: toWaypoint(pickup),
+    destination: destination ? toWaypoint(destination) : null,
+    seats: MIN_RIDE_SEATS,
+    scheduledAt: scheduledAt ?? null,
+    note: '',
+  };
+}
+
+/** Keeps the ride's time only if it is still ahead and the ride did not take place. */
+export function copyRideToDraft(ride: Ride, nowMs: number): RideDraft {
+  const isTimeUsable = ride.status !== 'completed' && ride.scheduledAt > nowMs;
+  return {
+    pickup: toWaypoint(ride.pickup),
+    destination: toWaypoint(ride.destination),
+    seats: ride.seats,
+    scheduledAt: isTimeUsable ? ride.scheduledAt : null,
+    note: ride.note,
+  };
+}
