@@ -9,7 +9,7 @@ import { createValhallaConfig } from '../../src/services/routing/valhalla-config
 import { parseOplLine, readLines, replaceOplTags, type OplObject } from './opl';
 import { runOsmium } from './osmium';
 import { CommandError } from './command-error';
-import { createResidentAccessTags, findEmergencyEntrances, isGate, isRoad } from './road-access';
+import { createRoutingTags, findEmergencyEntrances, isGate, isRoad } from './road-access';
 
 const ROAD_FILTERS = ['w/highway', 'w/route=ferry', 'r/type=restriction'];
 
@@ -32,11 +32,9 @@ async function readRoadsAndGates(oplPath: string) {
 
 async function* rewriteAccessTags(oplPath: string, closedIds: Set<string>) {
   for await (const line of readLines(oplPath)) {
-    const { id, tags } = parseOplLine(line);
-    const newTags = closedIds.has(id)
-      ? { ...tags, access: 'no', motor_vehicle: 'no' }
-      : createResidentAccessTags(tags);
-    yield `${newTags ? replaceOplTags(line, newTags) : line}\n`;
+    const object = parseOplLine(line);
+    const affectsAccess = isRoad(object.tags) || isGate(object.tags);
+    yield `${affectsAccess ? replaceOplTags(line, createRoutingTags(object, closedIds)) : line}\n`;
   }
 }
 

@@ -8,6 +8,8 @@ import type { MapFeature } from './map-features';
 const TOWN_RADII_KM: Record<string, number> = { city: 12, town: 4, village: 1.5 };
 const DISTRICT_RADII_KM: Record<string, number> = {
   suburb: 2,
+  // The centre of a town must not be named after the next village.
+  town: 2,
   village: 1.5,
   quarter: 1,
   hamlet: 0.7,

@@ -108,24 +108,26 @@ export async function readMapFeatures(paths: BuildPaths): Promise<MapFeature[]> 
   );
   const streetNames = await readStreetNamesByMemberId(paths);
 
-  const features: MapFeature[] = [];
+  const features = new Map<string, MapFeature>();
   for await (const line of readLines(exportPath)) {
     const feature: ExportedFeature = JSON.parse(line);
     const tags = feature.properties;
+    const id = `${tags['@type']?.[0]}${tags['@id']}`;
     const isLine = feature.geometry.type === 'LineString';
-    // osmium exports a closed way twice, as a line and as an area.
-    if (isLine !== isRoad(tags)) continue;
-    if (!isLine && !tags.name && !tags.aeroway && !tags['addr:housenumber']) continue;
+    const isRelevant = isRoad(tags)
+      ? isLine
+      : tags.name || tags.aeroway || tags['addr:housenumber'];
+    if (!isRelevant) continue;
 
-    tags['addr:street'] ??=
-      streetNames.get(`${tags['@type']?.[0]}${tags['@id']}`) ?? tags['addr:place'];
+    tags['addr:street'] ??= streetNames.get(id) ?? tags['addr:place'];
     const points = listPositions(feature).map(([lng = 0, lat = 0]) => ({ lat, lng }));
-    features.push({
+    // osmium exports a closed way twice, as a line and as an area, with the same id and points.
+    features.set(id, {
       ...calculateCenter(points),
       tags,
-      isArea: feature.geometry.type === 'MultiPolygon',
-      roadPoints: isLine ? sampleLine(points) : [],
+      isArea: feature.geometry.type !== 'Point',
+      roadPoints: isRoad(tags) ? sampleLine(points) : [],
     });
   }
-  return features;
+  return [...features.values()];
 }

@@ -27,12 +27,11 @@ function isClosedToCars(tags: Tags): boolean {
   return carAccess === 'no' || carAccess === 'emergency' || tags.service === 'emergency_access';
 }
 
-/** `access=no` is a common way to map "residents only"; `motor_vehicle=no` never is. */
+/** `access=no` is a common way to map "residents only". On a road, `motor_vehicle=no` never is. */
 function mayAdmitResidents(tags: Tags): boolean {
-  const { access: _access, ...otherTags } = tags;
   const isBusRoad = [tags.bus, tags.psv].some((value) => value === 'yes' || value === 'designated');
-  const isEstateElement = isGate(tags) || ESTATE_ROAD.test(tags.highway ?? '');
-  return isEstateElement && !isBusRoad && getCarAccess(otherTags) !== 'no';
+  const bansCars = getCarAccess({ ...tags, access: undefined }) === 'no';
+  return !isBusRoad && (isGate(tags) || (ESTATE_ROAD.test(tags.highway ?? '') && !bansCars));
 }
 
 /** A closed gate or emergency lane may be a second entrance that residents cannot use. */
@@ -86,18 +85,28 @@ export function findEmergencyEntrances(roads: OplObject[], gates: OplObject[]): 
 }
 
 /**
- * Returns the tags under which Valhalla lets residents through a gate or along a road, or `null`
- * if `tags` need no change. Valhalla treats `access=no`, and `access=private` with
- * `emergency=yes`, as impassable, and then starts the route on another road without an error.
+ * Valhalla treats `access=no`, and `access=private` with `emergency=yes`, as impassable, and then
+ * starts the route on another road without an error. Plain `access=private` admits residents.
  */
-export function createResidentAccessTags(tags: OplObject['tags']): OplObject['tags'] | null {
+function admitResidents(tags: OplObject['tags']): OplObject['tags'] {
   const isPrivate = getCarAccess(tags) === 'private';
-  const isOpened = isClosedToCars(tags) && mayAdmitResidents(tags);
-  if (!(isGate(tags) || isRoad(tags)) || !(isPrivate || isOpened)) return null;
+  if (!isPrivate && !(isClosedToCars(tags) && mayAdmitResidents(tags))) return tags;
 
   const keptTags = Object.entries(tags).filter(
     ([key, value]) =>
       !CAR_ACCESS_KEYS.includes(key) && key !== 'emergency' && value !== 'emergency_access',
   );
   return { ...Object.fromEntries(keptTags), access: 'private' };
+}
+
+/** Returns the tags that give a road or a gate the right access in Valhalla. */
+export function createRoutingTags(
+  { id, tags }: OplObject,
+  emergencyEntranceIds: Set<string>,
+): OplObject['tags'] {
+  const accessTags = emergencyEntranceIds.has(id)
+    ? { ...tags, access: 'no', motor_vehicle: 'no' }
+    : admitResidents(tags);
+  // Valhalla does not know `sliding_gate`, and would send through-traffic past it.
+  return isGate(tags) ? { ...accessTags, barrier: 'gate' } : accessTags;
 }

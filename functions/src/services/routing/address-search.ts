@@ -51,6 +51,10 @@ function matchReading(
   near: Coordinates,
 ): Match | null {
   if (houseNumber && entry.kind !== 'street') return null;
+  // The 17 in "Straße des 17. Juni" is a house number only if it is typed a second time.
+  const isPartOfName = (key: string) => terms.names.some((name) => name.words.includes(key));
+  if (houseNumber && isPartOfName(houseNumber.key) && !words.includes(houseNumber.key)) return null;
+
   const { quality, coverage, unmatchedWords } = matchWords(words, terms);
   if (coverage === 0) return null;
   if (unmatchedWords.length > 0 && coverage < MIN_COVERAGE_WITH_UNMATCHED_WORDS) return null;

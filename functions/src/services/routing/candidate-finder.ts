@@ -3,6 +3,7 @@ import MiniSearch from 'minisearch';
 
 import {
   createSearchTerms,
+  listNames,
   listCompletions,
   MIN_TYPO_WORD_LENGTH,
   type SearchTerms,
@@ -11,8 +12,10 @@ import type { AddressEntry } from './region-files';
 import { listFullForms } from './search-terms';
 
 /** Bounds the cost of ranking, whatever the size of the region. */
-const MAX_CANDIDATE_COUNT = 150;
-const MIN_PREFIX_LENGTH = 2;
+const MAX_CANDIDATE_COUNT = 80;
+/** A street word in more names than this is too common to be worth looking up. */
+const MAX_STREET_WORD_ENTRY_COUNT = 300;
+const INEXACT_MATCH_WEIGHT = 0.6;
 
 export interface Candidate {
   entry: AddressEntry;
@@ -28,45 +31,64 @@ function listTranspositions(word: string): string[] {
   );
 }
 
-/** A street word matches most of the index, so it is looked up only if nothing else was typed. */
-function selectLookupWords(words: string[]): string[] {
-  const distinctiveWords = words.filter((word) => listFullForms(word).length === 0);
-  const hasName = distinctiveWords.some((word) => /^\D/.test(word));
-  return hasName ? distinctiveWords : words;
-}
-
-export function createCandidateFinder(entries: AddressEntry[]) {
+function createTermIndex(entries: AddressEntry[]) {
   const index = new MiniSearch<{ id: number; text: string }>({
     fields: ['text'],
     tokenize: (text) => text.split(' '),
   });
+  const streetWordCounts = new Map<string, number>();
   entries.forEach((entry, id) => {
-    const terms = createSearchTerms(entry).names.flatMap((name) => name.terms);
-    index.add({ id, text: [...new Set(terms.map(({ text }) => text))].join(' ') });
+    const terms = new Set<string>();
+    for (const name of listNames(entry)) for (const { text } of name.terms) terms.add(text);
+    index.add({ id, text: [...terms].join(' ') });
+    for (const term of terms) {
+      if (listFullForms(term).length === 0) continue;
+      streetWordCounts.set(term, (streetWordCounts.get(term) ?? 0) + 1);
+    }
   });
+  return { index, streetWordCounts };
+}
 
-  function findIds(word: string): number[] {
-    const isNumber = /^\d/.test(word);
-    const results = index.search({
-      queries: [
-        {
-          queries: [...listCompletions(word), ...listFullForms(word)],
-          prefix: !isNumber && (word.length >= MIN_PREFIX_LENGTH || !/[a-z]/.test(word)),
-          fuzzy: !isNumber && word.length >= MIN_TYPO_WORD_LENGTH - 1 ? 1 : false,
-        },
-        ...(isNumber ? [] : listCompletions(word).flatMap(listTranspositions)),
-      ],
-    });
-    return results.map(({ id }) => id);
+export function createCandidateFinder(entries: AddressEntry[]) {
+  const { index, streetWordCounts } = createTermIndex(entries);
+
+  function isCommonStreetWord(word: string): boolean {
+    return listFullForms(word).some(
+      (fullForm) => (streetWordCounts.get(fullForm) ?? 0) > MAX_STREET_WORD_ENTRY_COUNT,
+    );
+  }
+
+  function selectLookupWords(words: string[]): string[] {
+    const rareWords = words.filter((word) => !isCommonStreetWord(word));
+    return rareWords.some((word) => /^\D{2}/.test(word)) ? rareWords : words;
+  }
+
+  function findMatches(word: string) {
+    const spellings = [...new Set([...listCompletions(word), ...listFullForms(word)])];
+    const isExactOnly = /^(\d|[a-z]$)/.test(word) || isCommonStreetWord(word);
+    const fuzzy = word.length >= MIN_TYPO_WORD_LENGTH - 1 ? 1 : false;
+    const queries = isExactOnly
+      ? spellings
+      : [
+          { queries: spellings, prefix: true, fuzzy },
+          ...listCompletions(word).flatMap(listTranspositions),
+        ];
+    return index.search({ queries }).map(({ id, terms }) => ({
+      id: Number(id),
+      isExact: terms.some((term) => spellings.includes(term)),
+    }));
   }
 
   /** Prefers the entries that match the rarest words, then the nearest. */
   return function findCandidates(words: string[], near: Coordinates): Candidate[] {
     const weights = new Map<number, number>();
     for (const word of selectLookupWords(words)) {
-      const ids = findIds(word);
-      const weight = word.length * Math.log1p(entries.length / ids.length);
-      for (const id of ids) weights.set(id, (weights.get(id) ?? 0) + weight);
+      const matches = findMatches(word);
+      const wordWeight = Math.log1p(entries.length / matches.length);
+      for (const { id, isExact } of matches) {
+        const weight = wordWeight * (isExact ? 1 : INEXACT_MATCH_WEIGHT);
+        weights.set(id, (weights.get(id) ?? 0) + weight);
+      }
     }
     return [...weights]
       .flatMap(([id, weight]) => {

@@ -47,13 +47,18 @@ function createName(text: string): Name {
   return { words, terms };
 }
 
+const KEYWORD_NAMES = new Map(
+  Object.entries(VENUE_KEYWORDS).map(([kind, keywords]) => [kind, keywords.map(createName)]),
+);
+
+export function listNames({ name, aliases, kind }: AddressEntry): Name[] {
+  const ownNames = [name, ...aliases].flatMap(listSpellings).map(createName);
+  return [...ownNames, ...(KEYWORD_NAMES.get(kind) ?? [])];
+}
+
 export function createSearchTerms(entry: AddressEntry): SearchTerms {
-  const names = [entry.name, ...entry.aliases, ...(VENUE_KEYWORDS[entry.kind] ?? [])];
   const qualifiers = [entry.locality, ...entry.qualifiers].flatMap(listSpellings);
-  return {
-    names: names.flatMap(listSpellings).map(createName),
-    qualifiers: [...new Set(splitWords(qualifiers.join(' ')))],
-  };
+  return { names: listNames(entry), qualifiers: [...new Set(splitWords(qualifiers.join(' ')))] };
 }
 
 /** Returns the similarity of a typed `word` to `term`, and how many of its characters it covers. */

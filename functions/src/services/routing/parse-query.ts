@@ -6,6 +6,8 @@ const MAX_HOUSE_NUMBER_WORD_COUNT = 3;
 const HOUSE_NUMBER_START = /^\d+(?!\d|st|nd|rd|th)/;
 const HOUSE_NUMBER_SUFFIX = /^(\p{L}|\p{L}?\d{1,4}\p{L}?|bis|ter)$/u;
 const POSTCODE = /^\d{5,}$/;
+/** The map has no flats, and their numbers would be read as house numbers. */
+const UNIT_NUMBER = /\b(apt|apartment|flat|unit|suite)\b[\s.#]*\d+[a-z]?\b/gi;
 const FILLER_WORDS = ['the', 'no', 'nr', 'number', 'near', 'nearest'];
 
 /** One way to divide a query into a house number and the other words. */
@@ -19,7 +21,7 @@ export interface QueryReading {
 }
 
 export function splitQuery(query: string): string[] {
-  const words = splitWords(query).slice(0, MAX_WORD_COUNT);
+  const words = splitWords(query.replace(UNIT_NUMBER, ' ')).slice(0, MAX_WORD_COUNT);
   const otherWords = words.filter((word) => !FILLER_WORDS.includes(word));
   return otherWords.length > 0 ? otherWords : words;
 }

@@ -23,7 +23,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 /** Each row is a common word of street names, followed by its abbreviations. */
 const STREET_WORDS = [
   'street st str',
-  'strasse str',
+  'strasse str strase',
   'straat str st',
   'avenue ave av',
   'avenida av avda',
@@ -91,10 +91,9 @@ export function listFullForms(word: string): string[] {
   return FULL_FORMS.get(word) ?? [];
 }
 
-/** Returns `name`, and its "ae", "oe" and "ue" spelling if it has umlauts. */
+/** Adds the spellings of a keyboard without umlauts ("ue" for "ü") or without "ß" (one "s"). */
 export function listSpellings(name: string): string[] {
-  const expandedName = name.replace(/[äöü]/gi, '$&e');
-  return expandedName === name ? [name] : [name, expandedName];
+  return [...new Set([name, name.replace(/[äöü]/gi, '$&e'), name.replaceAll('ß', 's')])];
 }
 
 /** Returns the other ways to type one word of a name. */
@@ -107,9 +106,9 @@ export function listWordVariants(word: string): string[] {
   return ordinalNumber ? [ordinalNumber] : listFullForms(word);
 }
 
-/** Gives "12 B", "12-b" and "12b" one key, while "1-2" and "12" stay distinct. */
+/** Gives "12 B", "12-b" and "12b" one key, as it does "88" and "88号", while "1-2" and "12" stay distinct. */
 export function createHouseNumberKey(words: string[]): string {
-  return words.join(' ').replace(/(?<=\D) | (?=\D)/g, '');
+  return words.join(' ').replace(/(?<=\D) | (?=\D)|[号號]$/g, '');
 }
 
 /** True if one insertion, deletion, substitution or transposition turns `left` into `right`. */

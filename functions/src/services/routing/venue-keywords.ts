@@ -1,9 +1,19 @@
 import type { AddressEntry } from './region-files';
 
+/** A station is usually mapped under the bare name of its town, so its local word is needed too. */
+const LOCAL_STATION_WORDS = ['bahnhof', 'gare', 'estacion', 'stazione'];
+
 /** English phrases that find a venue by its kind, whatever language its name is in. */
 export const VENUE_KEYWORDS: Partial<Record<AddressEntry['kind'], string[]>> = {
   airport: ['airport', 'airport terminal'],
-  station: ['station', 'train station', 'railway station', 'metro station', 'subway station'],
+  station: [
+    'station',
+    'train station',
+    'railway station',
+    'metro station',
+    'subway station',
+    ...LOCAL_STATION_WORDS,
+  ],
   busStation: ['bus station', 'coach station'],
   school: ['school'],
   nursery: ['nursery', 'kindergarten', 'preschool', 'daycare'],
