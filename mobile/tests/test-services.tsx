@@ -80,6 +80,7 @@ export function createTestServices({ api, userId, nowMs }: TestServicesOptions) 
     },
     location: createTestLocationService(),
     map: testMapService,
+    passkeys: null,
     sharing: {
       shareText: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),

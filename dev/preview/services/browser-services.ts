@@ -7,6 +7,7 @@ import { previewMapService } from '../map/preview-map-service';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { browserDocumentViewerService, browserFilePickerService } from './browser-file-services';
 import { browserLinkService } from './browser-link-service';
+import { browserPasskeyService } from './browser-passkey-service';
 import { browserSharingService } from './browser-sharing-service';
 
 /** Session storage makes each tab a separate phone, and a reload its restart. */
@@ -38,6 +39,7 @@ export function createBrowserDeviceServices(): DeviceServices {
     filePicker: browserFilePickerService,
     links: browserLinkService,
     map: previewMapService,
+    passkeys: browserPasskeyService,
     sharing: browserSharingService,
     storage: tabStorage,
   };

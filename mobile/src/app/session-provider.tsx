@@ -2,6 +2,7 @@ import { useIsRestoring } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { SessionContext } from '../contexts/session-context';
+import { useSignOutOnDeletion } from '../hooks/account/use-sign-out-on-deletion';
 import { useLiveSession } from '../hooks/use-live-session';
 import { SessionLoadingScreen } from '../screens/status/session-loading-screen';
 
@@ -9,6 +10,7 @@ import { SessionLoadingScreen } from '../screens/status/session-loading-screen';
 export function SessionProvider({ children }: { children: ReactNode }) {
   const isRestoring = useIsRestoring();
   const session = useLiveSession();
+  useSignOutOnDeletion();
 
   if (isRestoring) return null;
   if (!session.data) return <SessionLoadingScreen session={session} />;

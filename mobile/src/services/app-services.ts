@@ -13,6 +13,7 @@ import type { KeyValueStorage } from './key-value-storage';
 import type { LinkService } from './link-service';
 import type { LocationService } from './location/location-service';
 import type { MapService } from './map/map-service';
+import type { PasskeyService } from './passkeys/passkey-service';
 import type { SharingService } from './sharing-service';
 
 /** What the app needs from Firebase and the API. */
@@ -35,6 +36,8 @@ export interface DeviceServices {
   filePicker: FilePickerService;
   links: LinkService;
   map: MapService;
+  /** Null when passkeys are unavailable, which hides them. */
+  passkeys: PasskeyService | null;
   sharing: SharingService;
   storage: KeyValueStorage;
 }

@@ -10,6 +10,7 @@ import { createNativeConnectivityService } from './native-connectivity-service';
 import { NativeDateTimePicker } from './native-date-time-picker';
 import { nativeLinkService } from './native-link-service';
 import { nativeSharingService } from './native-sharing-service';
+import { createNativePasskeyService } from './passkeys/native-passkey-service';
 import { createSecureStorage } from './secure-storage';
 
 export function createNativeAuthPersistence(): Persistence {
@@ -25,6 +26,7 @@ export function createNativeDeviceServices(): DeviceServices {
     filePicker: nativeFilePickerService,
     links: nativeLinkService,
     map: nativeMapService,
+    passkeys: createNativePasskeyService(),
     sharing: nativeSharingService,
     storage: AsyncStorage,
   };

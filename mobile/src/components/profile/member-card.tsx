@@ -1,0 +1,79 @@
+import type { User } from '@liftgate/domain/documents/user';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatInteger, formatRating } from '../../utils/format-number';
+import { joinDetails } from '../../utils/format-text';
+import { Avatar } from '../shared/avatar';
+import { Card, Divider } from '../shared/card';
+import { Icon } from '../shared/icon';
+import { Skeleton, SkeletonGroup } from '../shared/skeleton';
+import { Row, Stack } from '../shared/stack';
+import { StatRow } from '../shared/stat-row';
+import { Text } from '../shared/text';
+
+interface MemberCardProps {
+  member: User;
+  /** Follows "Verified resident". */
+  detail?: string;
+  trailing?: ReactNode;
+}
+
+export function MemberCard({ member, detail, trailing }: MemberCardProps) {
+  const { t } = useTranslation(['profile', 'common']);
+  const isRated = member.ratingCount > 0;
+
+  return (
+    <Card>
+      <Row>
+        <Avatar name={member.name} photoUrl={member.photoUrl} size="large" />
+        <Stack gap="none" fill>
+          <Row gap="xs">
+            <Text role="heading" variant="subheading">
+              {member.name}
+            </Text>
+            <Icon name="checkmark-circle" size={16} color="primary" />
+          </Row>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(t('verified'), detail)}
+          </Text>
+        </Stack>
+        {trailing}
+      </Row>
+      <Divider />
+      <StatRow
+        stats={[
+          {
+            value: isRated ? formatRating(member.ratingAvg) : t('common:rating.none'),
+            label: t('stats.ratings', { count: member.ratingCount }),
+            icon: isRated ? 'star' : 'star-outline',
+            iconColor: 'rating',
+          },
+          { value: formatInteger(member.karma), label: t('stats.karma') },
+          {
+            value: formatInteger(member.rideCount),
+            label: t('stats.rides', { count: member.rideCount }),
+          },
+        ]}
+      />
+    </Card>
+  );
+}
+
+export function MemberCardSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Card>
+        <Row>
+          <Skeleton width={60} height={60} />
+          <Stack gap="sm" fill>
+            <Skeleton width="60%" height={18} />
+            <Skeleton width="45%" height={10} />
+          </Stack>
+        </Row>
+        <Divider />
+        <Skeleton height={42} radius="input" />
+      </Card>
+    </SkeletonGroup>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Rating } from '@liftgate/domain/documents/rating';
+import { useTranslation } from 'react-i18next';
+
+import { useCommunity } from '../../contexts/session-context';
+import { useMember } from '../../hooks/use-member';
+import { joinDetails } from '../../utils/format-text';
+import { formatDate } from '../../utils/format-time';
+import { StarRow } from '../ratings/star-row';
+import { Avatar } from '../shared/avatar';
+import { Card } from '../shared/card';
+import { Skeleton } from '../shared/skeleton';
+import { Row, Stack } from '../shared/stack';
+import { Text } from '../shared/text';
+
+export function ReviewCard({ rating }: { rating: Rating }) {
+  const { t } = useTranslation(['profile', 'common']);
+  const { timeZone } = useCommunity();
+  const author = useMember(rating.fromId);
+  // The month only: exact dates would show every neighbour when the two people travel.
+  const month = formatDate(rating.createdAt, timeZone, { month: 'short', year: 'numeric' });
+  const authorRole = t(rating.toRole === 'driver' ? 'member.byRider' : 'member.byDriver');
+
+  return (
+    <Card>
+      <Row>
+        <Avatar name={author?.name ?? null} photoUrl={author?.photoUrl} size="small" />
+        <Stack gap="none" fill>
+          {author === undefined ? (
+            <Skeleton width="60%" />
+          ) : (
+            <Text variant="bodyStrong">{author?.name ?? t('common:formerNeighbour')}</Text>
+          )}
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(authorRole, month)}
+          </Text>
+        </Stack>
+        <StarRow stars={rating.stars} />
+      </Row>
+      {rating.comment ? <Text>{rating.comment}</Text> : null}
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { formatPhoneNumber, normalizePhoneNumber } from '@liftgate/domain/phone-number';
+import { personalDetailsSchema } from '@liftgate/domain/profile';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useOverlays } from '../../components/shared/overlay-provider';
+import { useApi } from '../../contexts/api-context';
+import { useMembership } from '../../contexts/session-context';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useDiscardGuard } from '../use-discard-guard';
+
+function createDetailsSchema(countryCode: string) {
+  return personalDetailsSchema.extend({
+    phone: personalDetailsSchema.shape.phone.refine(
+      (phone) => normalizePhoneNumber(phone, countryCode) !== null,
+      'phoneInvalid',
+    ),
+  });
+}
+
+export function useDetailsForm() {
+  const { t } = useTranslation('profile');
+  const navigation = useAppNavigation();
+  const { showToast } = useOverlays();
+  const { name, phone, community } = useMembership();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(createDetailsSchema(community.countryCode)),
+    defaultValues: { name, phone: formatPhoneNumber(phone) },
+  });
+  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const update = useMutation(useApi().accounts.updateDetails.mutationOptions());
+
+  const submit = handleSubmit((details) =>
+    update.mutate(details, {
+      onSuccess() {
+        showToast(t('details.saved'));
+        allowLeaving();
+        navigation.goBack();
+      },
+    }),
+  );
+
+  return {
+    control,
+    error: update.error,
+    isSaving: update.isPending,
+    saveDetails: () => void submit(),
+  };
+}
