@@ -67,6 +67,16 @@ service cloud.firestore {
 
     match /userDetails/{userId} {
       allow get: if isSelf(userId);
+      allow update: if isOwner(userId)
+        && changesOnly(['mutedAlertTopics', 'mutedEmailTopics'])
+        && isTopicList(request.resource.data.mutedAlertTopics)
+        && isTopicList(request.resource.data.mutedEmailTopics);
+
+      function isTopicList(value) {
+        return value is list
+          && value.hasOnly(['rides', 'messages', 'reminders', 'requests', 'payments', 'community'])
+          && value.size() == value.toSet().size();
+      }
     }
 
     match /vehicles/{userId} {
@@ -160,6 +170,42 @@ service cloud.firestore {
     }
 
     // Chat and notifications
+
+    match /messages/{messageId} {
+      allow read: if isPartyTo(getRide(resource.data.rideId));
+      allow create: if isMessage(request.resource.data)
+        && canChat(getRide(request.resource.data.rideId));
+
+      function canChat(ride) {
+        return isPartyTo(ride)
+          && ride.driverId != null
+          && (ride.chatClosesAt == null || request.time.toMillis() < ride.chatClosesAt);
+      }
+
+      function isMessage(data) {
+        return hasExactly(data, ['id', 'rideId', 'senderId', 'body', 'sentAt', 'isNotified'])
+          && data.id == messageId
+          && data.id.matches('[A-Za-z0-9][A-Za-z0-9-]{7,63}')
+          && data.rideId.matches('[A-Za-z0-9_-]+')
+          && isSelf(data.senderId)
+          && isText(data.body, 1000)
+          && data.sentAt == request.time
+          && data.isNotified == false;
+      }
+    }
+
+    match /deviceTokens/{token} {
+      allow read, delete: if isSelf(resource.data.userId);
+      allow create: if isOwnToken(request.resource.data);
+      allow update: if isSelf(resource.data.userId) && isOwnToken(request.resource.data);
+
+      function isOwnToken(data) {
+        return hasExactly(data, ['token', 'userId', 'platform'])
+          && data.token == token
+          && isText(data.platform, 16)
+          && isOwner(data.userId);
+      }
+    }
 
     match /notifications/{notificationId} {
       allow read: if isSelf(resource.data.userId);

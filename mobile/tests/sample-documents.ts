@@ -41,6 +41,8 @@ export function createUserDetails(overrides: Partial<UserDetails> = {}): UserDet
     phone: '+491713920045',
     home: PICKUP,
     language: 'en',
+    mutedAlertTopics: [],
+    mutedEmailTopics: [],
     ...overrides,
   };
 }
@@ -190,6 +192,7 @@ export function createNotification(overrides: Partial<Notification> = {}): Notif
     actorId: DRIVER_ID,
     params: { scheduledAt: NOW_MS + 40 * MINUTE_MS },
     read: false,
+    emailAt: null,
     at: NOW_MS - MINUTE_MS,
     ...overrides,
   };

@@ -63,6 +63,8 @@ export async function createUser(backend, { name = 'Maya Okafor', communityId = 
       phone: null,
       home: null,
       language: 'en',
+      mutedAlertTopics: [],
+      mutedEmailTopics: [],
     })
     .commit();
   return { id, name, email, api: backend.createCaller(id) };
@@ -93,13 +95,11 @@ export async function createMember(backend, overrides = {}) {
     name: membership.name,
     communityId: isVisible ? membership.communityId : null,
   });
-  await backend.database
-    .doc(`memberships/${user.id}`)
-    .set({
-      ...membership,
-      ...createMemberSearchFields(membership.name, membership.unit),
-      userId: user.id,
-    });
+  await backend.database.doc(`memberships/${user.id}`).set({
+    ...membership,
+    ...createMemberSearchFields(membership.name, membership.unit),
+    userId: user.id,
+  });
   return user;
 }
 

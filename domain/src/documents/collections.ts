@@ -1,5 +1,6 @@
 import type { AuditEntry, Community, InviteCode, Membership } from './community';
-import type { Notification } from './notification';
+import type { Message } from './message';
+import type { DeviceToken, Notification } from './notification';
 import type { PaymentAccount, RideTransaction, WalletTotals } from './payment';
 import type { Rating } from './rating';
 import type { Offer, OpenRequest, Ping, Ride, TrustedDriver } from './ride';
@@ -24,5 +25,7 @@ export interface DocumentsByCollection {
   transactions: RideTransaction;
   walletTotals: WalletTotals;
   ratings: Rating;
+  messages: Message;
   notifications: Notification;
+  deviceTokens: DeviceToken;
 }

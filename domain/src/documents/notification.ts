@@ -53,4 +53,13 @@ export interface Notification {
   params: Record<string, string | number>;
   read: boolean;
   at: EpochMs;
+  /** When the email job next looks at it; `null` when no email is due. */
+  emailAt: EpochMs | null;
+}
+
+/** `deviceTokens/{token}`: one for each signed-in phone, when the `PushService` has tokens. */
+export interface DeviceToken {
+  token: string;
+  userId: string;
+  platform: string;
 }

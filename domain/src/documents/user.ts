@@ -1,4 +1,5 @@
 import type { Waypoint } from '../geography';
+import type { NotificationTopic } from '../notification-rules';
 import type { EpochMs } from '../time';
 
 /** `users/{userId}`: what neighbours see. Other documents refer to a person by id only. */
@@ -27,6 +28,8 @@ export interface UserDetails {
   home: Waypoint | null;
   /** The BCP 47 tag of the phone that last signed in. Mail is written in this language. */
   language: string;
+  mutedAlertTopics: NotificationTopic[];
+  mutedEmailTopics: NotificationTopic[];
 }
 
 /** `vehicles/{userId}` */

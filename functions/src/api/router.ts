@@ -2,15 +2,16 @@ import { accountsRouter } from '../modules/accounts/router';
 import { addressesRouter } from '../modules/addresses/router';
 import { adminRouter } from '../modules/admin/router';
 import { authRouter } from '../modules/auth/router';
+import { chatRouter } from '../modules/chat/router';
 import { communitiesRouter } from '../modules/communities/router';
 import { identityDocumentsRouter } from '../modules/identity-documents/router';
-import { notificationsRouter } from '../modules/notifications/router';
 import { offersRouter } from '../modules/offers/router';
 import { passkeysRouter } from '../modules/passkeys/router';
 import { paymentsRouter } from '../modules/payments/router';
 import { ratingsRouter } from '../modules/ratings/router';
 import { ridesRouter } from '../modules/rides/router';
 import { seriesRouter } from '../modules/series/router';
+import { statusRouter } from '../modules/status/router';
 import { tripsRouter } from '../modules/trips/router';
 import { createRouter } from './trpc';
 
@@ -19,15 +20,16 @@ export const apiRouter = createRouter({
   addresses: addressesRouter,
   admin: adminRouter,
   auth: authRouter,
+  chat: chatRouter,
   communities: communitiesRouter,
   identityDocuments: identityDocumentsRouter,
-  notifications: notificationsRouter,
   offers: offersRouter,
   passkeys: passkeysRouter,
   payments: paymentsRouter,
   ratings: ratingsRouter,
   rides: ridesRouter,
   series: seriesRouter,
+  status: statusRouter,
   trips: tripsRouter,
 });
 

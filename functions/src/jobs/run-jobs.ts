@@ -2,10 +2,13 @@ import * as logger from 'firebase-functions/logger';
 
 import { eraseDeletedAccounts } from '../modules/accounts/erase-account';
 import { deleteExpiredSignInCodes } from '../modules/auth/delete-expired-sign-in-codes';
+import { notifyMissedMessages } from '../modules/chat/notify-message';
 import { finishClosures } from '../modules/communities/finish-closures';
 import { deleteExpiredDocuments } from '../modules/identity-documents/delete-documents';
 import { applyPendingSuspensions } from '../modules/memberships/apply-suspension';
 import { finishRideReleases } from '../modules/memberships/ride-releases';
+import { deleteOldNotifications } from '../modules/notifications/delete-old-notifications';
+import { emailUnreadNotifications } from '../modules/notifications/email-unread-notifications';
 import { runDuePaymentTasks } from '../modules/payments/run-due-payment-tasks';
 import { publishDueRatings } from '../modules/ratings/publish-due-ratings';
 import { deleteExpiredRateLimits } from '../modules/rate-limits/delete-expired-rate-limits';
@@ -33,6 +36,10 @@ const JOBS: Record<string, (services: Services) => Promise<void>> = {
   eraseDeletedAccounts,
   deleteExpiredRateLimits,
   deleteExpiredSignInCodes,
+  deleteOldNotifications,
+  notifyMissedMessages,
+  // Last, so that a slow mail server delays no other job.
+  emailUnreadNotifications,
 };
 
 export async function runJobs(services: Services): Promise<void> {

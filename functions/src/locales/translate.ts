@@ -1,10 +1,12 @@
+import { NOTIFICATION_TEXTS } from '@liftgate/domain/notification-texts';
 import { DEFAULT_LANGUAGE } from '@liftgate/domain/sign-in';
 import { createInstance } from 'i18next';
 
+import notificationEmail from './en/notification-email.json';
 import signIn from './en/sign-in.json';
 import statement from './en/statement.json';
 
-const en = { ...signIn, ...statement };
+const en = { ...NOTIFICATION_TEXTS.en, ...notificationEmail, ...signIn, ...statement };
 
 export type TextKey = keyof typeof en;
 

@@ -1,3 +1,4 @@
+import { chatUserData } from '../chat/user-data';
 import { communityUserData } from '../communities/user-data';
 import { notificationUserData } from '../notifications/user-data';
 import { offerUserData } from '../offers/user-data';
@@ -17,5 +18,6 @@ export const USER_DATA_POLICIES: UserDataPolicies = {
   ...offerUserData,
   ...paymentUserData,
   ...ratingUserData,
+  ...chatUserData,
   ...notificationUserData,
 };

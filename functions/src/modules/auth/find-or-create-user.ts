@@ -39,6 +39,8 @@ export function findOrCreateUser(
       phone: null,
       home: null,
       language,
+      mutedAlertTopics: [],
+      mutedEmailTopics: [],
     });
     return reference.id;
   });

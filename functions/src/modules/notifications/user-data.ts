@@ -2,4 +2,5 @@ import { createOwnedDocumentsPolicy, type UserDataPolicies } from '../accounts/u
 
 export const notificationUserData = {
   notifications: createOwnedDocumentsPolicy('notifications', 'userId'),
+  deviceTokens: createOwnedDocumentsPolicy('deviceTokens', 'userId'),
 } satisfies Partial<UserDataPolicies>;

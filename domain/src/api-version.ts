@@ -1,0 +1,5 @@
+/** Built into the app. Raise it with any API or document change that older apps cannot handle. */
+export const API_VERSION = 1;
+
+/** Served by the API. An app whose `API_VERSION` is lower asks its user to update. */
+export const MINIMUM_API_VERSION = 1;

@@ -1,3 +1,0 @@
-import { createRouter } from '../../api/trpc';
-
-export const notificationsRouter = createRouter({});
