@@ -1,5 +1,3 @@
-import * as localization from 'expo-localization';
-
 import { createFirestoreError } from '../../tests/memory-store';
 import { createRefusal } from '../../tests/test-api';
 import { getErrorMessage } from './error-message';
@@ -8,16 +6,12 @@ import { getInitials } from './format-text';
 import { formatDay, formatDayAndTime, formatTime } from './format-time';
 import { getValidationMessage } from './validation-message';
 
-jest.mock('expo-localization', () => ({
-  getLocales: jest.fn(() => [{ languageTag: 'en-GB', languageCode: 'en' }]),
-  getCalendars: jest.fn(),
-}));
-
 const BERLIN = 'Europe/Berlin';
 
 function setPhoneSettings({ languageTag = 'en-GB', uses24hourClock = true } = {}) {
-  localization.getLocales.mockReturnValue([{ languageTag }]);
-  localization.getCalendars.mockReturnValue([{ uses24hourClock }]);
+  const localization = jest.requireMock('expo-localization');
+  jest.spyOn(localization, 'getLocales').mockReturnValue([{ languageTag }]);
+  jest.spyOn(localization, 'getCalendars').mockReturnValue([{ uses24hourClock }]);
 }
 
 beforeEach(() => setPhoneSettings());

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useUnreadMessageCount } from '../../hooks/chat/use-unread-message-count';
+import { useCallOtherParty } from '../../hooks/tracking/use-call-other-party';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Button } from '../shared/button';
 import { Row } from '../shared/stack';
@@ -12,6 +13,7 @@ export function ContactButtons({ ride }: { ride: Ride }) {
   const { t } = useTranslation('rides');
   const navigation = useAppNavigation();
   const unreadCount = useUnreadMessageCount(ride.id);
+  const callOtherParty = useCallOtherParty(ride);
 
   return (
     <Row>
@@ -23,6 +25,15 @@ export function ContactButtons({ ride }: { ride: Ride }) {
         style={styles.button}
         onPress={() => navigation.navigate('Chat', { rideId: ride.id })}
       />
+      {callOtherParty && (
+        <Button
+          label={t('detail.call')}
+          icon="call-outline"
+          variant="tonal"
+          style={styles.button}
+          onPress={callOtherParty}
+        />
+      )}
     </Row>
   );
 }

@@ -17,6 +17,7 @@ export function RideDetails({ ride }: { ride: Ride }) {
   const navigation = useAppNavigation();
   const isDriver = useUserId() === ride.driverId;
   const isOpen = ride.status === 'open';
+  const canCancel = canTransition(ride.status, 'cancelled');
 
   return (
     <>
@@ -31,7 +32,7 @@ export function RideDetails({ ride }: { ride: Ride }) {
           message={ride.note}
         />
       )}
-      {canTransition(ride.status, 'cancelled') && (
+      {canCancel && (
         <Button
           label={isOpen ? t('detail.cancelRequest') : t('detail.cancelRide')}
           variant="destructiveText"
