@@ -126,9 +126,39 @@ service cloud.firestore {
       allow read: if isPartyTo(resource.data);
     }
 
+    function isPartyToOffer(offer) {
+      return isMemberOf(offer.communityId) && (isSelf(offer.riderId) || isSelf(offer.driverId));
+    }
+
     match /offers/{offerId} {
-      allow read: if isMemberOf(resource.data.communityId)
-        && (isSelf(resource.data.riderId) || isSelf(resource.data.driverId));
+      allow read: if isPartyToOffer(resource.data);
+    }
+
+    match /rideSeries/{seriesId} {
+      allow read: if isMemberOf(resource.data.communityId) && isSelf(resource.data.riderId);
+    }
+
+    match /seriesOffers/{offerId} {
+      allow read: if isPartyToOffer(resource.data);
+    }
+
+    match /driverPreferences/{userId} {
+      allow get: if isSelf(userId);
+    }
+
+    match /trustedDrivers/{trustId} {
+      allow list: if isSelf(resource.data.riderId);
+      allow get, delete: if isSelf(trustId.split('_')[0]);
+      allow create, update: if isTrustedDriver(request.resource.data);
+
+      function isTrustedDriver(data) {
+        let driver = get(/databases/$(database)/documents/users/$(data.driverId)).data;
+        return hasExactly(data, ['riderId', 'driverId'])
+          && trustId == data.riderId + '_' + data.driverId
+          && isSelf(data.riderId)
+          && data.driverId != data.riderId
+          && isMemberOf(driver.communityId);
+      }
     }
 
     match /pings/{rideId} {

@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 import { DAY_MS, type LocalDate } from './time';
 
 export const SERIES_HORIZON_DAYS = 7;
+export const SERIES_HORIZON_MS = SERIES_HORIZON_DAYS * DAY_MS;
 
 export interface Recurrence {
   pattern: 'daily' | 'weekly';
@@ -31,7 +32,7 @@ export function resolveLocalTime(localDate: LocalDate, timeOfDay: string, timeZo
 /** Lists the occurrences in `(now, now + 7 days]`. */
 export function listOccurrences(recurrence: Recurrence, now: Date): Occurrence[] {
   const { pattern, weekdays, timeOfDay, endDate, timeZone } = recurrence;
-  const horizon = new Date(now.getTime() + SERIES_HORIZON_DAYS * DAY_MS);
+  const horizon = new Date(now.getTime() + SERIES_HORIZON_MS);
   const today = DateTime.fromJSDate(now, { zone: timeZone }).setZone('utc', {
     keepLocalTime: true,
   });

@@ -10,6 +10,16 @@ export const clientIdSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9-]{7,63}$/
 
 export const epochMsSchema = z.int().min(0).max(MAX_EPOCH_MS);
 
+export const localDateSchema = z.iso.date('invalid');
+
+export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'invalid');
+
+/** ISO weekdays, returned in order and without duplicates. */
+export const weekdaysSchema = z
+  .array(z.int().min(1).max(7))
+  .max(7)
+  .overwrite((weekdays) => [...new Set(weekdays)].sort());
+
 /** Text that may be empty or span lines. Schema messages are keys that the app translates. */
 export function createTextSchema(maxLength: number) {
   return z.string().normalize('NFC').trim().max(maxLength, 'tooLong');

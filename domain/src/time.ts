@@ -1,3 +1,5 @@
+import { DateTime } from 'luxon';
+
 /** Milliseconds since the Unix epoch. Every stored time uses it, so documents survive JSON. */
 export type EpochMs = number;
 
@@ -8,3 +10,12 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+
+export function toLocalDate(time: EpochMs, timeZone: string): LocalDate {
+  return DateTime.fromMillis(time, { zone: timeZone }).toISODate() ?? '';
+}
+
+/** Returns the ISO weekday: Monday is 1. */
+export function getLocalWeekday(time: EpochMs, timeZone: string): number {
+  return DateTime.fromMillis(time, { zone: timeZone }).weekday;
+}

@@ -1,9 +1,11 @@
 import type { AuditEntry, Community, InviteCode, Membership } from './community';
 import type { Message } from './message';
 import type { DeviceToken, Notification } from './notification';
+import type { DriverPreferences } from './commute';
 import type { PaymentAccount, RideTransaction, WalletTotals } from './payment';
 import type { Rating } from './rating';
 import type { Offer, OpenRequest, Ping, Ride, TrustedDriver } from './ride';
+import type { RideSeries, SeriesOffer } from './series';
 import type { KarmaEvent, User, UserDetails, Vehicle } from './user';
 
 /** The collections that the app can read. `firestore.rules` says who can read each. */
@@ -19,6 +21,9 @@ export interface DocumentsByCollection {
   rides: Ride;
   openRequests: OpenRequest;
   offers: Offer;
+  rideSeries: RideSeries;
+  seriesOffers: SeriesOffer;
+  driverPreferences: DriverPreferences;
   trustedDrivers: TrustedDriver;
   pings: Ping;
   paymentAccounts: PaymentAccount;

@@ -1,7 +1,7 @@
 import type { Quote } from '../fare';
 import type { Coordinates, Waypoint } from '../geography';
 import type { RideStatus } from '../ride-status';
-import type { EpochMs } from '../time';
+import type { EpochMs, LocalDate } from '../time';
 import type { Vehicle } from './user';
 
 export const PARTY_CANCELLATION_REASONS = [
@@ -38,6 +38,8 @@ export interface Ride extends PricedTrip {
   id: string;
   communityId: string;
   seriesId: string | null;
+  /** The series' days when this ride was generated. */
+  recurrence: { weekdays: number[]; endDate: LocalDate } | null;
   /** The cancelled ride that this request stands in for. */
   replacesRideId: string | null;
   replacedByRideId: string | null;
@@ -82,6 +84,7 @@ export interface OpenRequest {
   id: string;
   communityId: string;
   seriesId: string | null;
+  recurrence: Ride['recurrence'];
   riderId: string;
   pickup: Waypoint;
   destination: Waypoint;

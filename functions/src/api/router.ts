@@ -4,12 +4,14 @@ import { adminRouter } from '../modules/admin/router';
 import { authRouter } from '../modules/auth/router';
 import { chatRouter } from '../modules/chat/router';
 import { communitiesRouter } from '../modules/communities/router';
+import { commutesRouter } from '../modules/commutes/router';
 import { identityDocumentsRouter } from '../modules/identity-documents/router';
 import { offersRouter } from '../modules/offers/router';
 import { passkeysRouter } from '../modules/passkeys/router';
 import { paymentsRouter } from '../modules/payments/router';
 import { ratingsRouter } from '../modules/ratings/router';
 import { ridesRouter } from '../modules/rides/router';
+import { seriesOffersRouter } from '../modules/series-offers/router';
 import { seriesRouter } from '../modules/series/router';
 import { statusRouter } from '../modules/status/router';
 import { tripsRouter } from '../modules/trips/router';
@@ -22,6 +24,7 @@ export const apiRouter = createRouter({
   auth: authRouter,
   chat: chatRouter,
   communities: communitiesRouter,
+  commutes: commutesRouter,
   identityDocuments: identityDocumentsRouter,
   offers: offersRouter,
   passkeys: passkeysRouter,
@@ -30,6 +33,7 @@ export const apiRouter = createRouter({
   rides: ridesRouter,
   series: seriesRouter,
   status: statusRouter,
+  seriesOffers: seriesOffersRouter,
   trips: tripsRouter,
 });
 

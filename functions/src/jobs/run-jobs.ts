@@ -4,6 +4,7 @@ import { eraseDeletedAccounts } from '../modules/accounts/erase-account';
 import { deleteExpiredSignInCodes } from '../modules/auth/delete-expired-sign-in-codes';
 import { notifyMissedMessages } from '../modules/chat/notify-message';
 import { finishClosures } from '../modules/communities/finish-closures';
+import { alertDrivers } from '../modules/commutes/alert-drivers';
 import { deleteExpiredDocuments } from '../modules/identity-documents/delete-documents';
 import { applyPendingSuspensions } from '../modules/memberships/apply-suspension';
 import { finishRideReleases } from '../modules/memberships/ride-releases';
@@ -18,12 +19,14 @@ import {
   remindDriversToComplete,
   warnUnmatchedRiders,
 } from '../modules/rides/timer-jobs';
+import { syncDueSeries } from '../modules/series/sync-series';
 import { describeError } from '../services/describe-error';
 import type { Services } from '../services/services';
 
 /** Each job is idempotent, because runs can overlap. */
 const JOBS: Record<string, (services: Services) => Promise<void>> = {
   applyRideDeadlines,
+  syncDueSeries,
   remindDriversToComplete,
   warnUnmatchedRiders,
   deleteExpiredContactData,
@@ -38,6 +41,7 @@ const JOBS: Record<string, (services: Services) => Promise<void>> = {
   deleteExpiredSignInCodes,
   deleteOldNotifications,
   notifyMissedMessages,
+  alertDrivers,
   // Last, so that a slow mail server delays no other job.
   emailUnreadNotifications,
 };

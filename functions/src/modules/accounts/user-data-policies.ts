@@ -1,11 +1,13 @@
 import { chatUserData } from '../chat/user-data';
 import { communityUserData } from '../communities/user-data';
+import { commuteUserData } from '../commutes/user-data';
 import { notificationUserData } from '../notifications/user-data';
 import { offerUserData } from '../offers/user-data';
 import { passkeyUserData } from '../passkeys/user-data';
 import { paymentUserData } from '../payments/user-data';
 import { ratingUserData } from '../ratings/user-data';
 import { rideUserData } from '../rides/user-data';
+import { seriesUserData } from '../series/user-data';
 import { accountUserData } from './user-data';
 import type { UserDataPolicies } from './user-data-policy';
 
@@ -16,6 +18,8 @@ export const USER_DATA_POLICIES: UserDataPolicies = {
   ...communityUserData,
   ...rideUserData,
   ...offerUserData,
+  ...seriesUserData,
+  ...commuteUserData,
   ...paymentUserData,
   ...ratingUserData,
   ...chatUserData,

@@ -22,18 +22,15 @@ export interface PairingRefusal {
   refusal: ErrorReason;
 }
 
-/** Applies every driver limit except the time conflict, which depends on the date. */
-export async function checkPairingIgnoringTime(
+/** Applies the limits that do not depend on the ride's date or status. */
+export async function checkParties(
   transaction: Transaction,
   services: Services,
   ride: Ride,
   driverId: string,
 ): Promise<Pairing | PairingRefusal> {
-  const { database, clock } = services;
+  const { database } = services;
   if (driverId === ride.riderId) return { refusal: 'ownRequest' };
-  if (getEffectiveStatus(ride, clock.getTime()) !== 'open') {
-    return { refusal: 'requestUnavailable' };
-  }
 
   const [rider, driver, vehicle, isPayable] = await Promise.all([
     readDocument(transaction, database.collection('memberships').doc(ride.riderId)),
@@ -57,13 +54,15 @@ export async function checkPairing(
   ride: Ride,
   driverId: string,
 ): Promise<Pairing | PairingRefusal> {
+  const now = services.clock.getTime();
+  if (getEffectiveStatus(ride, now) !== 'open') return { refusal: 'requestUnavailable' };
+
   const [pairing, driverRides] = await Promise.all([
-    checkPairingIgnoringTime(transaction, services, ride, driverId),
+    checkParties(transaction, services, ride, driverId),
     readDriverRides(transaction, services, driverId, COMMITTED_STATUSES),
   ]);
   if ('refusal' in pairing) return pairing;
 
-  const now = services.clock.getTime();
   const hasConflict = driverRides.some(
     (other) => getEffectiveStatus(other, now) === other.status && hasTimeConflict(ride, other),
   );

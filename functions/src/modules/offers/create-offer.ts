@@ -2,7 +2,6 @@ import { getOfferId, type Offer, type Ride } from '@liftgate/domain/documents/ri
 
 import type { Services } from '../../services/services';
 import { toOpenRequest } from '../rides/write-open-ride';
-import type { Pairing } from './check-pairing';
 
 /** Firestore bills a count at one read for each 1,000 entries. */
 const MAX_SHARED_RIDE_COUNT = 999;
@@ -10,7 +9,7 @@ const MAX_SHARED_RIDE_COUNT = 999;
 export async function createOffer(
   { database, clock }: Services,
   ride: Ride,
-  { driverId, vehicle }: Pairing,
+  { driverId, vehicle }: Pick<Offer, 'driverId' | 'vehicle'>,
 ): Promise<Offer> {
   const sharedRides = await database
     .collection('rides')

@@ -6,9 +6,9 @@ import {
   type UserDataPolicies,
 } from '../accounts/user-data-policy';
 
-async function deleteForEitherParty(
+export async function deleteForEitherParty(
   { database }: Services,
-  name: keyof Pick<ServerDocuments, 'offers' | 'trustedDrivers'>,
+  name: keyof Pick<ServerDocuments, 'offers' | 'seriesOffers' | 'trustedDrivers'>,
   userId: string,
 ): Promise<void> {
   await deleteAll(database.collection(name).where('riderId', '==', userId));

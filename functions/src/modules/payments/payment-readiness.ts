@@ -16,12 +16,11 @@ export async function readPaymentAccount(
   );
 }
 
-/** Throws `cardRequired` or `paymentOverdue`. Writes nothing. */
-export async function requireRiderCanPay(
+export async function findRiderPaymentRefusal(
   transaction: Transaction,
   services: Services,
   riderId: string,
-): Promise<void> {
+): Promise<'cardRequired' | 'paymentOverdue' | null> {
   const [account, overdueTransactions] = await Promise.all([
     readPaymentAccount(transaction, services, riderId),
     transaction.get(
@@ -33,8 +32,17 @@ export async function requireRiderCanPay(
         .limit(1),
     ),
   ]);
-  if (isCardMissing(account, services.payments.mode)) throw new ApiError('cardRequired');
-  if (!overdueTransactions.empty) throw new ApiError('paymentOverdue');
+  if (isCardMissing(account, services.payments.mode)) return 'cardRequired';
+  return overdueTransactions.empty ? null : 'paymentOverdue';
+}
+
+export async function requireRiderCanPay(
+  transaction: Transaction,
+  services: Services,
+  riderId: string,
+): Promise<void> {
+  const refusal = await findRiderPaymentRefusal(transaction, services, riderId);
+  if (refusal) throw new ApiError(refusal);
 }
 
 export async function hasPayoutAccount(

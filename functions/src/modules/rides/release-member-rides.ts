@@ -1,13 +1,18 @@
 import type { Services } from '../../services/services';
 import { withdrawDriverOffer } from '../offers/withdraw-offer';
+import { closeSeriesOffers } from '../series-offers/close-series-offers';
+import { endRiderSeries } from '../series/end-series';
 import { queryMemberRides } from './read-rides';
 import { cancelRideIf } from './write-cancellation';
 
 /**
- * Withdraws the offers and cancels the unstarted rides of a member who was suspended, left or was
- * deleted. Call it after the membership has changed, so that nothing new can appear. Idempotent.
+ * Ends the series, offers and unstarted rides of a member who was suspended, left or was deleted.
+ * Call it after the membership has changed, so that nothing new can appear. Idempotent.
  */
 export async function releaseMemberRides(services: Services, userId: string): Promise<void> {
+  await endRiderSeries(services, userId);
+  await closeSeriesOffers(services, 'driverId', userId, userId);
+
   const offers = await services.database
     .collection('offers')
     .where('driverId', '==', userId)

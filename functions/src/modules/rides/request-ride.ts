@@ -59,6 +59,7 @@ export async function requestRide(
       id: rideId,
       communityId,
       seriesId: null,
+      recurrence: null,
       replacesRideId: null,
       riderId: userId,
       scheduledAt,

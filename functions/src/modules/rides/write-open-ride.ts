@@ -12,6 +12,7 @@ export type NewRide = PricedTrip &
     | 'id'
     | 'communityId'
     | 'seriesId'
+    | 'recurrence'
     | 'replacesRideId'
     | 'riderId'
     | 'scheduledAt'
@@ -28,6 +29,7 @@ export function toOpenRequest(ride: NewRide): OpenRequest {
     id: ride.id,
     communityId: ride.communityId,
     seriesId: ride.seriesId,
+    recurrence: ride.recurrence,
     riderId: ride.riderId,
     pickup: toPublicWaypoint(ride.pickup),
     destination: toPublicWaypoint(ride.destination),

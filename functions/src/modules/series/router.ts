@@ -1,3 +1,30 @@
-import { createRouter } from '../../api/trpc';
+import {
+  newSeriesSchema,
+  seriesChangeSchema,
+  seriesEndSchema,
+  seriesPauseSchema,
+} from '@liftgate/domain/series-inputs';
 
-export const seriesRouter = createRouter({});
+import { createRouter, memberProcedure } from '../../api/trpc';
+import { changeSeries } from './change-series';
+import { createSeries } from './create-series';
+import { endSeries } from './end-series';
+import { pauseSeries, removePause } from './pause-series';
+
+export const seriesRouter = createRouter({
+  createSeries: memberProcedure
+    .input(newSeriesSchema)
+    .mutation(({ ctx, input }) => createSeries(ctx, input)),
+  changeSeries: memberProcedure
+    .input(seriesChangeSchema)
+    .mutation(({ ctx, input }) => changeSeries(ctx, input)),
+  pauseSeries: memberProcedure
+    .input(seriesPauseSchema)
+    .mutation(({ ctx, input }) => pauseSeries(ctx, input)),
+  removePause: memberProcedure
+    .input(seriesPauseSchema)
+    .mutation(({ ctx, input }) => removePause(ctx, input)),
+  endSeries: memberProcedure
+    .input(seriesEndSchema)
+    .mutation(({ ctx, input }) => endSeries(ctx, input)),
+});

@@ -1,0 +1,61 @@
+import type { Waypoint } from '../geography';
+import type { Recurrence } from '../recurrence';
+import type { EpochMs, LocalDate } from '../time';
+import type { Offer } from './ride';
+
+export interface SeriesSchedule extends Pick<Recurrence, 'pattern' | 'weekdays' | 'timeOfDay'> {
+  seats: number;
+}
+
+export interface SeriesChange extends SeriesSchedule {
+  fromDate: LocalDate;
+}
+
+/** Both dates are inclusive. */
+export interface SeriesPause {
+  startDate: LocalDate;
+  endDate: LocalDate;
+}
+
+/** `rideSeries/{seriesId}`: readable by the rider only. Its own schedule applies until `changes`. */
+export interface RideSeries extends SeriesSchedule {
+  id: string;
+  communityId: string;
+  riderId: string;
+  pickup: Waypoint;
+  destination: Waypoint;
+  note: string;
+  timeZone: string;
+  /** The date of the first occurrence. */
+  startDate: LocalDate;
+  endDate: LocalDate;
+  /** Ordered by `fromDate`. */
+  changes: SeriesChange[];
+  pauses: SeriesPause[];
+  active: boolean;
+  /** No rides are generated while the rider has no card or an overdue payment. */
+  isOnHold: boolean;
+  /** The rider's choice on ending the series. */
+  shouldCancelMatchedRides: boolean;
+  /** When the job next brings the rides in line with this document. */
+  nextSyncAt: EpochMs | null;
+  createdAt: EpochMs;
+}
+
+/** An `accepted` offer is an arrangement: its driver is matched with each ride on `weekdays`. */
+export type SeriesOfferStatus = Offer['status'] | 'ended' | 'termsChanged';
+
+/**
+ * `seriesOffers/{seriesId}_{driverId}`. The agreed terms are `timeOfDay` and the price, distance
+ * and seats of `request`, the occurrence on which the driver offered.
+ */
+export interface SeriesOffer extends Omit<Offer, 'status'> {
+  seriesId: string;
+  status: SeriesOfferStatus;
+  weekdays: number[];
+  timeOfDay: string;
+}
+
+export function getSeriesOfferId(seriesId: string, driverId: string): string {
+  return `${seriesId}_${driverId}`;
+}

@@ -1,0 +1,24 @@
+import type { MemberContext } from '../../api/trpc';
+import { requireData } from '../../database/read-documents';
+import { calculateDetourMin } from './calculate-detour';
+
+/** Lists the extra minutes for those of `rideIds` that are open and near a commute's time. */
+export async function listDetours(
+  { services, userId, communityId }: MemberContext,
+  rideIds: string[],
+): Promise<{ rideId: string; detourMin: number }[]> {
+  const { database } = services;
+  const preferences = (await database.collection('driverPreferences').doc(userId).get()).data();
+  if (!preferences?.commutes.length) return [];
+
+  const snapshots = await Promise.all(
+    rideIds.map((rideId) => database.collection('rides').doc(rideId).get()),
+  );
+  const detours = [];
+  for (const ride of snapshots.filter(({ exists }) => exists).map(requireData)) {
+    if (ride.communityId !== communityId || ride.status !== 'open') continue;
+    const detourMin = await calculateDetourMin(services, preferences.commutes, ride);
+    if (detourMin !== null) detours.push({ rideId: ride.id, detourMin });
+  }
+  return detours;
+}

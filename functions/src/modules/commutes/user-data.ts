@@ -1,0 +1,5 @@
+import { createOwnDocumentPolicy, type UserDataPolicies } from '../accounts/user-data-policy';
+
+export const commuteUserData = {
+  driverPreferences: createOwnDocumentPolicy('driverPreferences'),
+} satisfies Partial<UserDataPolicies>;

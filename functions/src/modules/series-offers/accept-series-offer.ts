@@ -1,0 +1,42 @@
+import type { SeriesOfferReference } from '@liftgate/domain/series-inputs';
+import type { EpochMs } from '@liftgate/domain/time';
+
+import { ApiError } from '../../api/api-error';
+import type { MemberContext } from '../../api/trpc';
+import { checkParties } from '../offers/check-pairing';
+import { readOwnRide } from '../rides/read-rides';
+import { readSeries, requireOwnSeries } from '../series/read-series';
+import { syncSeries } from '../series/sync-series';
+import { readOverlappingOffers, readSeriesOffer } from './read-series-offers';
+import { writeArrangement, writeSeriesOffer } from './write-series-offer';
+
+/** `createdAt` identifies the offer that the rider saw: the driver may have offered again since. */
+export async function acceptSeriesOffer(
+  context: MemberContext,
+  input: SeriesOfferReference & { createdAt: EpochMs },
+): Promise<void> {
+  const { services } = context;
+  const { seriesId, driverId } = input;
+
+  const isAccepted = await services.database.runTransaction(async (transaction) => {
+    const series = requireOwnSeries(await readSeries(transaction, services, seriesId), context);
+    const offer = await readSeriesOffer(transaction, services, input);
+    if (!series.active || offer?.createdAt !== input.createdAt) return false;
+    if (offer.status !== 'pending') return offer.status === 'accepted';
+
+    const ride = await readOwnRide(transaction, context, offer.rideId, 'rider');
+    const [pairing, overlappingOffers] = await Promise.all([
+      checkParties(transaction, services, ride, driverId),
+      readOverlappingOffers(transaction, services, offer),
+    ]);
+    if ('refusal' in pairing) {
+      writeSeriesOffer(transaction, services, offer, 'withdrawn');
+      return false;
+    }
+    writeArrangement(transaction, services, offer, overlappingOffers);
+    return true;
+  });
+
+  if (!isAccepted) throw new ApiError('offerUnavailable');
+  await syncSeries(services, seriesId);
+}

@@ -1,0 +1,85 @@
+import type { NewSeriesInput } from '@liftgate/domain/series-inputs';
+import {
+  getLatestEndDate,
+  listNextOccurrences,
+  MAX_ACTIVE_SERIES,
+  type SeriesCalendar,
+} from '@liftgate/domain/series-schedule';
+import { type EpochMs, toLocalDate } from '@liftgate/domain/time';
+
+import { ApiError } from '../../api/api-error';
+import type { MemberContext } from '../../api/trpc';
+import { requireActiveMember } from '../memberships/require-membership';
+import { requireRiderCanPay } from '../payments/payment-readiness';
+import { checkRateLimit } from '../rate-limits/consume-rate-limit';
+import { getCommunity } from '../rides/get-community';
+import { quoteTrip, requireExpectedContribution } from '../rides/price-trip';
+import { REQUEST_RATE_LIMIT } from '../rides/request-ride';
+import { queryActiveSeries, readSeries, requireOwnSeries } from './read-series';
+import { syncSeries } from './sync-series';
+
+function createCalendar(input: NewSeriesInput, timeZone: string, now: EpochMs): SeriesCalendar {
+  const { pattern, weekdays, timeOfDay, seats, endDate } = input;
+  if (endDate > getLatestEndDate(now, timeZone)) throw new ApiError('endDateTooFar');
+
+  const calendar = {
+    pattern,
+    weekdays,
+    timeOfDay,
+    seats,
+    timeZone,
+    startDate: input.startDate ?? toLocalDate(now, timeZone),
+    endDate,
+    changes: [],
+    pauses: [],
+  };
+  const [firstOccurrence] = listNextOccurrences(calendar, now, 1);
+  if (!firstOccurrence) throw new ApiError('seriesHasNoDates');
+  return { ...calendar, startDate: firstOccurrence.localDate };
+}
+
+export async function createSeries(
+  context: MemberContext,
+  input: NewSeriesInput,
+): Promise<{ seriesId: string }> {
+  const { services, userId, communityId } = context;
+  const { seriesId } = input;
+  const community = await getCommunity(services, communityId);
+
+  await services.database.runTransaction(async (transaction) => {
+    const existingSeries = await readSeries(transaction, services, seriesId);
+    if (existingSeries) {
+      requireOwnSeries(existingSeries, context);
+      return;
+    }
+
+    const now = services.clock.getTime();
+    const calendar = createCalendar(input, community.timeZone, now);
+    await requireActiveMember(transaction, services, context);
+    await requireRiderCanPay(transaction, services, userId);
+    const activeSeries = await transaction.get(queryActiveSeries(services, userId).count());
+    if (activeSeries.data().count >= MAX_ACTIVE_SERIES) throw new ApiError('tooManySeries');
+    const recordRequest = await checkRateLimit(transaction, services, REQUEST_RATE_LIMIT, userId);
+    const quote = await quoteTrip(services, input, community.pricing);
+    requireExpectedContribution(quote, input.expectedContributionMinor);
+
+    recordRequest();
+    transaction.create(services.database.collection('rideSeries').doc(seriesId), {
+      ...calendar,
+      id: seriesId,
+      communityId,
+      riderId: userId,
+      pickup: input.pickup,
+      destination: input.destination,
+      note: input.note,
+      active: true,
+      isOnHold: false,
+      shouldCancelMatchedRides: false,
+      nextSyncAt: now,
+      createdAt: now,
+    });
+  });
+
+  await syncSeries(services, seriesId);
+  return { seriesId };
+}

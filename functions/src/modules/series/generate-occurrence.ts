@@ -1,0 +1,82 @@
+import type { Community } from '@liftgate/domain/documents/community';
+import type { Ride } from '@liftgate/domain/documents/ride';
+import type { RideSeries } from '@liftgate/domain/documents/series';
+import { listWeekdays, type SeriesOccurrence } from '@liftgate/domain/series-schedule';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { readDocument } from '../../database/read-documents';
+import type { Services } from '../../services/services';
+import { isActiveMember } from '../memberships/require-membership';
+import { priceTrip } from '../rides/price-trip';
+import { readRide } from '../rides/read-rides';
+import { getReplacementRideId, writeOpenRide } from '../rides/write-open-ride';
+import { readSeries } from './read-series';
+
+/** Returns the first ride for a date and each ride that replaced it, oldest first. */
+async function readRideChain(
+  transaction: Transaction,
+  services: Services,
+  firstRideId: string,
+): Promise<Ride[]> {
+  const rides: Ride[] = [];
+  let ride = await readRide(transaction, services, firstRideId);
+  while (ride) {
+    rides.push(ride);
+    if (ride.replacedByRideId === null) break;
+    ride = await readRide(transaction, services, ride.replacedByRideId);
+  }
+  return rides;
+}
+
+async function canGenerate(transaction: Transaction, services: Services, series: RideSeries) {
+  const riderReference = services.database.collection('memberships').doc(series.riderId);
+  const [currentSeries, rider] = await Promise.all([
+    readSeries(transaction, services, series.id),
+    readDocument(transaction, riderReference),
+  ]);
+  return Boolean(currentSeries?.active) && isActiveMember(rider, series.communityId);
+}
+
+/**
+ * Creates the ride for `occurrence` unless it exists, and returns that date's rides. The id comes
+ * from the date, so a cancelled occurrence stays cancelled, unless a pause or change cancelled it.
+ */
+export function generateOccurrence(
+  services: Services,
+  series: RideSeries,
+  { localDate, scheduledAt, schedule }: SeriesOccurrence,
+  { pricing }: Community,
+): Promise<Ride[]> {
+  const firstRideId = `${series.id}_${localDate}`;
+
+  return services.database.runTransaction(async (transaction) => {
+    const rides = await readRideChain(transaction, services, firstRideId);
+    const previousRide = rides.at(-1);
+    if (previousRide && previousRide.cancellationReason !== 'seriesChanged') return rides;
+    if (!(await canGenerate(transaction, services, series))) return rides;
+
+    const ride = writeOpenRide(
+      transaction,
+      services,
+      {
+        ...(await priceTrip(services, { ...series, seats: schedule.seats }, pricing)),
+        id: previousRide ? getReplacementRideId(previousRide.id) : firstRideId,
+        communityId: series.communityId,
+        seriesId: series.id,
+        recurrence: { weekdays: listWeekdays(schedule), endDate: series.endDate },
+        replacesRideId: previousRide?.id ?? null,
+        riderId: series.riderId,
+        scheduledAt: scheduledAt.getTime(),
+        timeZone: series.timeZone,
+        note: series.note,
+      },
+      { shouldAlertDrivers: localDate === series.startDate },
+    );
+    if (previousRide) {
+      transaction.update(services.database.collection('rides').doc(previousRide.id), {
+        replacedByRideId: ride.id,
+      });
+    }
+    return [...rides, ride];
+  });
+}

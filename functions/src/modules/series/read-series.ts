@@ -1,0 +1,32 @@
+import type { RideSeries } from '@liftgate/domain/documents/series';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { ApiError } from '../../api/api-error';
+import type { MemberContext } from '../../api/trpc';
+import { readDocument } from '../../database/read-documents';
+import type { Services } from '../../services/services';
+
+export function readSeries(
+  transaction: Transaction,
+  { database }: Services,
+  seriesId: string,
+): Promise<RideSeries | undefined> {
+  return readDocument(transaction, database.collection('rideSeries').doc(seriesId));
+}
+
+export function requireOwnSeries(
+  series: RideSeries | undefined,
+  { userId, communityId }: MemberContext,
+): RideSeries {
+  if (series?.riderId !== userId || series.communityId !== communityId) {
+    throw new ApiError('notFound', { collection: 'rideSeries' });
+  }
+  return series;
+}
+
+export function queryActiveSeries({ database }: Services, riderId: string) {
+  return database
+    .collection('rideSeries')
+    .where('riderId', '==', riderId)
+    .where('active', '==', true);
+}

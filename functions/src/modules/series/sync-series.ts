@@ -1,0 +1,96 @@
+import type { RideSeries } from '@liftgate/domain/documents/series';
+import { SERIES_HORIZON_MS } from '@liftgate/domain/recurrence';
+import { listNextOccurrences, listSeriesOccurrences } from '@liftgate/domain/series-schedule';
+import { DAY_MS, type EpochMs, MINUTE_MS, toLocalDate } from '@liftgate/domain/time';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+
+import { processDocuments } from '../../jobs/process-documents';
+import type { Services } from '../../services/services';
+import { writeNotification } from '../notifications/write-notification';
+import { findRiderPaymentRefusal } from '../payments/payment-readiness';
+import { getCommunity } from '../rides/get-community';
+import { closeSeriesOffers } from '../series-offers/close-series-offers';
+import { matchRegularDriver } from '../series-offers/match-regular-driver';
+import { listArrangements } from '../series-offers/read-series-offers';
+import { cancelObsoleteRides } from './cancel-obsolete-rides';
+import { generateOccurrence } from './generate-occurrence';
+
+const HOLD_CHECK_INTERVAL_MS = 15 * MINUTE_MS;
+
+type SyncOutcome = Pick<RideSeries, 'active' | 'isOnHold' | 'nextSyncAt'>;
+
+/** Returns when the next occurrence comes within the horizon, or else when to check for the end. */
+function getNextSyncTime(series: RideSeries, now: EpochMs): EpochMs {
+  const [next] = listNextOccurrences(series, now + SERIES_HORIZON_MS, 1);
+  return next ? next.scheduledAt.getTime() - SERIES_HORIZON_MS : now + DAY_MS;
+}
+
+async function syncRides(services: Services, series: RideSeries): Promise<SyncOutcome> {
+  const now = services.clock.getTime();
+  await cancelObsoleteRides(services, series);
+  if (!series.active || toLocalDate(now, series.timeZone) > series.endDate) {
+    await closeSeriesOffers(services, 'seriesId', series.id, series.riderId);
+    return { active: false, isOnHold: false, nextSyncAt: null };
+  }
+
+  const paymentRefusal = await services.database.runTransaction(
+    (transaction) => findRiderPaymentRefusal(transaction, services, series.riderId),
+    { readOnly: true },
+  );
+  if (paymentRefusal) {
+    return { active: true, isOnHold: true, nextSyncAt: now + HOLD_CHECK_INTERVAL_MS };
+  }
+
+  const [community, arrangements] = await Promise.all([
+    getCommunity(services, series.communityId),
+    listArrangements(services, series.id),
+  ]);
+  for (const occurrence of listSeriesOccurrences(series, now)) {
+    const rides = await generateOccurrence(services, series, occurrence, community);
+    await matchRegularDriver(services, arrangements, occurrence, rides);
+  }
+  return { active: true, isOnHold: false, nextSyncAt: getNextSyncTime(series, now) };
+}
+
+function recordOutcome(
+  services: Services,
+  synced: DocumentSnapshot<RideSeries, RideSeries>,
+  outcome: SyncOutcome,
+): Promise<void> {
+  return services.database.runTransaction(async (transaction) => {
+    const current = await transaction.get(synced.ref);
+    const series = current.data();
+    if (!series) return;
+    if (current.updateTime?.valueOf() !== synced.updateTime?.valueOf()) {
+      // The series changed during the sync, which may have acted on its old state.
+      transaction.update(synced.ref, { nextSyncAt: services.clock.getTime() });
+      return;
+    }
+
+    transaction.update(synced.ref, outcome);
+    if (outcome.isOnHold && !series.isOnHold) {
+      writeNotification(transaction, services, {
+        userId: series.riderId,
+        type: 'seriesOnHold',
+        params: { seriesId: series.id },
+      });
+    }
+  });
+}
+
+/**
+ * Brings a series' rides in line with its document: cancels, generates and matches them.
+ * Idempotent. Every change to a series sets `nextSyncAt`, so the job finishes an interrupted sync.
+ */
+export async function syncSeries(services: Services, seriesId: string): Promise<void> {
+  const snapshot = await services.database.collection('rideSeries').doc(seriesId).get();
+  const series = snapshot.data();
+  if (series) await recordOutcome(services, snapshot, await syncRides(services, series));
+}
+
+export function syncDueSeries(services: Services): Promise<void> {
+  return processDocuments(
+    services.database.collection('rideSeries').where('nextSyncAt', '<=', services.clock.getTime()),
+    ({ id }) => syncSeries(services, id),
+  );
+}
