@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { waypointSchema } from './geography';
-import { MAX_PHONE_INPUT_LENGTH } from './phone-number';
+import { MAX_PHONE_INPUT_LENGTH, normalizePhoneNumber } from './phone-number';
 import {
   clientIdSchema,
   createLineSchema,
@@ -33,6 +33,14 @@ export const residentSchema = z.strictObject({
 });
 export type ResidentInput = z.infer<typeof residentSchema>;
 
+/** The `phone` of a form. Until `countryCode` is known, only the server can check the number. */
+export function createPhoneSchema(countryCode: string | undefined) {
+  return residentSchema.shape.phone.refine(
+    (text) => countryCode === undefined || normalizePhoneNumber(text, countryCode) !== null,
+    'phoneInvalid',
+  );
+}
+
 export const communityCreationSchema = residentSchema.extend({
   communityName: createLineSchema(MAX_COMMUNITY_NAME_LENGTH),
   gate: z.strictObject(waypointSchema.shape, 'required'),
@@ -49,7 +57,7 @@ export const invitationSchema = z.strictObject({
 
 export const applicationSchema = residentSchema.extend({
   ...invitationSchema.shape,
-  documentId: z.string('documentRequired').pipe(clientIdSchema),
+  documentId: z.string().min(1, 'documentRequired').pipe(clientIdSchema),
   hasAcceptedRules: z.boolean().refine((hasAccepted) => hasAccepted, 'rulesNotAccepted'),
 });
 export type ApplicationInput = z.infer<typeof applicationSchema>;
@@ -74,7 +82,7 @@ export const inviteCodeRotationSchema = z.strictObject({
   currentCode: z.string().max(MAX_INVITE_CODE_INPUT_LENGTH),
 });
 
-const fareConstantSchema = z
+export const fareConstantSchema = z
   .number()
   .min(0, 'amountInvalid')
   .max(MAX_FARE_CONSTANT, 'amountTooHigh');

@@ -57,6 +57,10 @@ export interface Membership extends MemberSearchFields {
   reviewedAt: EpochMs | null;
 }
 
+export function isActiveAdmin({ role, status, isSuspensionPending }: Membership): boolean {
+  return role === 'admin' && status === 'approved' && !isSuspensionPending;
+}
+
 export type AuditAction =
   | 'communityCreated'
   | 'applicationApproved'

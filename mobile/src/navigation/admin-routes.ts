@@ -1,7 +1,26 @@
+import { AdminScreen } from '../screens/admin/admin-screen';
+import { CommunityCreatedScreen } from '../screens/admin/community-created-screen';
+import { CommunitySettingsScreen } from '../screens/admin/community-settings-screen';
+import { ManageMemberScreen } from '../screens/admin/manage-member-screen';
+import { documentScreens } from './onboarding-routes';
 import type { ScreenDefinition } from './types';
 
 export type AdminParams = {
-  Admin: undefined;
+  Admin: { tab?: string } | undefined;
+  CommunityCreated: undefined;
+  CommunitySettings: undefined;
+  ManageMember: { userId: string };
 };
 
-export const adminScreens: ScreenDefinition[] = [];
+export const adminScreens: ScreenDefinition[] = [
+  { name: 'Admin', getComponent: () => AdminScreen, path: 'admin' },
+  {
+    name: 'CommunityCreated',
+    getComponent: () => CommunityCreatedScreen,
+    path: 'community-created',
+    options: { animation: 'slide_from_bottom' },
+  },
+  { name: 'CommunitySettings', getComponent: () => CommunitySettingsScreen },
+  { name: 'ManageMember', getComponent: () => ManageMemberScreen },
+  ...documentScreens,
+];

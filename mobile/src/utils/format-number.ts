@@ -5,7 +5,7 @@ import { i18n } from '../locales/i18n';
 
 const MINUTES_PER_HOUR = 60;
 
-function formatDecimal(value: number, fractionDigits: number): string {
+export function formatDecimal(value: number, fractionDigits: number): string {
   return value.toLocaleString(getLocales()[0].languageTag, {
     minimumFractionDigits: fractionDigits,
     maximumFractionDigits: fractionDigits,

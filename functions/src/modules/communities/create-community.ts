@@ -1,5 +1,9 @@
 import { type CommunityCreationInput, MAX_ADVANCE_DAYS } from '@liftgate/domain/community-inputs';
-import type { Community, Membership } from '@liftgate/domain/documents/community';
+import {
+  type Community,
+  isActiveAdmin,
+  type Membership,
+} from '@liftgate/domain/documents/community';
 import { createDefaultPricing } from '@liftgate/domain/fare';
 import type { Transaction } from 'firebase-admin/firestore';
 
@@ -8,7 +12,6 @@ import type { UserContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { writeAuditEntry } from '../admin/write-audit-entry';
 import { deleteExpiredUserDocuments } from '../identity-documents/delete-documents';
-import { isActiveAdmin } from '../memberships/active-admins';
 import { finishRideRelease } from '../memberships/ride-releases';
 import {
   prepareMembershipStart,

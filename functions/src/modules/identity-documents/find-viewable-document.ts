@@ -1,7 +1,7 @@
+import { isActiveAdmin } from '@liftgate/domain/documents/community';
 import type { DocumentContentType } from '@liftgate/domain/identity-document';
 
 import type { Services } from '../../services/services';
-import { isActiveAdmin } from '../memberships/active-admins';
 import { type IdentityDocument, isExpired } from './identity-document-store';
 import type { ViewGrant } from './view-token';
 

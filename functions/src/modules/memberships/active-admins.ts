@@ -1,4 +1,4 @@
-import type { Membership } from '@liftgate/domain/documents/community';
+import { isActiveAdmin, type Membership } from '@liftgate/domain/documents/community';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { ApiError } from '../../api/api-error';
@@ -6,10 +6,6 @@ import { readDocuments } from '../../database/read-documents';
 import type { Services } from '../../services/services';
 
 const MAX_LISTED_ADMINS = 50;
-
-export function isActiveAdmin({ role, status, isSuspensionPending }: Membership): boolean {
-  return role === 'admin' && status === 'approved' && !isSuspensionPending;
-}
 
 /** Lists the ids of the active admins of the community, other than `userId`. */
 export async function listOtherAdminIds(

@@ -6,7 +6,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { ApiError } from '../../api/api-error';
 import type { UserContext } from '../../api/trpc';
-import { readDocument } from '../../database/read-documents';
+import { requireActiveUser } from '../accounts/require-active-user';
 import { prepareDocumentExpiry } from '../identity-documents/document-lifecycle';
 
 type MembershipStart = Pick<Membership, 'role' | 'status' | 'idDocument'> & {
@@ -33,11 +33,7 @@ export async function prepareMembershipStart(
   const phone = normalizePhoneNumber(resident.phone, countryCode);
   if (phone === null) throw new ApiError('phoneInvalid');
 
-  // Orders this operation before or after a concurrent account deletion.
-  const userReference = database.collection('users').doc(userId);
-  const user = await readDocument(transaction, userReference);
-  if (user?.deletedAt !== null) throw new ApiError('signedOut');
-
+  await requireActiveUser(transaction, services, userId);
   const previousDocument = previous?.idDocument ?? null;
   const expireReplacedDocument = await prepareDocumentExpiry(
     transaction,
@@ -68,7 +64,7 @@ export async function prepareMembershipStart(
     };
     expireReplacedDocument();
     transaction.set(database.collection('memberships').doc(userId), membership);
-    transaction.update(userReference, {
+    transaction.update(database.collection('users').doc(userId), {
       name,
       communityId: status === 'approved' ? communityId : null,
     });

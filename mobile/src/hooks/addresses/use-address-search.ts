@@ -1,9 +1,9 @@
 import { addressQuerySchema } from '@liftgate/domain/address-search';
 import { MINUTE_MS } from '@liftgate/domain/time';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import { useApi } from '../../contexts/api-context';
+import { useDebouncedValue } from '../use-debounced-value';
 
 const DEBOUNCE_MS = 150;
 
@@ -13,12 +13,7 @@ export const LOOKUP_GC_TIME_MS = 5 * MINUTE_MS;
 /** Responses are cached by query, so a slow one can never replace the results of a newer query. */
 export function useAddressSearch(query: string) {
   const api = useApi();
-  const [debouncedQuery, setDebouncedQuery] = useState(query);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
+  const debouncedQuery = useDebouncedValue(query, DEBOUNCE_MS);
 
   const input = { query: debouncedQuery };
   const { data, error, refetch, isPlaceholderData, isPaused } = useQuery(

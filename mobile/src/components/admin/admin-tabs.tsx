@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useCommunity } from '../../contexts/session-context';
+import { useApplicants } from '../../hooks/admin/use-applicants';
+import { createThemedStyles } from '../../hooks/use-theme';
+import { formatInteger } from '../../utils/format-number';
+import { joinDetails } from '../../utils/format-text';
+import { Chip, ChipRow } from '../shared/chip';
+import { HeroHeader } from '../shared/hero-header';
+import { OfflineBanner } from '../shared/offline-banner';
+import { ScreenStatusBar } from '../shared/screen-status-bar';
+import { Stack } from '../shared/stack';
+import { ActivityTab } from './activity-tab';
+import { ApplicantsTab } from './applicants-tab';
+import { InviteTab } from './invite-tab';
+import { MembersTab } from './members-tab';
+import { RulesTab } from './rules-tab';
+
+/** Each tab does its own scrolling, and loads its data only while it is selected. */
+const TABS = [
+  { name: 'applicants', Content: ApplicantsTab },
+  { name: 'members', Content: MembersTab },
+  { name: 'rules', Content: RulesTab },
+  { name: 'invite', Content: InviteTab },
+  { name: 'activity', Content: ActivityTab },
+] as const;
+
+interface AdminTabsProps {
+  tabName: string | undefined;
+  onSelect: (tabName: string) => void;
+}
+
+export function AdminTabs({ tabName, onSelect }: AdminTabsProps) {
+  const { t } = useTranslation('admin');
+  const styles = useStyles();
+  const { name: communityName, memberCount } = useCommunity();
+  const { count, countText } = useApplicants();
+  const selected = TABS.find(({ name }) => name === tabName) ?? TABS[0];
+
+  return (
+    <View style={styles.screen}>
+      <ScreenStatusBar isOverDarkHeader />
+      <HeroHeader
+        variant="solid"
+        hasBackButton
+        title={t('title')}
+        subtitle={joinDetails(
+          communityName,
+          t('memberCount', { count: memberCount, countText: formatInteger(memberCount) }),
+        )}
+      />
+      <Stack style={styles.tabs}>
+        <OfflineBanner isInset />
+        <ChipRow role="tablist">
+          {TABS.map(({ name }) => (
+            <Chip
+              key={name}
+              role="tab"
+              label={
+                name === 'applicants' && count > 0
+                  ? t('tabs.applicantsWithCount', { countText })
+                  : t(`tabs.${name}`)
+              }
+              isSelected={name === selected.name}
+              onPress={() => onSelect(name)}
+            />
+          ))}
+        </ChipRow>
+      </Stack>
+      <selected.Content />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  tabs: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,129 @@
+import type { Membership } from '@liftgate/domain/documents/community';
+import { formatPhoneNumber } from '@liftgate/domain/phone-number';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+
+import { radii, spacing } from '../../constants/theme';
+import { useApplicationDecision } from '../../hooks/admin/use-application-decision';
+import { useUnitMembers } from '../../hooks/admin/use-members';
+import { useNow } from '../../hooks/use-now';
+import { createThemedStyles } from '../../hooks/use-theme';
+import { joinDetails } from '../../utils/format-text';
+import { formatDayAndTime } from '../../utils/format-time';
+import { DocumentRow } from '../documents/document-row';
+import { Button } from '../shared/button';
+import { Card, PressableCard } from '../shared/card';
+import { DetailLine } from '../shared/detail-line';
+import { Icon } from '../shared/icon';
+import { Notice } from '../shared/notice';
+import { Row } from '../shared/stack';
+import { StatusBadge } from '../shared/status-badge';
+import { PersonSummary } from './person-summary';
+import { ReasonSheet } from './reason-sheet';
+
+const SUGGESTED_REASONS = ['unitNotFound', 'unreadable', 'nameMismatch'] as const;
+
+function ApplicantSummary({ applicant, isOpen }: { applicant: Membership; isOpen: boolean }) {
+  const { t } = useTranslation('admin');
+  const { name, unit, submittedAt, isResubmission, community } = applicant;
+  const submitted = formatDayAndTime(submittedAt, community.timeZone, useNow());
+
+  function renderTrailing() {
+    if (isResubmission) return <StatusBadge tone="info" label={t('applicants.resubmitted')} />;
+    if (isOpen) return <StatusBadge tone="warning" label={t('applicants.new')} />;
+    return <Icon name="chevron-down" size={18} color="textSecondary" />;
+  }
+
+  return (
+    <PersonSummary
+      name={name}
+      detail={joinDetails(t('unit', { unit }), submitted)}
+      trailing={renderTrailing()}
+    />
+  );
+}
+
+function UnitHint({ applicant }: { applicant: Membership }) {
+  const { t } = useTranslation('admin');
+  const members = useUnitMembers(applicant);
+  if (members.length === 0) return null;
+  const names = members.map(({ name, status }) =>
+    status === 'suspended' ? t('applicants.suspendedName', { name }) : name,
+  );
+  return (
+    <Notice
+      icon="home-outline"
+      message={t('applicants.unitHint', { unit: applicant.unit, names: names.join(', ') })}
+    />
+  );
+}
+
+export function CollapsedApplicantCard(props: { applicant: Membership; onPress: () => void }) {
+  const { t } = useTranslation('admin');
+  const { applicant, onPress } = props;
+  return (
+    <PressableCard label={t('applicants.review', { name: applicant.name })} onPress={onPress}>
+      <ApplicantSummary applicant={applicant} isOpen={false} />
+    </PressableCard>
+  );
+}
+
+export function ApplicantCard({ applicant }: { applicant: Membership }) {
+  const { t } = useTranslation('admin');
+  const styles = useStyles();
+  const [isRejecting, setIsRejecting] = useState(false);
+  const { approve, isApproving, reject } = useApplicationDecision(applicant);
+  const { name, phone, idDocument } = applicant;
+
+  return (
+    <Card>
+      <ApplicantSummary applicant={applicant} isOpen />
+      <DetailLine icon="call-outline" text={formatPhoneNumber(phone)} />
+      {idDocument && (
+        <View style={styles.document}>
+          <DocumentRow document={idDocument} ownerName={name} />
+        </View>
+      )}
+      {Platform.OS === 'android' && idDocument?.contentType === 'application/pdf' && (
+        <DetailLine icon="download-outline" text={t('applicants.downloadWarning')} />
+      )}
+      <UnitHint applicant={applicant} />
+      <Row gap="sm" wrap>
+        <Button
+          label={t('applicants.reject')}
+          variant="secondary"
+          isDisabled={isApproving}
+          requiresNetwork
+          onPress={() => setIsRejecting(true)}
+          style={styles.button}
+        />
+        <Button
+          label={t('applicants.approve')}
+          isLoading={isApproving}
+          requiresNetwork
+          onPress={approve}
+          style={styles.button}
+        />
+      </Row>
+      <ReasonSheet
+        isVisible={isRejecting}
+        title={t('applicants.rejectTitle', { name })}
+        message={t('applicants.rejectMessage')}
+        confirmLabel={t('applicants.rejectConfirm')}
+        suggestions={SUGGESTED_REASONS.map((reason) => t(`applicants.reasons.${reason}`))}
+        onSubmit={reject}
+        onClose={() => setIsRejecting(false)}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  document: {
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.input,
+    backgroundColor: colors.background,
+  },
+  button: { flexGrow: 1, flexBasis: '40%' },
+}));

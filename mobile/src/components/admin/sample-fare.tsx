@@ -1,0 +1,41 @@
+import { calculateFare, type Pricing } from '@liftgate/domain/fare';
+import { useTranslation } from 'react-i18next';
+
+import { radii, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/use-theme';
+import { formatMoney } from '../../utils/format-number';
+import { Row, Stack } from '../shared/stack';
+import { Text } from '../shared/text';
+
+const SAMPLE_TRIP = { distanceKm: 10, durationMin: 20, seats: 1 };
+
+export function SampleFare({ pricing }: { pricing: Pricing }) {
+  const { t } = useTranslation('admin');
+  const styles = useStyles();
+  const { equivalentFareMinor, contributionMinor } = calculateFare(SAMPLE_TRIP, pricing);
+  return (
+    <Row style={styles.panel}>
+      <Stack gap="none" fill>
+        <Text variant="bodyStrong" color="onPrimaryContainer">
+          {t('rules.sampleTrip', SAMPLE_TRIP)}
+        </Text>
+        <Text variant="caption" color="onPrimaryContainer">
+          {t('rules.sampleEquivalent', {
+            fare: formatMoney(equivalentFareMinor, pricing.currency),
+          })}
+        </Text>
+      </Stack>
+      <Text variant="headline" color="onPrimaryContainer">
+        {formatMoney(contributionMinor, pricing.currency)}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.primaryContainer,
+  },
+}));
