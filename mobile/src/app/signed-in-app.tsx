@@ -1,5 +1,6 @@
 import { LocationSharing } from '../components/tracking/location-sharing';
 import { useSession, type Session } from '../contexts/session-context';
+import { useAdminCacheCleanup } from '../hooks/admin/use-admin-cache-cleanup';
 import { RootNavigator } from '../navigation/root-navigator';
 import type { StackName } from '../navigation/stacks';
 
@@ -10,6 +11,7 @@ function getStackName({ membership }: Session): StackName {
 
 export function SignedInApp() {
   const stackName = getStackName(useSession());
+  useAdminCacheCleanup();
   return (
     <>
       {stackName === 'approved' && <LocationSharing />}

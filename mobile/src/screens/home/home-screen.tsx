@@ -1,3 +1,4 @@
+import { AdminCard } from '../../components/admin/admin-links';
 import { CommunityPill } from '../../components/home/community-pill';
 import { DestinationBar } from '../../components/home/destination-bar';
 import { DestinationChips } from '../../components/home/destination-chips';
@@ -18,6 +19,7 @@ export function HomeScreen() {
     >
       <DestinationBar />
       <DestinationChips />
+      <AdminCard />
       <RatingPrompt />
       <UpcomingRides />
     </MapScreen>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { AdminRow } from '../../components/admin/admin-links';
 import { NotificationBell } from '../../components/notifications/notification-bell';
 import { MemberCard, MemberCardSkeleton } from '../../components/profile/member-card';
 import { VehicleRow } from '../../components/profile/vehicle-row';
@@ -8,6 +9,7 @@ import { IconButton } from '../../components/shared/icon-button';
 import { ListGroup, ListRow } from '../../components/shared/list-row';
 import { QueryState } from '../../components/shared/query-state';
 import { useCommunity, useMembership, useUserDetails } from '../../contexts/session-context';
+import { useIsAdmin } from '../../hooks/admin/use-is-admin';
 import { useLiveDocument } from '../../hooks/data/use-live-document';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 
@@ -17,6 +19,7 @@ export function ProfileScreen() {
   const community = useCommunity();
   const { userId, unit } = useMembership();
   const { home } = useUserDetails();
+  const isAdmin = useIsAdmin();
   const user = useLiveDocument('users', userId);
 
   return (
@@ -44,6 +47,7 @@ export function ProfileScreen() {
           subtitle={home?.address ?? t('menu.homeEmpty')}
           onPress={() => navigation.navigate('HomeAddress')}
         />
+        {isAdmin && <AdminRow />}
         <ListRow
           icon="notifications-outline"
           title={t('menu.notifications')}
