@@ -52,6 +52,12 @@ export async function createRideTransaction(
   };
   const reference = database.collection('transactions').doc(id);
 
+  // A community can price a ride at zero, which a processor would refuse to charge.
+  if (amountMinor === 0) {
+    transaction.create(reference, { ...payment, status: 'succeeded', savedMinor: 0, paidAt: now });
+    return;
+  }
+
   if (payments.mode === 'direct') {
     const { payoutAccount = null } = await readPaymentAccount(transaction, services, driverId);
     transaction.create(reference, { ...payment, instructions: payoutAccount });

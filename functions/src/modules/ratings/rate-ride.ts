@@ -66,7 +66,8 @@ export function rateRide(
       toId,
       toRole: toId === ride.riderId ? 'rider' : 'driver',
       stars,
-      comment: comment || null,
+      // A comment can name the rated user, whose personal data must stay erased.
+      comment: (ratedUser.deletedAt === null && comment) || null,
       createdAt: now,
       ...(otherRating.exists ? PUBLISHED_FIELDS : { isPublished: false, publishAt: deadline }),
     };

@@ -48,7 +48,9 @@ export function Receipt({ payment }: { payment: RideTransaction }) {
       )}
       <ReceiptLines payment={payment} ride={ride ?? null} />
       {ride && <RideSummaryCard ride={ride} />}
-      {role === 'driver' && state === 'paid' && <RefundButton payment={payment} />}
+      {role === 'driver' && state === 'paid' && payment.amountMinor > 0 && (
+        <RefundButton payment={payment} />
+      )}
     </>
   );
 }

@@ -1,0 +1,4 @@
+import { testPaymentServiceContract } from '../../../../tests/support/payment-service-contract';
+import { directPaymentService } from './direct-payment-service';
+
+testPaymentServiceContract(directPaymentService);
