@@ -12,7 +12,7 @@ type OsmItem =
   | { type: 'way'; id: number; refs: number[]; tags?: Tags }
   | { type: 'relation'; members: { type: string; ref: number }[]; tags?: Tags };
 
-const OUTPUT_FILE = new URL('../preview/map/base-map.json', import.meta.url);
+const OUTPUT_FILE = new URL('../preview/public/base-map.json', import.meta.url);
 
 /** The first rule whose tag matches decides the layer. */
 const LAYER_RULES: { layer: LayerName; tag: string; values: RegExp }[] = [

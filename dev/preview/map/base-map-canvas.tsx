@@ -1,11 +1,22 @@
 import { useTheme } from '@liftgate/mobile/src/hooks/use-theme';
+import { useQuery } from '@tanstack/react-query';
 import { use, useEffect, useRef, useState } from 'react';
 
+import type { BaseMapData } from './base-map-data';
 import { drawBaseMap } from './draw-base-map';
 import { ViewportContext } from './viewport';
 
-/** A default export, for `lazy`: the map data is in this module's chunk. */
-export default function BaseMapCanvas() {
+/** A static file, so that it stays out of the bundle and does not slow the launch. */
+async function fetchBaseMapData(): Promise<BaseMapData> {
+  return (await fetch('/base-map.json')).json();
+}
+
+export function BaseMapCanvas() {
+  const { data } = useQuery({
+    queryKey: ['previewBaseMap'],
+    queryFn: fetchBaseMapData,
+    staleTime: Infinity,
+  });
   const viewport = use(ViewportContext);
   const { mapColors } = useTheme();
   const canvasRef = useRef<HTMLCanvasElement>(null);
@@ -20,15 +31,15 @@ export default function BaseMapCanvas() {
   }, []);
 
   useEffect(() => {
-    if (canvasRef.current && size.width > 0) {
-      drawBaseMap(canvasRef.current, viewport, size, mapColors);
+    if (canvasRef.current && data && size.width > 0) {
+      drawBaseMap(canvasRef.current, data, viewport, size, mapColors);
     }
-  }, [viewport, size, mapColors]);
+  }, [data, viewport, size, mapColors]);
 
   return (
     <canvas
       ref={canvasRef}
-      data-testid="base-map"
+      data-testid={data && 'base-map'}
       style={{ position: 'absolute', width: '100%', height: '100%' }}
     />
   );

@@ -9,7 +9,6 @@ import {
 } from '@liftgate/mobile/src/services/map/map-projection';
 import polyline from '@mapbox/polyline';
 
-import baseMapJson from './base-map.json';
 import type { BaseMapData, LayerName } from './base-map-data';
 import type { Viewport } from './viewport';
 
@@ -43,7 +42,6 @@ const LAYER_STYLES: LayerStyle[] = [
   { name: 'mainRoads', color: 'mainRoad', lineWidth: 5, minZoom: 0 },
 ];
 
-const baseMapData: BaseMapData = baseMapJson;
 const decodedLayers: Partial<Record<LayerName, Feature[]>> = {};
 
 function decodeFeature(encodedFeature: string): Feature {
@@ -53,7 +51,7 @@ function decodeFeature(encodedFeature: string): Feature {
   return { lines, bounds: getWorldBounds(lines.flat()) };
 }
 
-function getFeatures(name: LayerName): Feature[] {
+function getFeatures(baseMapData: BaseMapData, name: LayerName): Feature[] {
   return (decodedLayers[name] ??= (baseMapData[name] ?? []).map(decodeFeature));
 }
 
@@ -80,6 +78,7 @@ function traceFeature(context: CanvasRenderingContext2D, feature: Feature, viewp
 
 export function drawBaseMap(
   canvas: HTMLCanvasElement,
+  baseMapData: BaseMapData,
   viewport: Viewport,
   size: MapSize,
   mapColors: MapColors,
@@ -100,7 +99,7 @@ export function drawBaseMap(
     context.fillStyle = colors[color];
     context.strokeStyle = colors[color];
     context.lineWidth = (lineWidth ?? 1) * 1.5 ** (zoom - REFERENCE_ZOOM);
-    for (const feature of getFeatures(name)) {
+    for (const feature of getFeatures(baseMapData, name)) {
       if (!isVisible(feature, viewport, size)) continue;
       traceFeature(context, feature, viewport);
       if (lineWidth) context.stroke();

@@ -6,12 +6,11 @@ import {
   unprojectPoint,
 } from '@liftgate/mobile/src/services/map/map-projection';
 import type { MapCamera, MapViewProps } from '@liftgate/mobile/src/services/map/map-service';
-import { lazy, type PointerEvent, Suspense, useMemo, useRef, useState } from 'react';
+import { type PointerEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BaseMapCanvas } from './base-map-canvas';
 import { ViewportContext } from './viewport';
-
-const BaseMapCanvas = lazy(() => import('./base-map-canvas'));
 
 const MIN_ZOOM = 8;
 const MAX_ZOOM = 19;
@@ -89,9 +88,8 @@ export function PreviewMapView({ camera, padding, onPanEnd, children }: MapViewP
       >
         {viewport && (
           <ViewportContext value={viewport}>
-            <Suspense>
-              <BaseMapCanvas />
-            </Suspense>
+            <BaseMapCanvas />
+
             {children}
           </ViewportContext>
         )}
