@@ -1,0 +1,18 @@
+import { getLocalTime, runAtTime } from './builders/time';
+import { seedApplicants } from './features/applicants';
+import { markNotificationsRead } from './features/notifications';
+import { seedPastRides } from './features/past-rides';
+import { type Residents, seedResidents } from './features/residents';
+import { seedUpcomingRides } from './features/upcoming-rides';
+
+const COMMUNITY_AGE_DAYS = 160;
+
+/** Creates Linden Park through the real operations, oldest events first. */
+export async function seedCommunity(): Promise<Residents> {
+  const residents = await runAtTime(getLocalTime(-COMMUNITY_AGE_DAYS, '19:00'), seedResidents);
+  await seedPastRides(residents);
+  await markNotificationsRead();
+  await seedApplicants(residents);
+  await seedUpcomingRides(residents);
+  return residents;
+}
