@@ -11,8 +11,8 @@ export interface DevState {
   routing: 'region' | 'fake' | 'failing';
   paymentMode: PaymentMode;
   shouldDeclineNextCharge: boolean;
-  /** The sample neighbours whose matched rides `npm run dev` drives by itself. */
-  autopilotDriverIds: string[];
+  /** The user id of each community's sample neighbour, whose rides the autopilot drives. */
+  neighbourIds: Record<string, string>;
 }
 
 const STATE_FILE = 'state.json';
@@ -21,7 +21,7 @@ const INITIAL_STATE: DevState = {
   routing: 'region',
   paymentMode: 'card',
   shouldDeclineNextCharge: false,
-  autopilotDriverIds: [],
+  neighbourIds: {},
 };
 
 export function readDevState(): DevState {

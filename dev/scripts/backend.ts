@@ -4,7 +4,7 @@ import { getBundleOptions, writePackageManifest } from '@liftgate/functions/scri
 import { context } from 'esbuild';
 
 import { resetDevState } from '../functions/dev-state';
-import { clearInbox, storeEmail } from '../functions/inbox';
+import { clearInbox, type Email, storeEmail } from '../functions/inbox';
 import type { StackSettings } from '../functions/stack-settings';
 import { type EmulatorOptions, getEmulatorEnv, startEmulators } from './emulators';
 import { addCleanupTask } from './lifecycle';
@@ -24,7 +24,7 @@ async function buildDevFunctions(outputDirectory: string, shouldWatch: boolean):
 
 /** Starts the inbox and the emulators, and points this process and its children at them. */
 export async function startDevBackend(
-  options: EmulatorOptions & { shouldWatch: boolean },
+  options: EmulatorOptions & { shouldWatch: boolean; onEmail?: (email: Email) => void },
 ): Promise<void> {
   const { runDirectory, ports } = options;
   const settings: StackSettings = {
@@ -36,7 +36,10 @@ export async function startDevBackend(
   resetDevState();
   clearInbox();
 
-  await startSmtpInbox(ports.smtp, storeEmail);
+  await startSmtpInbox(ports.smtp, (email) => {
+    storeEmail(email);
+    options.onEmail?.(email);
+  });
   await buildDevFunctions(path.join(runDirectory, 'functions'), options.shouldWatch);
   await startEmulators(options);
 }

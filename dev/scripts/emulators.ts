@@ -9,6 +9,9 @@ import { startServer } from './processes';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
+// The functions' structured errors and warnings, and the CLI's reports on rules and crashed workers.
+const PROBLEM_PATTERN = /"severity":"(ERROR|WARNING)"|firestore\.rules:\d|Error:/;
+
 export interface EmulatorOptions {
   /** Holds the generated Firebase config and the emulators' logs. */
   runDirectory: string;
@@ -38,6 +41,10 @@ export function getEmulatorEnv(ports: Ports): Record<string, string> {
   };
 }
 
+function printProblem(line: string): void {
+  if (PROBLEM_PATTERN.test(line)) console.error(line);
+}
+
 function createFirebaseConfig({ ports, host = LOOPBACK_HOST }: EmulatorOptions) {
   return {
     firestore: { rules: 'firestore.rules' },
@@ -58,7 +65,7 @@ function createFirebaseConfig({ ports, host = LOOPBACK_HOST }: EmulatorOptions) 
 }
 
 export async function startEmulators(options: EmulatorOptions): Promise<void> {
-  const { runDirectory, functions, onLine = () => undefined } = options;
+  const { runDirectory, functions, onLine = printProblem } = options;
   const config = JSON.stringify(createFirebaseConfig(options), null, 2);
   await writeFile(path.join(runDirectory, 'firebase.json'), config);
   // The CLI refuses paths outside the directory of its config file.

@@ -14,7 +14,6 @@ import { runQuietly, runVisibly } from './processes';
 /** Tests the minified build. The default is a development build, in which React warns. */
 const RELEASE_FLAG = '--release';
 const FUNCTION_WORKER_COUNT = 2;
-const SERVER_LOG_PATTERN = /"severity":"(ERROR|WARNING)"/;
 
 async function servePreview(outputDirectory: string, port: number, isRelease: boolean) {
   await runQuietly({
@@ -48,7 +47,6 @@ await runScript(async () => {
       ports,
       functions: { maxWorkerCount: FUNCTION_WORKER_COUNT },
       shouldWatch: false,
-      onLine: (line) => SERVER_LOG_PATTERN.test(line) && console.error(line),
     }),
   ]);
   console.log(`Ready after ${Math.round(process.uptime())} s.`);
