@@ -1,4 +1,3 @@
-import { createApp } from '@liftgate/mobile/src/app/create-app';
 import { createNativeLocationService } from '@liftgate/mobile/src/services/location/native-location-service';
 import {
   createNativeAuthPersistence,
@@ -8,9 +7,12 @@ import { registerRootComponent } from 'expo';
 
 import { createEmulatorBackend } from '../fakes/app/emulator-backend';
 import { TestCardSheet } from '../fakes/app/test-card-sheet';
+import { createDevApp } from '../panel/create-dev-app';
 
 const device = createNativeDeviceServices();
 const backend = createEmulatorBackend(createNativeAuthPersistence(), device.connectivity);
 const location = createNativeLocationService(backend);
 
-registerRootComponent(createApp({ ...backend, ...device, location, CardCollector: TestCardSheet }));
+registerRootComponent(
+  createDevApp({ ...backend, ...device, location, CardCollector: TestCardSheet }),
+);

@@ -1,12 +1,12 @@
 import '@expo/metro-runtime';
 
-import { createApp } from '@liftgate/mobile/src/app/create-app';
 import { registerRootComponent } from 'expo';
 import { browserSessionPersistence } from 'firebase/auth';
 
 import { createEmulatorBackend } from '../fakes/app/emulator-backend';
 import { createSimulatedLocationService } from '../fakes/app/simulated-location-service';
 import { TestCardSheet } from '../fakes/app/test-card-sheet';
+import { createDevApp } from '../panel/create-dev-app';
 import { launchOptions } from '../panel/launch-options';
 import { locationSimulator } from './preview-location';
 import { createBrowserDeviceServices } from './services/browser-services';
@@ -18,7 +18,10 @@ async function startPreview() {
   if (launchOptions.signInToken) await backend.auth.signInWithToken(launchOptions.signInToken);
 
   registerRootComponent(
-    createApp({ ...backend, ...device, location, CardCollector: TestCardSheet }),
+    createDevApp(
+      { ...backend, ...device, location, CardCollector: TestCardSheet },
+      locationSimulator,
+    ),
   );
 }
 

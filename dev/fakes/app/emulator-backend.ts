@@ -7,9 +7,8 @@ import {
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 
+import { getFunctionUrl, PROJECT_ID } from '../../functions/project';
 import { launchOptions } from '../../panel/launch-options';
-
-const PROJECT_ID = 'demo-liftgate';
 
 /** The production backend services, pointed at the Firebase emulators. */
 export function createEmulatorBackend(
@@ -22,6 +21,6 @@ export function createEmulatorBackend(
   connectAuthEmulator(clients.auth, `http://${host}:${authPort}`, { disableWarnings: true });
   connectFirestoreEmulator(clients.firestore, host, firestorePort);
 
-  const apiUrl = `http://${host}:${functionsPort}/${PROJECT_ID}/us-central1/handleApiRequest`;
+  const apiUrl = getFunctionUrl(host, functionsPort, 'handleApiRequest');
   return createBackendServices(clients, apiUrl, connectivity);
 }
