@@ -15,7 +15,10 @@ export const DESTINATION_RADIUS_KM = 0.5;
 export type TripPhase = 'scheduled' | 'toPickup' | 'atPickup' | 'toDestination';
 
 /** Returns `null` unless a driver is committed to the ride. */
-export function getTripPhase({ status, arrivedAt }: Pick<Ride, 'status' | 'arrivedAt'>): TripPhase | null {
+export function getTripPhase({
+  status,
+  arrivedAt,
+}: Pick<Ride, 'status' | 'arrivedAt'>): TripPhase | null {
   if (status === 'matched') return 'scheduled';
   if (status === 'driverArriving') return arrivedAt === null ? 'toPickup' : 'atPickup';
   return status === 'inProgress' ? 'toDestination' : null;

@@ -13,6 +13,7 @@ import { MemberRow } from '../rides/member-row';
 import { RideProgress } from '../rides/ride-progress';
 import { Card } from '../shared/card';
 import { IconButton } from '../shared/icon-button';
+import { Notice } from '../shared/notice';
 import { Row } from '../shared/stack';
 import { StatusBadge } from '../shared/status-badge';
 import { CancelRideButton } from './cancel-ride-button';
@@ -20,7 +21,7 @@ import { DriverEstimate } from './trip-estimate';
 import { TripHeadline } from './trip-headline';
 
 export function DriverSheet({ ride, phase }: { ride: Ride; phase: TripPhase }) {
-  const { t } = useTranslation(['tracking', 'common']);
+  const { t } = useTranslation(['tracking', 'common', 'rides']);
   const navigation = useAppNavigation();
   const formatRideTime = useRideTimeFormatter();
   const { name } = useOtherParty(ride);
@@ -69,6 +70,13 @@ export function DriverSheet({ ride, phase }: { ride: Ride; phase: TripPhase }) {
           trailing={contactButtons}
         />
       </Card>
+      {ride.note !== '' && phase !== 'toDestination' && (
+        <Notice
+          icon="reader-outline"
+          title={t('rides:note.fromRider')}
+          message={ride.note}
+        />
+      )}
       <CancelRideButton ride={ride} />
     </>
   );

@@ -37,7 +37,6 @@ export function EndedSheet({ ride }: { ride: Ride }) {
     return {
       title: isUserDriving ? t('ended.driverCompleted') : t('ended.riderCompleted'),
       subtitle: t('ended.completedAt', {
-        address: ride.destination.address,
         time: formatTime(ride.endedAt ?? ride.scheduledAt, timeZone),
       }),
     };

@@ -6,8 +6,8 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing } from '../../constants/theme';
-import { useScreenPadding } from '../../hooks/use-screen-padding';
+import { radii, spacing } from '../../constants/theme';
+import { useMapPadding } from '../../hooks/use-screen-padding';
 import { MapCanvas, type MapCanvasHandle } from '../map/map-canvas';
 import { PlaceMarker } from '../map/place-marker';
 import { RouteLine } from '../map/route-line';
@@ -16,7 +16,7 @@ import { LiveCar } from './live-car';
 
 export function TrackingMap({ ride }: { ride: Ride }) {
   const { t } = useTranslation('tracking');
-  const screenPadding = useScreenPadding();
+  const padding = useMapPadding();
   const mapRef = useRef<MapCanvasHandle>(null);
   const [carFocus, setCarFocus] = useState<Coordinates[] | null>(null);
   const [pannedFocus, setPannedFocus] = useState<Coordinates[] | null>(null);
@@ -24,9 +24,12 @@ export function TrackingMap({ ride }: { ride: Ride }) {
 
   const isUnderWay = UNDER_WAY_STATUSES.includes(ride.status);
   const isCollecting = ride.status === 'driverArriving';
-  const pickupFocus = useMemo(() => [ride.pickup], [ride.pickup]);
-  const focusWithoutCar = isCollecting ? pickupFocus : routePoints;
-  const focus = (isUnderWay && carFocus) || focusWithoutCar;
+  const stopFocus = useMemo(
+    () => (isCollecting ? [ride.pickup] : [ride.pickup, ride.destination, ...routePoints]),
+    [isCollecting, ride.pickup, ride.destination, routePoints],
+  );
+  const isFollowingCar = isUnderWay && carFocus !== null;
+  const focus = isFollowingCar ? carFocus : stopFocus;
 
   function recenterMap() {
     setPannedFocus(null);
@@ -38,10 +41,10 @@ export function TrackingMap({ ride }: { ride: Ride }) {
       <MapCanvas
         ref={mapRef}
         focus={focus}
-        padding={{ top: screenPadding.top + sizes.touchTarget, bottom: radii.sheet }}
+        padding={padding}
         onCenterChange={() => setPannedFocus(focus)}
       >
-        {!isCollecting && !(isUnderWay && carFocus) && <RouteLine points={routePoints} />}
+        {!isCollecting && !isFollowingCar && <RouteLine points={routePoints} />}
         {ride.status !== 'inProgress' && <PlaceMarker kind="pickup" position={ride.pickup} />}
         {!isCollecting && <PlaceMarker kind="destination" position={ride.destination} />}
         {isUnderWay && <LiveCar ride={ride} onFocusChange={setCarFocus} />}

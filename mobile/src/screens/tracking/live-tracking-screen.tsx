@@ -1,8 +1,7 @@
 import { getTripPhase } from '@liftgate/domain/tracking';
-import { useTranslation } from 'react-i18next';
 
+import { MissingRide } from '../../components/rides/missing-ride';
 import { BackButton } from '../../components/shared/back-button';
-import { EmptyState } from '../../components/shared/empty-state';
 import { MapScreen } from '../../components/shared/map-screen';
 import { QueryState } from '../../components/shared/query-state';
 import { DirectionsButton } from '../../components/tracking/directions-button';
@@ -14,13 +13,12 @@ import { SafetyButton } from '../../components/tracking/safety-button';
 import { TrackingMap } from '../../components/tracking/tracking-map';
 import { TrackingSkeleton } from '../../components/tracking/tracking-skeleton';
 import { useUserId } from '../../contexts/session-context';
-import { useLiveDocument } from '../../hooks/data/use-live-document';
+import { useRide } from '../../hooks/rides/use-ride';
 import type { ScreenProps } from '../../navigation/types';
 
 export function LiveTrackingScreen({ route }: ScreenProps<'LiveTracking'>) {
-  const { t } = useTranslation('tracking');
   const userId = useUserId();
-  const rideQuery = useLiveDocument('rides', route.params.rideId);
+  const rideQuery = useRide(route.params.rideId);
   const ride = rideQuery.data;
   const closeButton = <BackButton icon="chevron-down" variant="floating" />;
 
@@ -31,14 +29,7 @@ export function LiveTrackingScreen({ route }: ScreenProps<'LiveTracking'>) {
           query={rideQuery}
           isCompact
           skeleton={<TrackingSkeleton />}
-          empty={
-            <EmptyState
-              icon="map-outline"
-              title={t('missing.title')}
-              message={t('missing.message')}
-              isCompact
-            />
-          }
+          empty={<MissingRide />}
         />
       </MapScreen>
     );

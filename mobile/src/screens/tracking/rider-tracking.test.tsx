@@ -253,7 +253,7 @@ describe('other states', () => {
     [{ arrivedAt: NOW_MS }, 'Check that the number plate is NB JK 482 before you get in.'],
     [{ status: 'cancelled', cancelledBy: DRIVER_ID }, 'Jonas cancelled this ride'],
     [{ status: 'expired' }, 'Request expired'],
-    [{ id: 'another-ride' }, 'We can’t find this ride'],
+    [{ id: 'another-ride' }, 'This ride isn’t available'],
   ])('a ride with %j says "%s"', async (ride, expectedText) => {
     await renderTracking({ ride });
 

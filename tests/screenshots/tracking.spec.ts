@@ -1,0 +1,116 @@
+import { decodePolyline, findPositionAlong } from '@liftgate/domain/route-progress';
+import { Timestamp } from 'firebase-admin/firestore';
+
+import { SAMPLE_WAYPOINTS } from '../../dev/fakes/server/sample-waypoints';
+import { getDevServices } from '../../dev/functions/dev-services';
+import { addDriver, addRider } from '../../dev/seed/builders/communities';
+import { createRide } from '../../dev/seed/builders/rides';
+import { getLocalTime } from '../../dev/seed/builders/time';
+import { expect, test } from '../e2e/support/fixtures';
+import { followRoute, setLocationPermission, setPosition } from '../e2e/support/location';
+import { openLink } from '../e2e/support/phone';
+import { capture } from './support/capture';
+
+const getTrackingPath = (ride) => `rides/${ride.id}/tracking`;
+
+async function captureWithText(page, text, name, options) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await capture(page, `tracking-${name}`, options);
+}
+
+function writePing(ride, position, ageMs = 0) {
+  const { lat, lng, heading = null } = position;
+  const at = Timestamp.fromMillis(Date.now() - ageMs);
+  const reference = getDevServices().database.collection('pings').doc(ride.id);
+  return reference.set({ driverId: ride.driverId, lat, lng, heading, at });
+}
+
+test('live tracking for the rider', async ({ community, openPhone }) => {
+  const rider = await addRider(community);
+  const driver = await addDriver(community);
+  const ride = await createRide({ rider, driver, status: 'matched', seats: 2 });
+  const rideId = ride.id;
+  const page = await openPhone(rider, { path: getTrackingPath(ride) });
+  await expect(page.getByTestId('base-map').last()).toBeVisible();
+  await captureWithText(page, /once they set off/, 'rider-scheduled');
+
+  await driver.api.trips.startDriving({ rideId });
+  await captureWithText(page, /^Waiting for Jonas/, 'rider-waiting');
+  const position = { ...SAMPLE_WAYPOINTS.station, heading: 250 };
+  await writePing(ride, position);
+  await captureWithText(page, /reaches you at/, 'rider-to-pickup', { small: true });
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await writePing(ride, position);
+  await captureWithText(page, /^Jonas is \d+ min away/, 'ride-bar', { small: true });
+  await page.getByTestId('active-ride-bar').click();
+
+  await writePing(ride, position, 90_000);
+  await captureWithText(page, /was last seen/, 'rider-stale', { small: true });
+
+  await writePing(ride, findPositionAlong(decodePolyline(ride.polyline), 0.03));
+  await driver.api.trips.markArrived({ rideId });
+  await captureWithText(page, /^Meet at/, 'rider-at-pickup');
+
+  await driver.api.trips.startTrip({ rideId });
+  await writePing(ride, findPositionAlong(decodePolyline(ride.polyline), 1.5));
+  await captureWithText(page, /to go$/, 'rider-to-destination');
+
+  await page.getByRole('button', { name: 'Safety' }).click();
+  await captureWithText(page, 'Share this trip', 'safety');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
+  await page.context().setOffline(true);
+  await captureWithText(page, /You’re offline/, 'offline');
+  await page.context().setOffline(false);
+
+  await driver.api.trips.completeTrip({ rideId });
+  await captureWithText(page, 'Rate Jonas', 'rider-completed');
+
+  await openLink(page, getTrackingPath(await createRide({ rider, driver, status: 'cancelled' })));
+  await captureWithText(page, 'You cancelled this ride', 'cancelled');
+  await openLink(page, getTrackingPath({ id: 'missing' }));
+  await captureWithText(page, 'This ride isn’t available', 'missing');
+});
+
+test('live tracking for the driver', async ({ community, openPhone }) => {
+  const rider = await addRider(community);
+  const driver = await addDriver(community);
+  const scheduledAt = getLocalTime(1, '07:40');
+  const laterRide = await createRide({ rider, driver, status: 'matched', scheduledAt });
+  const note = 'Two children, one booster seat.';
+  const ride = await createRide({ rider, driver, status: 'matched', seats: 2, note });
+  const page = await openPhone(driver, { path: getTrackingPath(laterRide) });
+  const pressButton = (name) => page.getByRole('button', { name, exact: true }).last().click();
+  await expect(page.getByTestId('base-map').last()).toBeVisible();
+  await captureWithText(page, /^You can start from/, 'driver-too-early');
+
+  await openLink(page, getTrackingPath(ride));
+  await captureWithText(page, /will see your location/, 'driver-scheduled');
+  await setLocationPermission(page, 'undetermined', 'denied');
+  await pressButton('Start driving');
+  await captureWithText(page, 'Share your location for this ride', 'driver-permission');
+  await pressButton('Continue');
+  await captureWithText(page, 'Open Settings', 'driver-denied', { small: true });
+
+  await setLocationPermission(page, 'granted');
+  await setPosition(page, SAMPLE_WAYPOINTS.station);
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
+  );
+  await pressButton('Start driving');
+  await captureWithText(page, /^\d+ min · [\d.]+ km$/, 'driver-to-pickup', { small: true });
+
+  await setPosition(page, ride.pickup);
+  await pressButton('Arrived');
+  await expect(page.getByText('You’ve arrived')).toBeVisible();
+  await followRoute(page, ride.polyline);
+  await captureWithText(page, 'You’ve arrived', 'driver-at-pickup');
+
+  await pressButton('Start trip');
+  await captureWithText(page, 'Complete trip', 'driver-to-destination');
+  await pressButton('Complete trip');
+  await captureWithText(page, 'Complete the trip here?', 'driver-early-completion');
+  await pressButton('Yes, complete it');
+  await captureWithText(page, 'Rate Maya', 'driver-completed');
+});
