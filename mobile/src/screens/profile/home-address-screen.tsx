@@ -9,24 +9,22 @@ import { MapScreen } from '../../components/shared/map-screen';
 import { ErrorNotice } from '../../components/shared/notice';
 import { Stack } from '../../components/shared/stack';
 import { Text } from '../../components/shared/text';
-import { radii, sizes } from '../../constants/theme';
 import { useCommunity, useUserDetails } from '../../contexts/session-context';
 import { useHomeAddress } from '../../hooks/profile/use-home-address';
+import { useMapPadding } from '../../hooks/use-screen-padding';
 import { getCircleBounds } from '../../services/map/map-projection';
 
 export function HomeAddressScreen() {
   const { t } = useTranslation('profile');
   const { gate, radiusKm } = useCommunity();
   const { home } = useUserDetails();
+  const padding = useMapPadding();
   const { chooseHome, clearHome, isSaving, error } = useHomeAddress();
 
   return (
     <MapScreen
       map={
-        <MapCanvas
-          focus={home ? [home] : getCircleBounds(gate, radiusKm)}
-          padding={{ top: sizes.touchTarget, bottom: radii.sheet }}
-        >
+        <MapCanvas focus={home ? [home] : getCircleBounds(gate, radiusKm)} padding={padding}>
           <RadiusCircle center={gate} radiusKm={radiusKm} />
           <PlaceMarker kind="home" position={home ?? gate} />
         </MapCanvas>
