@@ -40,7 +40,7 @@ test('Home and Request ride for a new member', async ({ community, openPhone }) 
 test('Request ride', async ({ community, openPhone }) => {
   const page = await openPhone(await addRider(community));
   await getButton(page, 'Request a ride').click();
-  await captureWith(page, /^Choose where/, 'request-ride-no-destination');
+  await captureWith(page, /^Choose both ends/, 'request-ride-no-destination');
   await getButton(page, 'Back').click();
 
   await openRequestForm(page, 'Flughafen Trollenhagen');

@@ -1,3 +1,4 @@
+import { getDistanceKm } from '@liftgate/domain/geography';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,8 @@ import { PlaceMarker } from '../map/place-marker';
 import { IconButton } from '../shared/icon-button';
 import { useOverlays } from '../shared/overlay-provider';
 
+const MARKER_OVERLAP_DISTANCE_KM = 0.05;
+
 /** Centred on the user's position, or on their home while the position is unknown. */
 export function HomeMap() {
   const { t } = useTranslation('home');
@@ -21,6 +24,7 @@ export function HomeMap() {
   const { position, locate } = useDevicePosition();
   const padding = useMapPadding();
   const mapRef = useRef<MapCanvasHandle>(null);
+  const isAtHome = position !== null && getDistanceKm(position, home) < MARKER_OVERLAP_DISTANCE_KM;
 
   async function showPosition() {
     const foundPosition = await locate();
@@ -39,7 +43,7 @@ export function HomeMap() {
   return (
     <>
       <MapCanvas ref={mapRef} focus={[position ?? home]} padding={padding}>
-        <PlaceMarker kind="home" position={home} />
+        {!isAtHome && <PlaceMarker kind="home" position={home} />}
         {position && <PlaceMarker kind="user" position={position} />}
       </MapCanvas>
       <View style={styles.locateButton}>

@@ -20,8 +20,8 @@ export function EndpointsCard({ draft, onPick, onSwap }: EndpointsCardProps) {
     <Card style={styles.card}>
       <Stack fill>
         <RouteEndpoints
-          pickup={draft.pickup?.address ?? t('request.choosePickup')}
-          destination={draft.destination?.address ?? t('request.chooseDestination')}
+          pickup={draft.pickup?.address ?? null}
+          destination={draft.destination?.address ?? null}
           onPressPickup={() => void onPick('pickup')}
           onPressDestination={() => void onPick('destination')}
         />

@@ -8,8 +8,9 @@ import { Pressable } from './pressable';
 import { Text } from './text';
 
 interface RouteEndpointsProps {
-  pickup: string;
-  destination: string;
+  /** `null` prompts for an address that is not chosen yet. */
+  pickup: string | null;
+  destination: string | null;
   onPressPickup?: () => void;
   onPressDestination?: () => void;
   /** Lines per address before it is cut short. */
@@ -43,7 +44,7 @@ export function RouteEndpoints({
 
 interface EndpointProps {
   kind: 'pickup' | 'destination';
-  address: string;
+  address: string | null;
   numberOfLines: number;
   onPress?: () => void;
 }
@@ -52,7 +53,7 @@ function Endpoint({ kind, address, numberOfLines, onPress }: EndpointProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   // A ride's addresses are erased when its rider deletes their account.
-  const text = address || t('route.removed');
+  const text = address === '' ? t('route.removed') : (address ?? t(`route.prompts.${kind}`));
   const label = t(`route.${kind}`, { address: text });
   const isPickup = kind === 'pickup';
 
@@ -69,6 +70,7 @@ function Endpoint({ kind, address, numberOfLines, onPress }: EndpointProps) {
       </View>
       <Text
         variant="bodyStrong"
+        color={address === null ? 'primary' : 'text'}
         numberOfLines={numberOfLines}
         accessibilityLabel={onPress ? undefined : label}
         style={styles.address}
