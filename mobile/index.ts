@@ -7,6 +7,7 @@ import {
   createNativeAuthPersistence,
   createNativeDeviceServices,
 } from './src/services/native-services';
+import { createNativePushService } from './src/services/push/native-push-service';
 import { readConfiguration } from './src/services/read-configuration';
 
 const configuration = readConfiguration();
@@ -14,5 +15,6 @@ const device = createNativeDeviceServices();
 const clients = createFirebaseClients(configuration.firebase, createNativeAuthPersistence());
 const backend = createBackendServices(clients, configuration.apiUrl, device.connectivity);
 const location = createNativeLocationService(backend);
+const push = createNativePushService(backend.store);
 
-registerRootComponent(createApp({ ...backend, ...device, location }));
+registerRootComponent(createApp({ ...backend, ...device, location, push }));

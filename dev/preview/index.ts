@@ -4,22 +4,28 @@ import { registerRootComponent } from 'expo';
 import { browserSessionPersistence } from 'firebase/auth';
 
 import { createEmulatorBackend } from '../fakes/app/emulator-backend';
+import { createFakePushService } from '../fakes/app/fake-push-service';
 import { createSimulatedLocationService } from '../fakes/app/simulated-location-service';
 import { TestCardSheet } from '../fakes/app/test-card-sheet';
 import { createDevApp } from '../panel/create-dev-app';
 import { launchOptions } from '../panel/launch-options';
 import { locationSimulator } from './preview-location';
+import { createBrowserPushService } from './services/browser-push-service';
 import { createBrowserDeviceServices } from './services/browser-services';
 
 async function startPreview() {
   const device = createBrowserDeviceServices();
   const backend = createEmulatorBackend(browserSessionPersistence, device.connectivity);
   const location = createSimulatedLocationService(backend, locationSimulator);
+  const push = createFakePushService(createBrowserPushService(backend.store), {
+    ...backend,
+    ...device,
+  });
   if (launchOptions.signInToken) await backend.auth.signInWithToken(launchOptions.signInToken);
 
   registerRootComponent(
     createDevApp(
-      { ...backend, ...device, location, CardCollector: TestCardSheet },
+      { ...backend, ...device, location, push, CardCollector: TestCardSheet },
       locationSimulator,
     ),
   );

@@ -6,6 +6,7 @@ import { createMemoryStore } from './memory-store';
 import { createTestApi, type ApiHandlers } from './test-api';
 import { createTestLocationService } from './test-location-service';
 import { testMapService } from './test-map-service';
+import { createTestPushService } from './test-push-service';
 
 /** A value that the app observes and the test changes. */
 function createObservedValue<Value>(initialValue: Value) {
@@ -49,6 +50,7 @@ export function createTestServices({ api, userId, nowMs }: TestServicesOptions) 
   const user = createObservedValue(userId);
   const time = createObservedValue(nowMs);
   const openedUrl = createObservedValue('');
+  const store = createMemoryStore(time.getValue);
   let idCount = 0;
 
   return {
@@ -81,6 +83,7 @@ export function createTestServices({ api, userId, nowMs }: TestServicesOptions) 
     location: createTestLocationService(),
     map: testMapService,
     passkeys: null,
+    push: createTestPushService(store),
     sharing: {
       shareText: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
@@ -88,6 +91,6 @@ export function createTestServices({ api, userId, nowMs }: TestServicesOptions) 
       copyText: jest.fn(async () => {}),
     },
     storage: createMemoryStorage(),
-    store: createMemoryStore(time.getValue),
+    store,
   } satisfies AppServices;
 }

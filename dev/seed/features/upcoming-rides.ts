@@ -1,4 +1,5 @@
 import { SAMPLE_WAYPOINTS } from '../../fakes/server/sample-waypoints';
+import { sendMessage } from '../builders/messages';
 import { createRide } from '../builders/rides';
 import { getLocalTime } from '../builders/time';
 import type { Residents } from './residents';
@@ -16,13 +17,16 @@ export async function seedUpcomingRides({ helga, maya, jonas, priya, lena }: Res
   });
   await priya.api.offers.offerRide({ rideId: schoolRun.id });
 
-  await createRide({
+  const airportRun = await createRide({
     rider: maya,
     driver: priya,
     status: 'matched',
     destination: airport,
     scheduledAt: getLocalTime(4, '05:00'),
   });
+  await sendMessage(maya, airportRun.id, 'Thank you for the early start! I’ll have one suitcase.');
+  await sendMessage(priya, airportRun.id, 'No problem, there’s plenty of room. See you at five.');
+
   await createRide({
     rider: lena,
     pickup: gate,

@@ -1,6 +1,7 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { ChatOutboxProvider } from '../contexts/chat-outbox-context';
 import { SessionContext } from '../contexts/session-context';
 import { useSignOutOnDeletion } from '../hooks/account/use-sign-out-on-deletion';
 import { useLiveSession } from '../hooks/use-live-session';
@@ -14,5 +15,9 @@ export function SessionProvider({ children }: { children: ReactNode }) {
 
   if (isRestoring) return null;
   if (!session.data) return <SessionLoadingScreen session={session} />;
-  return <SessionContext value={session.data}>{children}</SessionContext>;
+  return (
+    <SessionContext value={session.data}>
+      <ChatOutboxProvider>{children}</ChatOutboxProvider>
+    </SessionContext>
+  );
 }

@@ -7,6 +7,7 @@ import { watchUserScope, type UserScope } from '../services/user-scope';
 import { DataProvider } from './data-provider';
 import { SessionProvider } from './session-provider';
 import { SignedInApp } from './signed-in-app';
+import { VersionGate } from './version-gate';
 
 export function SessionRoot() {
   const services = useServices();
@@ -18,15 +19,17 @@ export function SessionRoot() {
 
   return (
     <DataProvider key={scope?.id} storage={scope?.storage ?? null}>
-      {scope ? (
-        <UserScopeContext value={scope}>
-          <SessionProvider>
-            <SignedInApp />
-          </SessionProvider>
-        </UserScopeContext>
-      ) : (
-        <RootNavigator stackName="signedOut" />
-      )}
+      <VersionGate>
+        {scope ? (
+          <UserScopeContext value={scope}>
+            <SessionProvider>
+              <SignedInApp />
+            </SessionProvider>
+          </UserScopeContext>
+        ) : (
+          <RootNavigator stackName="signedOut" />
+        )}
+      </VersionGate>
     </DataProvider>
   );
 }

@@ -1,3 +1,4 @@
+import { Alerts, PickupReminders } from '../components/notifications/alert-tasks';
 import { LocationSharing } from '../components/tracking/location-sharing';
 import { useSession, type Session } from '../contexts/session-context';
 import { useAdminCacheCleanup } from '../hooks/admin/use-admin-cache-cleanup';
@@ -15,7 +16,10 @@ export function SignedInApp() {
   return (
     <>
       {stackName === 'approved' && <LocationSharing />}
-      <RootNavigator key={stackName} stackName={stackName} />
+      {stackName === 'approved' && <PickupReminders />}
+      <RootNavigator key={stackName} stackName={stackName}>
+        {stackName !== 'noCommunity' && <Alerts />}
+      </RootNavigator>
     </>
   );
 }

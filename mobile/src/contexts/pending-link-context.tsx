@@ -16,13 +16,14 @@ export { usePendingLink };
 
 /** Holds a deep link across the cold start and the sign-in that precede its screen. */
 export function PendingLinkProvider({ children }: { children: ReactNode }) {
-  const { links } = useServices();
+  const { links, push } = useServices();
   const [pendingUrl, setPendingUrl] = useState<string | null>(null);
 
   useEffect(() => {
     void links.getInitialUrl().then((url) => url && setPendingUrl(url));
     return links.onUrl(setPendingUrl);
   }, [links]);
+  useEffect(() => push.onAlertOpened(setPendingUrl), [push]);
 
   const value = useMemo(() => ({ pendingUrl, setPendingUrl }), [pendingUrl]);
   return <PendingLinkContext value={value}>{children}</PendingLinkContext>;

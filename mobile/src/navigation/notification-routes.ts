@@ -1,3 +1,5 @@
+import { NotificationSettingsScreen } from '../screens/notifications/notification-settings-screen';
+import { NotificationsScreen } from '../screens/notifications/notifications-screen';
 import type { ScreenDefinition } from './types';
 
 export type NotificationParams = {
@@ -5,4 +7,11 @@ export type NotificationParams = {
   NotificationSettings: undefined;
 };
 
-export const notificationScreens: ScreenDefinition[] = [];
+export const notificationScreens: ScreenDefinition[] = [
+  { name: 'Notifications', getComponent: () => NotificationsScreen, path: 'notifications' },
+  {
+    name: 'NotificationSettings',
+    getComponent: () => NotificationSettingsScreen,
+    path: 'notifications/settings',
+  },
+];

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, useMemo, useState, type ComponentType } from 'react';
+import { Fragment, useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePendingLink } from '../contexts/pending-link-context';
@@ -24,8 +24,25 @@ function useNavigationTheme() {
   }, [colors, isDark]);
 }
 
+interface RootNavigatorProps {
+  stackName: StackName;
+  /** Rendered beside the stack, inside the navigation container. */
+  children?: ReactNode;
+}
+
+/** A deep link can change an open screen's params, and one ride's state must not carry over. */
+function renderKeyedByParams({
+  route,
+  children,
+}: {
+  route: { params?: object };
+  children: ReactNode;
+}) {
+  return <Fragment key={JSON.stringify(route.params)}>{children}</Fragment>;
+}
+
 /** Mount it with `stackName` as its key, so that a new session state starts a new history. */
-export function RootNavigator({ stackName }: { stackName: StackName }) {
+export function RootNavigator({ stackName, children }: RootNavigatorProps) {
   const { t } = useTranslation();
   const theme = useNavigationTheme();
   const navigation = useNavigationContainerRef();
@@ -54,15 +71,17 @@ export function RootNavigator({ stackName }: { stackName: StackName }) {
       documentTitle={{ formatter: () => t('appName') }}
     >
       <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
-        {screens.map(({ name, getComponent, options }) => (
+        {screens.map(({ name, getComponent, options, path }) => (
           <Stack.Screen
             key={name}
             name={name}
             getComponent={getComponent as () => ComponentType}
             options={options}
+            layout={path?.includes(':') ? renderKeyedByParams : undefined}
           />
         ))}
       </Stack.Navigator>
+      {children}
     </NavigationContainer>
   );
 }

@@ -19,12 +19,7 @@ export interface StackDefinition {
   screens: ScreenDefinition[];
 }
 
-const signedInScreens = [
-  ...accountScreens,
-  ...addressScreens,
-  ...notificationScreens,
-  ...publicScreens,
-];
+const signedInScreens = [...accountScreens, ...addressScreens, ...publicScreens];
 
 /** One stack for each session state. A screen outside the current stack cannot be opened. */
 export const stacks = {
@@ -40,6 +35,7 @@ export const stacks = {
       { name: 'Tabs', getComponent: () => TabNavigator },
       ...adminScreens,
       ...chatScreens,
+      ...notificationScreens,
       ...profileScreens,
       ...ratingScreens,
       ...rideScreens,

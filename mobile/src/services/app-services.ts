@@ -14,6 +14,7 @@ import type { LinkService } from './link-service';
 import type { LocationService } from './location/location-service';
 import type { MapService } from './map/map-service';
 import type { PasskeyService } from './passkeys/passkey-service';
+import type { PushService } from './push/push-service';
 import type { SharingService } from './sharing-service';
 
 /** What the app needs from Firebase and the API. */
@@ -45,6 +46,8 @@ export interface DeviceServices {
 export interface AppServices extends BackendServices, DeviceServices {
   /** Built from the backend services, because it writes pings. */
   location: LocationService;
+  /** Built from the backend services, because it listens for notifications. */
+  push: PushService;
   /** Absent unless the deployment has a card processor. */
   CardCollector?: ComponentType<CardCollectorProps>;
 }

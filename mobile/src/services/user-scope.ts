@@ -18,7 +18,7 @@ export interface UserScope {
  * reports a restored user, so the last user's scope opens first and Auth then confirms or ends it.
  */
 export function watchUserScope(
-  { auth, sharing, storage }: Pick<AppServices, 'auth' | 'sharing' | 'storage'>,
+  { auth, push, sharing, storage }: Pick<AppServices, 'auth' | 'push' | 'sharing' | 'storage'>,
   onScope: (scope: UserScope | null) => void,
 ): () => void {
   let scope: UserScope | null = null;
@@ -38,9 +38,12 @@ export function watchUserScope(
   async function replaceScope(userId: string | null) {
     try {
       await scope?.storage.close();
-      sharing.deleteSharedFiles();
       if (userId === null) await storage.removeItem(LAST_USER_ID_KEY);
       else await storage.setItem(LAST_USER_ID_KEY, userId);
+      if (scope) {
+        sharing.deleteSharedFiles();
+        await push.clearAlerts();
+      }
     } finally {
       scope = null;
       if (userId === null) onScope(null);

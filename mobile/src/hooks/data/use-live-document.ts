@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { useServices } from '../../contexts/services-context';
 import {
   isPermissionDenied,
@@ -5,6 +7,8 @@ import {
   type DocumentOf,
   type WatchOptions,
 } from '../../services/document-store';
+import { findListedDocument } from '../../services/find-listed-document';
+import type { StartListener } from '../../services/listener-registry';
 import { useListener, type LiveResult } from './use-listener';
 
 export function getDocumentQueryKey(collection: CollectionName, id: string | null) {
@@ -21,10 +25,20 @@ export function useLiveDocument<Name extends CollectionName>(
   options?: WatchOptions,
 ): LiveResult<DocumentOf<Name> | null> {
   const { store } = useServices();
+  const queryClient = useQueryClient();
+  const queryKey = getDocumentQueryKey(collection, id);
 
-  const result = useListener<DocumentOf<Name> | null>(
-    getDocumentQueryKey(collection, id),
-    id === null ? null : (observer) => store.watchDocument(collection, id, observer, options),
-  );
+  const startListener: StartListener | null =
+    id === null
+      ? null
+      : (observer) => {
+          // A ride that Home has listed then opens at once, and offline too.
+          const cachedAtMs = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+          const listedDocument = findListedDocument(queryClient, collection, id, cachedAtMs);
+          if (listedDocument) observer.onValue(listedDocument);
+          return store.watchDocument(collection, id, observer, options);
+        };
+
+  const result = useListener<DocumentOf<Name> | null>(queryKey, startListener);
   return isPermissionDenied(result.error) ? { ...result, data: null, error: null } : result;
 }

@@ -1,3 +1,5 @@
+import { NOTIFICATION_TEXTS } from '@liftgate/domain/notification-texts';
+
 import account from './account.json';
 import addresses from './addresses.json';
 import admin from './admin.json';
@@ -32,6 +34,7 @@ export const en = {
   history,
   home,
   notifications,
+  notificationTexts: NOTIFICATION_TEXTS.en,
   profile,
   ratings,
   rides,

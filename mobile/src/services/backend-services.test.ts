@@ -1,0 +1,115 @@
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
+
+import { createMemoryStorage } from '../../tests/test-services';
+import { API_TIMEOUT_MS, createApiClient } from './api-client';
+import { createServerClock } from './clock';
+import { createPersistOptions, createQueryClient, PERSISTED_QUERY } from './query-cache';
+
+beforeEach(() => jest.useFakeTimers({ now: 1_000_000 }));
+afterEach(() => jest.useRealTimers());
+
+describe('the server clock', () => {
+  test.each([
+    ['a phone that is right, after a slow response', 996_000, 1_000_000],
+    ['a phone that is behind', 1_600_000, 1_600_000],
+    ['a phone that is ahead', 395_000, 400_000],
+  ])('gives the server’s time on %s', (_name, serverTimeMs, expectedNowMs) => {
+    const clock = createServerClock();
+
+    clock.recordServerTime({ serverTimeMs, sentAtMs: 995_000, receivedAtMs: 1_000_000 });
+
+    expect(clock.getNow()).toBe(expectedNowMs);
+  });
+});
+
+describe('the API client', () => {
+  function callApi(respond) {
+    const clock = createServerClock();
+    globalThis.fetch = jest.fn(respond);
+    const auth = { getIdToken: async () => 'id-token' };
+    const api = createApiClient({ apiUrl: 'https://api.test', auth, clock });
+    return { clock, result: api.status.getMinimumApiVersion.query() };
+  }
+
+  const respondWithTime = async () => ({
+    headers: new Map([['x-server-time', '5000000']]),
+    json: async () => ({ result: { data: 1 } }),
+  });
+
+  test('posts a query with the ID token', async () => {
+    await callApi(respondWithTime).result;
+
+    expect(fetch.mock.lastCall).toMatchObject([
+      'https://api.test/trpc/status.getMinimumApiVersion',
+      { method: 'POST', headers: { authorization: 'Bearer id-token' } },
+    ]);
+  });
+
+  test('sets the clock from the response', async () => {
+    const { clock, result } = callApi(respondWithTime);
+
+    await result;
+
+    expect(clock.getNow()).toBe(5_000_000);
+  });
+
+  test('rejects when no response arrives before the timeout', async () => {
+    const { result } = callApi(
+      (_url, { signal }) =>
+        new Promise((_resolve, reject) => {
+          signal.addEventListener('abort', () => reject(new Error('Aborted')));
+        }),
+    );
+    const assertion = expect(result).rejects.toThrow('Aborted');
+
+    await jest.advanceTimersByTimeAsync(API_TIMEOUT_MS);
+
+    await assertion;
+  });
+});
+
+describe('the persisted cache', () => {
+  async function saveAndRestore(fillCache) {
+    const storage = createMemoryStorage();
+    const [saved, restored] = [createQueryClient(), createQueryClient()];
+    saved.setQueryDefaults(['persisted'], { meta: PERSISTED_QUERY });
+    fillCache(saved);
+    await persistQueryClientSave({ queryClient: saved, ...createPersistOptions(saved, storage) });
+    await persistQueryClientRestore({
+      queryClient: restored,
+      ...createPersistOptions(restored, storage),
+    });
+    return restored.getQueryCache().getAll();
+  }
+
+  test('leaves out queries that did not opt in, such as address searches', async () => {
+    const queries = await saveAndRestore((cache) => cache.setQueryData(['search'], 'Clinic'));
+
+    expect(queries).toEqual([]);
+  });
+
+  test('keeps the data of a query whose listener failed', async () => {
+    const queries = await saveAndRestore((cache) => {
+      cache.setQueryData(['persisted'], 'History');
+      cache
+        .getQueryCache()
+        .getAll()[0]
+        .setState({ status: 'error', error: new Error('Failed') });
+    });
+
+    expect(queries.map(({ state }) => state)).toMatchObject([{ data: 'History', error: null }]);
+  });
+
+  test('drops the least recently updated queries beyond its size limit', async () => {
+    const queries = await saveAndRestore((cache) => {
+      for (const updatedAt of [1, 3, 2]) {
+        cache.setQueryData(['persisted', updatedAt], 'a'.repeat(400_000), { updatedAt });
+      }
+    });
+
+    expect(queries.map(({ queryKey }) => queryKey[1])).toEqual([3, 2]);
+  });
+});

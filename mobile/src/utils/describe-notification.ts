@@ -1,0 +1,31 @@
+import type { Message } from '@liftgate/domain/documents/message';
+import type { Notification } from '@liftgate/domain/documents/notification';
+import type { User } from '@liftgate/domain/documents/user';
+
+import { i18n } from '../locales/i18n';
+import { formatMoney } from './format-number';
+import { getFirstName } from './format-text';
+
+const translateText = i18n.getFixedT(null, 'notificationTexts');
+
+export function getMessageId({ params }: Notification): string | null {
+  return typeof params.messageId === 'string' ? params.messageId : null;
+}
+
+/** `actor` and `message` are the documents that the notification names, if they are readable. */
+export function describeNotification(
+  { type, params }: Notification,
+  actor: User | null | undefined,
+  message: Message | null | undefined,
+): { title: string; body: string } {
+  const { amountMinor, currency } = params;
+  const replace = {
+    ...params,
+    name: actor?.name ? getFirstName(actor.name) : translateText('unknownNeighbour'),
+    amount: typeof currency === 'string' ? formatMoney(Number(amountMinor), currency) : '',
+  };
+  return {
+    title: translateText(`${type}.title`, { replace }),
+    body: message?.body ?? translateText(`${type}.body`, { replace }),
+  };
+}
