@@ -5,7 +5,6 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   'expo',
   '@expo',
-  '@gorhom',
   '@shopify/flash-list',
   'react-error-boundary',
 ];

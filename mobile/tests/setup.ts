@@ -19,10 +19,6 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }));
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
 
 // FlashList draws only the rows that fit, and nothing has a size without a layout pass.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
