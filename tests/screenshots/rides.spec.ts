@@ -31,7 +31,11 @@ test('Home and Request ride for a new member', async ({ community, openPhone }) 
   await captureWith(page, 'Your fuel share', 'request-ride-no-card', SMALL);
   await getButton(page, /^Note for your driver/).click();
   await captureWith(page, 'Done', 'request-ride-note');
+  await page.getByLabel('Your note').fill('Two suitcases');
   await getButton(page, 'Done').click();
+  await getButton(page, 'Back').click();
+  await captureWith(page, 'Discard your changes?', 'request-ride-discard');
+  await getButton(page, 'Discard').click();
 
   await openLink(page, 'drive');
   await captureWith(page, 'No open requests', 'drive-empty');
@@ -45,6 +49,9 @@ test('Request ride', async ({ community, openPhone }) => {
 
   await openRequestForm(page, 'Flughafen Trollenhagen');
   await captureWith(page, 'Your fuel share', 'request-ride', SMALL);
+  await getButton(page, 'When, Now').click();
+  await captureWith(page, 'Pickup time', 'request-ride-time');
+  await getButton(page, 'Done').click();
   await page.context().setOffline(true);
   await captureWith(page, /^You’re offline/, 'request-ride-offline');
   await page.context().setOffline(false);
@@ -72,6 +79,8 @@ test('the rider’s rides', async ({ community, openPhone }) => {
   const page = await openPhone(rider);
   await expect(getButton(page, /^Ride to/).first()).toBeVisible();
   await captureWith(page, '2 offers', 'home', SMALL);
+  await getButton(page, 'Show more details').click();
+  await capture(page, 'home-expanded');
   await getButton(page, 'See all upcoming rides').click();
   await captureWith(page, 'Riding and driving', 'upcoming-rides');
 
@@ -119,6 +128,9 @@ test('the driver’s rides', async ({ community, openPhone }) => {
 
   const page = await openPhone(driver, { path: 'drive' });
   await captureWith(page, 'Offer sent', 'drive', SMALL);
+  await page.context().setOffline(true);
+  await captureWith(page, /^You’re offline/, 'drive-offline');
+  await page.context().setOffline(false);
   await page.getByRole('tab', { name: 'My offers' }).click();
   await captureWith(page, 'Confirmed', 'drive-offers');
   await openLink(page, `rides/${ride.id}`);

@@ -54,15 +54,14 @@ function MemberLink({ member, detail }: { member: User; detail?: string }) {
     isRated && !detail
       ? t('member.ratingWithCount', { rating, ratingCount: member.ratingCount })
       : rating;
-  const shownDetail = detail ?? t('member.karma', { karma: formatInteger(member.karma) });
+  const karma = member.karma > 0 ? t('member.karma', { karma: formatInteger(member.karma) }) : null;
+  const shownDetail = detail ?? karma;
 
   return (
     <Pressable
-      label={[
-        member.name,
-        isRated ? t('common:rating.label', { rating }) : rating,
-        shownDetail,
-      ].join(', ')}
+      label={[member.name, isRated ? t('common:rating.label', { rating }) : rating, shownDetail]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigation.navigate('MemberProfile', { userId: member.id })}
       style={styles.member}
     >

@@ -7,7 +7,7 @@ import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
 
-const MAX_CHIP_WIDTH = 240;
+const MAX_CHIP_WIDTH = 256;
 
 interface ChipProps {
   label: string;

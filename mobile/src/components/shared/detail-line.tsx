@@ -1,6 +1,6 @@
-import type { ColorName } from '../../constants/theme';
+import { typography, type ColorName } from '../../constants/theme';
 import { Icon, type IconName } from './icon';
-import { Row } from './stack';
+import { Row, Stack } from './stack';
 import { Text } from './text';
 
 interface DetailLineProps {
@@ -18,8 +18,10 @@ export function DetailLine({
   accessibilityLabel,
 }: DetailLineProps) {
   return (
-    <Row gap="xs">
-      <Icon name={icon} size={14} color={iconColor} />
+    <Row gap="xs" align="flex-start">
+      <Stack justify="center" style={{ minHeight: typography.caption.lineHeight }}>
+        <Icon name={icon} size={14} color={iconColor} />
+      </Stack>
       <Text variant="caption" color="textSecondary" accessibilityLabel={accessibilityLabel}>
         {text}
       </Text>

@@ -9,7 +9,7 @@ import { BackButton } from './back-button';
 import { Row, Stack } from './stack';
 import { Text } from './text';
 
-const LANDSCAPE_HEIGHT = 104;
+const LANDSCAPE_HEIGHT = 112;
 
 export interface HeroHeaderProps {
   title: string;

@@ -12,15 +12,15 @@ import { useNow } from '../use-now';
 
 type Reason = RideCancellationInput['reason'];
 
-function listReasons(ride: Ride, userId: string): Reason[] {
+function listReasons(ride: Ride, userId: string, nowMs: number): Reason[] {
   if (userId !== ride.riderId) {
     return ride.arrivedAt === null
       ? ['plansChanged', 'vehicleProblem', 'other']
       : ['riderAbsent', 'plansChanged', 'vehicleProblem', 'other'];
   }
-  return ride.status === 'open'
-    ? ['plansChanged', 'foundAnotherRide', 'other']
-    : ['plansChanged', 'foundAnotherRide', 'driverLate', 'other'];
+  return ride.driverId !== null && nowMs >= ride.scheduledAt
+    ? ['plansChanged', 'foundAnotherRide', 'driverLate', 'other']
+    : ['plansChanged', 'foundAnotherRide', 'other'];
 }
 
 export function useCancelRide(ride: Ride) {
@@ -28,7 +28,8 @@ export function useCancelRide(ride: Ride) {
   const userId = useUserId();
   const navigation = useAppNavigation();
   // The fee starts at an exact time, and the server refuses a fee that the rider has not seen.
-  const feeMinor = calculateCancellationFee(ride, userId, useNow(SECOND_MS));
+  const nowMs = useNow(SECOND_MS);
+  const feeMinor = calculateCancellationFee(ride, userId, nowMs);
   const [reason, setReason] = useState<Reason | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const cancellation = useMutation(api.rides.cancelRide.mutationOptions());
@@ -43,7 +44,7 @@ export function useCancelRide(ride: Ride) {
   }
 
   return {
-    reasons: listReasons(ride, userId),
+    reasons: listReasons(ride, userId, nowMs),
     reason,
     setReason,
     isReasonMissing: wasSubmitted && reason === null,

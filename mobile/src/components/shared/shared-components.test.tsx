@@ -1,0 +1,122 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+import { renderScreen } from '../../../tests/render-screen';
+import { useDiscardGuard } from '../../hooks/use-discard-guard';
+import { Button } from './button';
+import { FormScreen } from './form-screen';
+import { useOverlays } from './overlay-provider';
+import { QueryState } from './query-state';
+import { Text } from './text';
+
+const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
+const renderElement = (element, options) => renderScreen(() => element, options);
+
+test('a loading button cannot fire again', async () => {
+  const onPress = jest.fn();
+  await renderElement(<Button label="Save" isLoading onPress={onPress} />);
+
+  await pressButton('Save');
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+describe('QueryState', () => {
+  const renderQuery = (query, options) =>
+    renderElement(
+      <QueryState query={{ error: null, ...query }} empty={<Text>Nothing</Text>}>
+        {(names) => <Text>{names.join()}</Text>}
+      </QueryState>,
+      options,
+    );
+
+  test('shows a skeleton before there is data', async () => {
+    await renderQuery({});
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  });
+
+  test('shows the empty state for an empty list', async () => {
+    await renderQuery({ data: [] });
+
+    expect(screen.getByText('Nothing')).toBeVisible();
+  });
+
+  test('says that the phone is offline instead of loading for ever', async () => {
+    await renderQuery({}, { isOnline: false });
+
+    expect(screen.getByText('You’re offline')).toBeVisible();
+  });
+
+  test('keeps cached data readable after an error while offline', async () => {
+    await renderQuery({ data: ['Maya'], error: new Error('Timeout') }, { isOnline: false });
+
+    expect(screen.getByText('Maya')).toBeVisible();
+  });
+
+  test('retries after an error', async () => {
+    const refetch = jest.fn();
+    await renderQuery({ error: new Error('Timeout'), refetch });
+
+    await pressButton('Try again');
+
+    expect(refetch).toHaveBeenCalled();
+  });
+});
+
+describe('confirm', () => {
+  async function openDialog() {
+    const onAnswer = jest.fn();
+    await renderScreen(function Screen() {
+      const { confirm } = useOverlays();
+      const options = { title: 'Leave?', message: 'You can rejoin.', confirmLabel: 'Leave' };
+      return <Button label="Open" onPress={() => confirm(options).then(onAnswer)} />;
+    });
+    await pressButton('Open');
+    return onAnswer;
+  }
+
+  test.each([
+    ['Leave', true],
+    ['Cancel', false],
+  ])('resolves after "%s" to %s', async (label, expected) => {
+    const onAnswer = await openDialog();
+
+    await pressButton(label);
+
+    expect(onAnswer).toHaveBeenCalledWith(expected);
+  });
+
+  test('hides the screen under it from screen readers', async () => {
+    await openDialog();
+
+    expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+  });
+
+  if (Platform.OS === 'android') {
+    test('takes the hardware back button as a refusal', async () => {
+      const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+      const onAnswer = await openDialog();
+      const [, handleBackPress] = addEventListener.mock.lastCall;
+
+      await act(async () => handleBackPress());
+
+      expect(onAnswer).toHaveBeenCalledWith(false);
+    });
+  }
+});
+
+test.each([
+  ['Keep editing', 0],
+  ['Discard', 1],
+])('after "%s", a form with unsaved input has closed %d times', async (label, expectedCount) => {
+  const { goBack } = await renderScreen(function Screen() {
+    useDiscardGuard(true);
+    return <FormScreen title="Form" />;
+  });
+
+  await pressButton('Back');
+  await pressButton(label);
+
+  expect(goBack).toHaveBeenCalledTimes(expectedCount);
+});
