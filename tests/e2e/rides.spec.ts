@@ -1,6 +1,6 @@
 import { SAMPLE_WAYPOINTS } from '../../dev/fakes/server/sample-waypoints';
 import { updateDevState } from '../../dev/functions/dev-state';
-import { addDriver, addRider } from '../../dev/seed/builders/communities';
+import { addDriver, addMember, addRider } from '../../dev/seed/builders/communities';
 import { createRide } from '../../dev/seed/builders/rides';
 import { PROFILES } from '../../dev/seed/profiles';
 import { expect, test } from './support/fixtures';
@@ -65,6 +65,21 @@ test('disables the request under the offline banner until the phone reconnects',
 
   await page.context().setOffline(false);
   await expect(submitButton).toBeEnabled();
+});
+
+test('keeps the request while the rider adds a card', async ({ community, openPhone }) => {
+  updateDevState({ routing: 'fake' });
+  const page = await openPhone(await addMember(community));
+  await openRequestForm(page, 'Flughafen Trollenhagen');
+  await getButton(page, 'Increase seats').click();
+
+  await getButton(page, 'Add a card').click();
+  await expect(getShownText(page, 'No card yet')).toBeVisible();
+  await getButton(page, 'Add a card').click();
+  await getButton(page, /^Visa 4242/).click();
+
+  await expect(getButton(page, 'Ask my neighbours')).toBeEnabled();
+  await expect(getShownText(page, '€7.65')).toBeVisible();
 });
 
 test('books Walter-Karbe-Weg 1 to the airport on real roads, at about 10.7 km', async ({

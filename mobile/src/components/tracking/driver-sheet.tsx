@@ -9,6 +9,7 @@ import { useOtherParty } from '../../hooks/tracking/use-other-party';
 import { useSharingConsent } from '../../hooks/tracking/use-sharing-consent';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { formatMoney } from '../../utils/format-number';
+import { CancelRideButton } from '../rides/cancel-ride-button';
 import { MemberRow } from '../rides/member-row';
 import { RideProgress } from '../rides/ride-progress';
 import { Card } from '../shared/card';
@@ -16,7 +17,6 @@ import { IconButton } from '../shared/icon-button';
 import { Notice } from '../shared/notice';
 import { Row } from '../shared/stack';
 import { StatusBadge } from '../shared/status-badge';
-import { CancelRideButton } from './cancel-ride-button';
 import { DriverEstimate } from './trip-estimate';
 import { TripHeadline } from './trip-headline';
 
@@ -71,11 +71,7 @@ export function DriverSheet({ ride, phase }: { ride: Ride; phase: TripPhase }) {
         />
       </Card>
       {ride.note !== '' && phase !== 'toDestination' && (
-        <Notice
-          icon="reader-outline"
-          title={t('rides:note.fromRider')}
-          message={ride.note}
-        />
+        <Notice icon="reader-outline" title={t('rides:note.fromRider')} message={ride.note} />
       )}
       <CancelRideButton ride={ride} />
     </>

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
 import { useOtherParty } from '../../hooks/tracking/use-other-party';
 import { formatVehicle } from '../../utils/format-vehicle';
+import { CancelRideButton } from '../rides/cancel-ride-button';
 import { ContactButtons } from '../rides/contact-buttons';
 import { LicencePlate } from '../rides/licence-plate';
 import { MemberRow } from '../rides/member-row';
 import { RideProgress } from '../rides/ride-progress';
 import { Card } from '../shared/card';
 import { Notice } from '../shared/notice';
-import { CancelRideButton } from './cancel-ride-button';
 import { RiderEstimate } from './trip-estimate';
 import { TripHeadline } from './trip-headline';
 

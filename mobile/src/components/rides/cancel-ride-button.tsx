@@ -7,12 +7,12 @@ import { Button } from '../shared/button';
 
 /** Renders nothing once the trip has started. */
 export function CancelRideButton({ ride }: { ride: Ride }) {
-  const { t } = useTranslation('tracking');
+  const { t } = useTranslation('rides');
   const navigation = useAppNavigation();
   if (!canTransition(ride.status, 'cancelled')) return null;
   return (
     <Button
-      label={t('cancelRide')}
+      label={ride.status === 'open' ? t('detail.cancelRequest') : t('detail.cancelRide')}
       variant="destructiveText"
       size="small"
       onPress={() => navigation.navigate('CancelRide', { rideId: ride.id })}
