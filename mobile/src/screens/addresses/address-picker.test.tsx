@@ -1,0 +1,310 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+
+import { renderScreen } from '../../../tests/render-screen';
+import { createCommunity, createMembership, createRide, createUserDetails, DRIVER_ID, NOW_MS, RIDER_ID } from '../../../tests/sample-documents';
+import { createRefusal } from '../../../tests/test-api';
+import { createTestLocationService, DEVICE_POSITION } from '../../../tests/test-location-service';
+import { Button } from '../../components/shared/button';
+import { useAddressPicker } from '../../hooks/addresses/use-address-picker';
+import { addressScreens } from '../../navigation/address-routes';
+
+const SCHOOL = { address: 'Albert-Einstein-Gymnasium', lat: 53.566243, lng: 13.268048 };
+const AIRPORT = { address: 'Flughafen Trollenhagen', lat: 53.604494, lng: 13.299445 };
+const HOUSE = { address: 'Ringstraße 4', lat: 53.55, lng: 13.24 };
+const PAN_CENTER = { lat: 53.57, lng: 13.25 };
+const AREA = { name: 'Neubrandenburg', center: { lat: 53.5574, lng: 13.2603 } };
+const APPLICANT_DOCUMENTS = { memberships: [createMembership({ status: 'pending' })] };
+
+const Stack = createNativeStackNavigator();
+
+function createSuggestion(waypoint, overrides = {}) {
+  const details = { publicName: waypoint.address, locality: 'Broda', kind: 'venue', isApproximate: false };
+  return { ...waypoint, ...details, ...overrides };
+}
+
+function pressButton(name) {
+  return screen.findByRole('button', { name }).then((button) => fireEventAsync.press(button));
+}
+
+function typeQuery(text) {
+  return fireEventAsync.changeText(screen.getByLabelText('Search for an address'), text);
+}
+
+function panMap(center) {
+  return fireEventAsync(screen.getByTestId('map-view'), 'panEnd', center);
+}
+
+/** Opens the picker from a form. `onPick` receives what `pickAddress` resolves to. */
+async function openPicker({ purpose = 'destination', api = {}, ...options } = {}) {
+  const onPick = jest.fn();
+
+  function FormScreen() {
+    const pickAddress = useAddressPicker();
+    return (
+      <>
+        <TextInput testID="note" />
+        <Button label="Pick" onPress={() => void pickAddress({ purpose }).then(onPick)} />
+      </>
+    );
+  }
+
+  function PickerStack() {
+    return (
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Form" component={FormScreen} />
+        {addressScreens.map(({ name, getComponent }) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
+        ))}
+      </Stack.Navigator>
+    );
+  }
+
+  const testApp = await renderScreen(PickerStack, {
+    ...options,
+    api: {
+      'addresses.searchAddresses': () => [createSuggestion(AIRPORT)],
+      'addresses.listNotableDestinations': () => [createSuggestion(SCHOOL)],
+      'addresses.getNearestAddress': (point) => createSuggestion({ ...point, address: `Street at ${point.lat}` }),
+      'addresses.getCoveredArea': () => AREA,
+      ...api,
+    },
+  });
+  const noteInput = await screen.findByTestId('note');
+  await pressButton('Pick');
+  return { ...testApp, onPick, noteInput };
+}
+
+describe('before typing', () => {
+  test('offers home', async () => {
+    const { onPick } = await openPicker({ documents: { userDetails: { [RIDER_ID]: createUserDetails({ home: HOUSE }) } } });
+
+    await pressButton('Home, Ringstraße 4');
+
+    expect(onPick).toHaveBeenCalledWith(HOUSE);
+  });
+
+  test('offers notable destinations', async () => {
+    const { onPick } = await openPicker();
+
+    await pressButton(/^Albert-Einstein-Gymnasium, Broda/);
+
+    expect(onPick).toHaveBeenCalledWith(SCHOOL);
+  });
+
+  test('lists each recent destination once, newest first', async () => {
+    const rides = [SCHOOL, HOUSE, SCHOOL, AIRPORT].map((destination, index) =>
+      createRide({ id: `ride-${index}`, destination, createdAt: NOW_MS + index }),
+    );
+
+    await openPicker({ documents: { rides } });
+
+    const rows = await screen.findAllByRole('button', { name: /, [\d.]+ km$/ });
+    expect(rows).toHaveLength(3);
+    [AIRPORT, SCHOOL, HOUSE].forEach(({ address }, index) => expect(rows[index]).toHaveTextContent(address, { exact: false }));
+  });
+
+  test('omits the destination of a ride that the member drove', async () => {
+    const ride = createRide({ destination: HOUSE, riderId: DRIVER_ID, driverId: RIDER_ID, partyIds: [DRIVER_ID, RIDER_ID] });
+
+    await openPicker({ documents: { rides: [ride] } });
+
+    await screen.findByText(SCHOOL.address);
+    expect(screen.queryByText(HOUSE.address)).toBeNull();
+  });
+
+  test('credits OpenStreetMap', async () => {
+    await openPicker();
+
+    expect(await screen.findByText(/© OpenStreetMap contributors/)).toBeOnTheScreen();
+  });
+
+  test('resolves to null when the user goes back', async () => {
+    const { onPick } = await openPicker();
+
+    await pressButton('Back');
+
+    expect(onPick).toHaveBeenCalledWith(null);
+  });
+});
+
+describe('search', () => {
+  test('returns a result that shows its locality and distance', async () => {
+    const { onPick } = await openPicker();
+
+    await typeQuery('airport');
+    await pressButton('Flughafen Trollenhagen, Broda, 7.9 km');
+
+    expect(onPick.mock.calls).toEqual([[AIRPORT]]);
+  });
+
+  test('keeps the calling form mounted', async () => {
+    const { noteInput } = await openPicker();
+
+    await pressButton(/^Albert-Einstein-Gymnasium/);
+
+    expect(screen.getByTestId('note') === noteInput).toBe(true);
+  });
+
+  test('works without an approved membership', async () => {
+    const { onPick } = await openPicker({ purpose: 'gate', documents: APPLICANT_DOCUMENTS });
+
+    await typeQuery('airport');
+    await pressButton('Flughafen Trollenhagen, Broda');
+
+    expect(onPick).toHaveBeenCalledWith(AIRPORT);
+  });
+
+  test('keeps newer results when an older response arrives late', async () => {
+    let resolveSlowSearch;
+    const slowResponse = new Promise((resolve) => (resolveSlowSearch = resolve));
+    const searchAddresses = jest.fn(({ query }) => (query === 'ring' ? slowResponse : [createSuggestion(AIRPORT)]));
+    await openPicker({ api: { 'addresses.searchAddresses': searchAddresses } });
+    await typeQuery('ring');
+    await waitFor(() => expect(searchAddresses).toHaveBeenCalled());
+    await typeQuery('airport');
+    await screen.findByText(AIRPORT.address);
+
+    await act(async () => resolveSlowSearch([createSuggestion(HOUSE)]));
+
+    expect(screen.getByText(AIRPORT.address)).toBeOnTheScreen();
+    expect(screen.queryByText(HOUSE.address)).toBeNull();
+  });
+
+  test('names the covered area and offers the map when nothing matches', async () => {
+    await openPicker({ api: { 'addresses.searchAddresses': () => [] } });
+
+    await typeQuery('xyzzy');
+
+    expect(await screen.findByText(/^We cover Neubrandenburg/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Choose on map' })).toBeOnTheScreen();
+  });
+
+  test('retries a failed search', async () => {
+    const searchAddresses = jest.fn().mockRejectedValueOnce(createRefusal('internal')).mockResolvedValue([createSuggestion(AIRPORT)]);
+    await openPicker({ api: { 'addresses.searchAddresses': searchAddresses } });
+    await typeQuery('airport');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText(AIRPORT.address)).toBeOnTheScreen();
+  });
+
+  test('drops the previous results for a new query while offline', async () => {
+    const { setOnline } = await openPicker();
+    await typeQuery('airport');
+    await screen.findByText(AIRPORT.address);
+    await setOnline(false);
+
+    await typeQuery('school');
+
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+  });
+
+  test('explains a query that is too long', async () => {
+    await openPicker();
+
+    await typeQuery('a'.repeat(201));
+
+    expect(screen.getByText(/too long/)).toBeOnTheScreen();
+  });
+
+  test('has the user position a house number that the map lacks', async () => {
+    const suggestion = createSuggestion(HOUSE, { isApproximate: true });
+    const { onPick } = await openPicker({ api: { 'addresses.searchAddresses': () => [suggestion] } });
+    await typeQuery('ringstr 4');
+    await pressButton(/^Ringstraße 4/);
+
+    await panMap(PAN_CENTER);
+    await pressButton('Confirm destination');
+
+    expect(onPick).toHaveBeenCalledWith({ address: HOUSE.address, ...PAN_CENTER });
+  });
+});
+
+describe('map', () => {
+  async function openMap(options) {
+    const picker = await openPicker(options);
+    await pressButton('Choose on map');
+    await screen.findByTestId('map-view');
+    return picker;
+  }
+
+  test('returns the pin with its reverse-geocoded label', async () => {
+    const { onPick } = await openMap();
+
+    await panMap(PAN_CENTER);
+    await screen.findByDisplayValue('Street at 53.57');
+    await pressButton('Confirm destination');
+
+    expect(onPick.mock.calls).toEqual([[{ address: 'Street at 53.57', ...PAN_CENTER }]]);
+    expect(screen.getByRole('button', { name: 'Pick' })).toBeOnTheScreen();
+  });
+
+  test('keeps an edited label when the map moves', async () => {
+    const { onPick } = await openMap();
+
+    await fireEventAsync.changeText(screen.getByLabelText('Name of this spot'), ' North  gate ');
+    await panMap(PAN_CENTER);
+    await pressButton('Confirm destination');
+
+    expect(onPick).toHaveBeenCalledWith({ address: 'North gate', ...PAN_CENTER });
+  });
+
+  test('asks for a label where no street is known', async () => {
+    const { onPick } = await openMap({ api: { 'addresses.getNearestAddress': () => null } });
+    await screen.findByText(/^We don’t know a street here/);
+
+    await pressButton('Confirm destination');
+
+    expect(screen.getByText('Please fill this in.')).toBeOnTheScreen();
+    expect(onPick).not.toHaveBeenCalled();
+  });
+
+  test('starts at the gate for a member with no home', async () => {
+    await openMap({ documents: { userDetails: { [RIDER_ID]: createUserDetails({ home: null }) } } });
+
+    expect(await screen.findByDisplayValue(`Street at ${createCommunity().gate.lat}`)).toBeOnTheScreen();
+  });
+
+  test('starts in the covered area for a user with no community', async () => {
+    const userDetails = { [RIDER_ID]: createUserDetails({ home: null }) };
+
+    await openMap({ purpose: 'gate', documents: { ...APPLICANT_DOCUMENTS, userDetails } });
+
+    expect(await screen.findByDisplayValue(`Street at ${AREA.center.lat}`)).toBeOnTheScreen();
+  });
+});
+
+describe('Use my location', () => {
+  test('returns the phone’s position as the pickup', async () => {
+    const { onPick } = await openPicker({ purpose: 'pickup' });
+
+    await pressButton('Use my location');
+    await screen.findByDisplayValue('Street at 53.5561');
+    await pressButton('Confirm pickup');
+
+    expect(onPick).toHaveBeenCalledWith({ address: 'Street at 53.5561', ...DEVICE_POSITION });
+  });
+
+  test('points to Settings when the permission is refused', async () => {
+    const location = createTestLocationService('undetermined', 'denied');
+    const { services } = await openPicker({ purpose: 'pickup', services: { location } });
+
+    await pressButton('Use my location');
+    await pressButton('Open Settings');
+
+    expect(services.links.openSettings).toHaveBeenCalled();
+  });
+
+  test('explains when the phone has no position', async () => {
+    const location = createTestLocationService();
+    location.getCurrentPosition.mockRejectedValue(new Error('No fix'));
+    await openPicker({ purpose: 'pickup', services: { location } });
+
+    await pressButton('Use my location');
+
+    expect(await screen.findByText(/^We couldn’t get your location/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,77 @@
+import { SAMPLE_WAYPOINTS } from '../../dev/fakes/server/sample-waypoints';
+import { addRider } from '../../dev/seed/builders/communities';
+import { createRide } from '../../dev/seed/builders/rides';
+import { expect, test } from '../e2e/support/fixtures';
+import { getButton, getShownText, openRequestForm } from '../e2e/support/rides';
+import { capture } from './support/capture';
+
+const SEARCH_URL_PATTERN = '**/addresses.searchAddresses*';
+
+test('address search', async ({ community, openPhone }) => {
+  const rider = await addRider(community);
+  await createRide({ rider, destination: SAMPLE_WAYPOINTS.school });
+  const page = await openPhone(rider);
+  const searchField = page.getByLabel('Search for an address');
+
+  await getButton(page, 'Where to?').click();
+  await expect(getShownText(page, 'Recent')).toBeVisible();
+  await expect(getShownText(page, 'Flughafen Trollenhagen')).toBeVisible();
+  await capture(page, 'address-suggestions', { small: true });
+
+  await page.route(SEARCH_URL_PATTERN, () => {}, { times: 1 });
+  await searchField.fill('dorf');
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
+  await capture(page, 'address-loading');
+
+  await searchField.fill('dorfstr 5');
+  await expect(getShownText(page, 'Dorfstraße 5')).toBeVisible();
+  await capture(page, 'address-results');
+
+  await searchField.fill('school');
+  await expect(getShownText(page, /^Überregionales/)).toBeVisible();
+  await capture(page, 'address-results-long', { small: true });
+
+  await searchField.fill('Brandenburger Tor, Berlin');
+  await expect(getShownText(page, /^We cover Neubrandenburg/)).toBeVisible();
+  await capture(page, 'address-no-match', { small: true });
+
+  await page.route(SEARCH_URL_PATTERN, (route) => route.abort());
+  await searchField.fill('station');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await capture(page, 'address-error');
+
+  await page.context().setOffline(true);
+  await searchField.fill('airport');
+  await expect(getShownText(page, 'You’re offline')).toBeVisible();
+  await capture(page, 'address-offline');
+});
+
+test('pickup on the map', async ({ community, openPhone }) => {
+  const page = await openPhone(await addRider(community));
+  const labelField = page.getByLabel('Name of this spot');
+  await openRequestForm(page, 'Flughafen Trollenhagen');
+  await getButton(page, /^Pickup: /).click();
+
+  await page.evaluate(() => globalThis.locationSimulator.setPermission('denied'));
+  await getButton(page, 'Use my location').click();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await capture(page, 'address-location-denied');
+
+  await getButton(page, 'Choose on map').click();
+  await expect(labelField).toHaveValue(/Walter-/);
+  await capture(page, 'address-map', { small: true });
+
+  for (let dragCount = 0; dragCount < 2; dragCount += 1) {
+    await page.mouse.move(100, 400);
+    await page.mouse.down();
+    await page.mouse.move(300, 100, { steps: 4 });
+    await page.mouse.up();
+  }
+  await expect(getShownText(page, /^We don’t know a street here/)).toBeVisible();
+  await capture(page, 'address-map-no-street', { small: true });
+
+  await labelField.fill('Forest path');
+  await getButton(page, 'Confirm pickup').click();
+  await expect(getShownText(page, 'Unavailable')).toBeVisible();
+  await capture(page, 'address-off-road');
+});
