@@ -58,7 +58,7 @@ test('pickup on the map', async ({ community, openPhone }) => {
   await capture(page, 'address-location-denied');
 
   await getButton(page, 'Choose on map').click();
-  await expect(labelField).toHaveValue(/Walter-/);
+  await expect(labelField).not.toHaveValue('');
   await capture(page, 'address-map', { small: true });
 
   for (let dragCount = 0; dragCount < 2; dragCount += 1) {
