@@ -5,6 +5,7 @@ import { expect, test } from '../e2e/support/fixtures';
 import { getButton, getShownText, openRequestForm } from '../e2e/support/rides';
 import { capture } from './support/capture';
 
+const LAKE = { lat: 53.51, lng: 13.22 };
 const SEARCH_URL_PATTERN = '**/addresses.searchAddresses*';
 
 test('address search', async ({ community, openPhone }) => {
@@ -61,16 +62,24 @@ test('pickup on the map', async ({ community, openPhone }) => {
   await expect(labelField).not.toHaveValue('');
   await capture(page, 'address-map', { small: true });
 
-  for (let dragCount = 0; dragCount < 2; dragCount += 1) {
-    await page.mouse.move(100, 400);
-    await page.mouse.down();
-    await page.mouse.move(300, 100, { steps: 4 });
-    await page.mouse.up();
-  }
+  const initialLabel = await labelField.inputValue();
+  await page.mouse.move(150, 300);
+  await page.mouse.down();
+  await page.mouse.move(260, 270, { steps: 4 });
+  await page.mouse.up();
+  await expect(labelField).toHaveValue(new RegExp(`^(?!${initialLabel}$).+`));
+  await capture(page, 'address-map-moved');
+
+  await getButton(page, 'Back').click();
+  await page.evaluate((position) => {
+    globalThis.locationSimulator.setPermission('granted');
+    globalThis.locationSimulator.setPosition(position);
+  }, LAKE);
+  await getButton(page, 'Use my location').click();
   await expect(getShownText(page, /^We don’t know a street here/)).toBeVisible();
   await capture(page, 'address-map-no-street', { small: true });
 
-  await labelField.fill('Forest path');
+  await labelField.fill('Boat');
   await getButton(page, 'Confirm pickup').click();
   await expect(getShownText(page, 'Unavailable')).toBeVisible();
   await capture(page, 'address-off-road');

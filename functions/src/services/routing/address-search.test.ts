@@ -80,6 +80,7 @@ test.each([
   ['12 N Charles St', 'North Charles Street 12'],
   ['12 S. Charles St., Springfield, MD 21230, USA', 'South Charles Street 12'],
   ['Apt 4, 12 N Charles St', 'North Charles Street 12'],
+  ['Waterfall Estate, 12 N Charles St', 'North Charles Street 12'],
   ['St Paul St', 'Saint Paul Street'],
   ['853 E Fort Ave, Springfield', 'East Fort Avenue 853'],
   ['350 5th Ave', '5th Avenue 350'],
@@ -131,7 +132,7 @@ test('keeps the house number out of the public name', () => {
   expect(search('Mühlenstraße 12b')[0].publicName).toBe('Mühlenstraße');
 });
 
-test.each(['', '?!', 'xyzzy', 'Nowhere Street 5', 'constructor'])(
+test.each(['', '?!', 'xyzzy', 'Nowhere Street 5', 'Grand Central station', 'constructor'])(
   'finds nothing for "%s"',
   (query) => {
     expect(search(query)).toEqual([]);

@@ -7,14 +7,13 @@ import {
   createHouseSuggestion,
 } from './address-suggestions';
 import { type Candidate, createCandidateFinder } from './candidate-finder';
-import { matchWords } from './match-words';
+import { matchWords, type WordMatch } from './match-words';
 import { listQueryReadings, type QueryReading, splitQuery } from './parse-query';
 import type { AddressEntry, AddressFile, House } from './region-files';
 import { createHouseNumberKey, splitWords } from './search-terms';
 
 const MAX_RESULT_COUNT = 8;
-/** Extra words (a country, a flat) are ignored only beside a nearly complete name. */
-const MIN_COVERAGE_WITH_UNMATCHED_WORDS = 0.8;
+const MIN_COVERAGE_WITH_TRAILING_WORDS = 0.6;
 const MAX_SCORE_BELOW_BEST = 0.75;
 const SCORE = {
   coverage: 0.6,
@@ -45,6 +44,16 @@ function findHouse({ houses }: AddressEntry, key: string): House | undefined {
   );
 }
 
+/**
+ * Unknown words may follow a name (a state, a country) or precede a complete street name (an
+ * estate). Before a venue they mean another venue: "JFK airport" is not the local airport.
+ */
+function isPlausible({ kind }: AddressEntry, match: WordMatch): boolean {
+  if (match.unmatchedWordCount === 0) return match.coverage > 0;
+  if (match.hasLeadingUnmatchedWord) return kind === 'street' && match.coverage === 1;
+  return match.coverage >= MIN_COVERAGE_WITH_TRAILING_WORDS;
+}
+
 function matchReading(
   { entry, terms }: Candidate,
   { words, houseNumber }: QueryReading,
@@ -55,18 +64,17 @@ function matchReading(
   const isPartOfName = (key: string) => terms.names.some((name) => name.words.includes(key));
   if (houseNumber && isPartOfName(houseNumber.key) && !words.includes(houseNumber.key)) return null;
 
-  const { quality, coverage, unmatchedWords } = matchWords(words, terms);
-  if (coverage === 0) return null;
-  if (unmatchedWords.length > 0 && coverage < MIN_COVERAGE_WITH_UNMATCHED_WORDS) return null;
+  const wordMatch = matchWords(words, terms);
+  if (!isPlausible(entry, wordMatch)) return null;
 
   const house = houseNumber ? findHouse(entry, houseNumber.key) : undefined;
   if (houseNumber && !house && houseNumber.label === null) return null;
   const position = house ? { lat: house[1], lng: house[2] } : entry;
   const houseScore = house ? SCORE.mappedHouse : SCORE.unmappedHouse;
   const score =
-    quality +
-    coverage * SCORE.coverage +
-    unmatchedWords.length * SCORE.unmatchedWord +
+    wordMatch.quality +
+    wordMatch.coverage * SCORE.coverage +
+    wordMatch.unmatchedWordCount * SCORE.unmatchedWord +
     (houseNumber ? houseScore : 0) +
     (KIND_SCORES[entry.kind] ?? 0) +
     Math.log1p(getDistanceKm(near, position)) * SCORE.distance;

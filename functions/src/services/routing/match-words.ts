@@ -30,7 +30,9 @@ export interface WordMatch {
   quality: number;
   /** The fraction of the name that the query covers, from 0 to 1. */
   coverage: number;
-  unmatchedWords: string[];
+  unmatchedWordCount: number;
+  /** True if an unmatched word comes before the end of the name, not only after it. */
+  hasLeadingUnmatchedWord: boolean;
 }
 
 function createName(text: string): Name {
@@ -123,14 +125,19 @@ function matchName(words: string[], name: Name) {
 /** Each word may match any of the entry's names ("einstein school") or a qualifier. */
 export function matchWords(words: string[], { names, qualifiers }: SearchTerms): WordMatch {
   const nameMatches = names.map((name) => matchName(words, name));
+  const nameQualities = words.map((_, index) =>
+    Math.max(...nameMatches.map((match) => match.qualities[index] ?? 0)),
+  );
+  const nameEndIndex = nameQualities.findLastIndex((quality) => quality > 0);
   const qualities = words.map((word, index) => {
-    const nameQuality = Math.max(...nameMatches.map((match) => match.qualities[index] ?? 0));
+    const nameQuality = nameQualities[index] ?? 0;
     if (nameQuality === QUALITY.exact) return nameQuality;
     return Math.max(nameQuality, ...qualifiers.map((term) => compareWord(word, term).quality));
   });
   return {
     quality: qualities.reduce((sum, quality) => sum + quality, 0) / Math.max(words.length, 1),
     coverage: Math.max(...nameMatches.map(({ coverage }) => coverage)),
-    unmatchedWords: words.filter((_, index) => qualities[index] === 0),
+    unmatchedWordCount: qualities.filter((quality) => quality === 0).length,
+    hasLeadingUnmatchedWord: qualities.slice(0, nameEndIndex + 1).includes(0),
   };
 }

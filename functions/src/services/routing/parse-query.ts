@@ -8,7 +8,7 @@ const HOUSE_NUMBER_SUFFIX = /^(\p{L}|\p{L}?\d{1,4}\p{L}?|bis|ter)$/u;
 const POSTCODE = /^\d{5,}$/;
 /** The map has no flats, and their numbers would be read as house numbers. */
 const UNIT_NUMBER = /\b(apt|apartment|flat|unit|suite)\b[\s.#]*\d+[a-z]?\b/gi;
-const FILLER_WORDS = ['the', 'no', 'nr', 'number', 'near', 'nearest'];
+const FILLER_WORDS = ['the', 'no', 'nr', 'number', 'near', 'nearest', 'me'];
 
 /** One way to divide a query into a house number and the other words. */
 export interface QueryReading {

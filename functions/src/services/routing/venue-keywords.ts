@@ -5,7 +5,7 @@ const LOCAL_STATION_WORDS = ['bahnhof', 'gare', 'estacion', 'stazione'];
 
 /** English phrases that find a venue by its kind, whatever language its name is in. */
 export const VENUE_KEYWORDS: Partial<Record<AddressEntry['kind'], string[]>> = {
-  airport: ['airport', 'airport terminal'],
+  airport: ['airport', 'airport terminal', 'international airport'],
   station: [
     'station',
     'train station',
@@ -15,7 +15,7 @@ export const VENUE_KEYWORDS: Partial<Record<AddressEntry['kind'], string[]>> = {
     ...LOCAL_STATION_WORDS,
   ],
   busStation: ['bus station', 'coach station'],
-  school: ['school'],
+  school: ['school', 'primary school', 'elementary school', 'secondary school', 'high school'],
   nursery: ['nursery', 'kindergarten', 'preschool', 'daycare'],
   university: ['university', 'college'],
   hospital: ['hospital'],

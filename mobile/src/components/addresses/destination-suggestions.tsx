@@ -1,9 +1,9 @@
 import type { Waypoint } from '@liftgate/domain/geography';
 import { useTranslation } from 'react-i18next';
 
-import { useCommunity, useUserDetails } from '../../contexts/session-context';
 import { useNotableDestinations } from '../../hooks/addresses/use-notable-destinations';
 import { useRecentDestinations } from '../../hooks/addresses/use-recent-destinations';
+import { useHomeWaypoint } from '../../hooks/rides/use-home-waypoint';
 import { isSameAddress } from '../../utils/is-same-address';
 import { ListGroup } from '../shared/list-row';
 import { QueryState } from '../shared/query-state';
@@ -15,8 +15,7 @@ const MAX_RECENT_COUNT = 4;
 /** What an approved member sees before typing. No address appears twice. */
 export function DestinationSuggestions({ onSelect }: { onSelect: (waypoint: Waypoint) => void }) {
   const { t } = useTranslation('addresses');
-  const { gate } = useCommunity();
-  const home = useUserDetails().home ?? gate;
+  const home = useHomeWaypoint();
   const recentDestinations = useRecentDestinations()
     .filter((destination) => !isSameAddress(destination, home))
     .slice(0, MAX_RECENT_COUNT);

@@ -2,14 +2,14 @@ import type { Waypoint } from '@liftgate/domain/geography';
 
 import type { AddressParams } from '../../navigation/address-routes';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { toWaypoint } from '../../utils/to-waypoint';
 
 // Route params must be serialisable, so the waiting caller is kept here. One picker is open at most.
 let resolveRequest: ((waypoint: Waypoint | null) => void) | null = null;
 
 /** Answers the `pickAddress` call that is waiting, if any. */
 export function settleAddressRequest(waypoint: Waypoint | null): void {
-  // `waypointSchema` is strict, so a suggestion's other fields are dropped.
-  resolveRequest?.(waypoint && { address: waypoint.address, lat: waypoint.lat, lng: waypoint.lng });
+  resolveRequest?.(waypoint && toWaypoint(waypoint));
   resolveRequest = null;
 }
 

@@ -3,7 +3,15 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { TextInput } from 'react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
-import { createCommunity, createMembership, createRide, createUserDetails, DRIVER_ID, NOW_MS, RIDER_ID } from '../../../tests/sample-documents';
+import {
+  createCommunity,
+  createMembership,
+  createRide,
+  createUserDetails,
+  DRIVER_ID,
+  NOW_MS,
+  RIDER_ID,
+} from '../../../tests/sample-documents';
 import { createRefusal } from '../../../tests/test-api';
 import { createTestLocationService, DEVICE_POSITION } from '../../../tests/test-location-service';
 import { Button } from '../../components/shared/button';
@@ -20,7 +28,12 @@ const APPLICANT_DOCUMENTS = { memberships: [createMembership({ status: 'pending'
 const Stack = createNativeStackNavigator();
 
 function createSuggestion(waypoint, overrides = {}) {
-  const details = { publicName: waypoint.address, locality: 'Broda', kind: 'venue', isApproximate: false };
+  const details = {
+    publicName: waypoint.address,
+    locality: 'Broda',
+    kind: 'venue',
+    isApproximate: false,
+  };
   return { ...waypoint, ...details, ...overrides };
 }
 
@@ -66,7 +79,8 @@ async function openPicker({ purpose = 'destination', api = {}, ...options } = {}
     api: {
       'addresses.searchAddresses': () => [createSuggestion(AIRPORT)],
       'addresses.listNotableDestinations': () => [createSuggestion(SCHOOL)],
-      'addresses.getNearestAddress': (point) => createSuggestion({ ...point, address: `Street at ${point.lat}` }),
+      'addresses.getNearestAddress': (point) =>
+        createSuggestion({ ...point, address: `Street at ${point.lat}` }),
       'addresses.getCoveredArea': () => AREA,
       ...api,
     },
@@ -78,7 +92,9 @@ async function openPicker({ purpose = 'destination', api = {}, ...options } = {}
 
 describe('before typing', () => {
   test('offers home', async () => {
-    const { onPick } = await openPicker({ documents: { userDetails: { [RIDER_ID]: createUserDetails({ home: HOUSE }) } } });
+    const { onPick } = await openPicker({
+      documents: { userDetails: { [RIDER_ID]: createUserDetails({ home: HOUSE }) } },
+    });
 
     await pressButton('Home, Ringstraße 4');
 
@@ -102,11 +118,18 @@ describe('before typing', () => {
 
     const rows = await screen.findAllByRole('button', { name: /, [\d.]+ km$/ });
     expect(rows).toHaveLength(3);
-    [AIRPORT, SCHOOL, HOUSE].forEach(({ address }, index) => expect(rows[index]).toHaveTextContent(address, { exact: false }));
+    [AIRPORT, SCHOOL, HOUSE].forEach(({ address }, index) =>
+      expect(rows[index]).toHaveTextContent(address, { exact: false }),
+    );
   });
 
   test('omits the destination of a ride that the member drove', async () => {
-    const ride = createRide({ destination: HOUSE, riderId: DRIVER_ID, driverId: RIDER_ID, partyIds: [DRIVER_ID, RIDER_ID] });
+    const ride = createRide({
+      destination: HOUSE,
+      riderId: DRIVER_ID,
+      driverId: RIDER_ID,
+      partyIds: [DRIVER_ID, RIDER_ID],
+    });
 
     await openPicker({ documents: { rides: [ride] } });
 
@@ -159,7 +182,9 @@ describe('search', () => {
   test('keeps newer results when an older response arrives late', async () => {
     let resolveSlowSearch;
     const slowResponse = new Promise((resolve) => (resolveSlowSearch = resolve));
-    const searchAddresses = jest.fn(({ query }) => (query === 'ring' ? slowResponse : [createSuggestion(AIRPORT)]));
+    const searchAddresses = jest.fn(({ query }) =>
+      query === 'ring' ? slowResponse : [createSuggestion(AIRPORT)],
+    );
     await openPicker({ api: { 'addresses.searchAddresses': searchAddresses } });
     await typeQuery('ring');
     await waitFor(() => expect(searchAddresses).toHaveBeenCalled());
@@ -182,7 +207,10 @@ describe('search', () => {
   });
 
   test('retries a failed search', async () => {
-    const searchAddresses = jest.fn().mockRejectedValueOnce(createRefusal('internal')).mockResolvedValue([createSuggestion(AIRPORT)]);
+    const searchAddresses = jest
+      .fn()
+      .mockRejectedValueOnce(createRefusal('internal'))
+      .mockResolvedValue([createSuggestion(AIRPORT)]);
     await openPicker({ api: { 'addresses.searchAddresses': searchAddresses } });
     await typeQuery('airport');
 
@@ -212,7 +240,9 @@ describe('search', () => {
 
   test('has the user position a house number that the map lacks', async () => {
     const suggestion = createSuggestion(HOUSE, { isApproximate: true });
-    const { onPick } = await openPicker({ api: { 'addresses.searchAddresses': () => [suggestion] } });
+    const { onPick } = await openPicker({
+      api: { 'addresses.searchAddresses': () => [suggestion] },
+    });
     await typeQuery('ringstr 4');
     await pressButton(/^Ringstraße 4/);
 
@@ -263,9 +293,13 @@ describe('map', () => {
   });
 
   test('starts at the gate for a member with no home', async () => {
-    await openMap({ documents: { userDetails: { [RIDER_ID]: createUserDetails({ home: null }) } } });
+    await openMap({
+      documents: { userDetails: { [RIDER_ID]: createUserDetails({ home: null }) } },
+    });
 
-    expect(await screen.findByDisplayValue(`Street at ${createCommunity().gate.lat}`)).toBeOnTheScreen();
+    expect(
+      await screen.findByDisplayValue(`Street at ${createCommunity().gate.lat}`),
+    ).toBeOnTheScreen();
   });
 
   test('starts in the covered area for a user with no community', async () => {
