@@ -23,6 +23,8 @@ export const PROFILES = {
   samir: { name: 'Samir Aziz', unit: '22', phone: '+49 171 3920050' },
   eva: { name: 'Eva Hoffmann', unit: '7A', phone: '+49 171 3920051' },
   daniel: { name: 'Daniel Lind', unit: '31', phone: '+49 171 3920052' },
+  tom: { name: 'Tom Brandt', unit: '18', phone: '+49 171 3920054' },
+  ralf: { name: 'Ralf Neumann', unit: '26', phone: '+49 171 3920055' },
   /** A 40-character name, for checking layouts. */
   longName: {
     name: 'Maximiliane Wolkenstein-Oyelaran Barbosa',

@@ -3,6 +3,8 @@ import { seedApplicants } from './features/applicants';
 import { markNotificationsRead } from './features/notifications';
 import { seedPastRides } from './features/past-rides';
 import { type Residents, seedResidents } from './features/residents';
+import { seedSeries } from './features/series';
+import { seedSuspension } from './features/suspension';
 import { seedUpcomingRides } from './features/upcoming-rides';
 
 const COMMUNITY_AGE_DAYS = 160;
@@ -11,8 +13,10 @@ const COMMUNITY_AGE_DAYS = 160;
 export async function seedCommunity(): Promise<Residents> {
   const residents = await runAtTime(getLocalTime(-COMMUNITY_AGE_DAYS, '19:00'), seedResidents);
   await seedPastRides(residents);
+  await seedSuspension(residents);
   await markNotificationsRead();
   await seedApplicants(residents);
   await seedUpcomingRides(residents);
+  await seedSeries(residents);
   return residents;
 }

@@ -1,12 +1,14 @@
-import { type EpochMs } from '@liftgate/domain/time';
+import type { EpochMs } from '@liftgate/domain/time';
 import { DateTime } from 'luxon';
 
 import { devClock } from '../../functions/dev-clock';
 import { readDevState, updateDevState } from '../../functions/dev-state';
 
+export const SAMPLE_TIME_ZONE = 'Europe/Berlin';
+
 /** Returns `timeOfDay` (`HH:mm`) in the sample community, `dayOffset` days from the server's today. */
 export function getLocalTime(dayOffset: number, timeOfDay: string): EpochMs {
-  const zone = 'Europe/Berlin';
+  const zone = SAMPLE_TIME_ZONE;
   const date = DateTime.fromMillis(devClock.getTime(), { zone }).plus({ days: dayOffset });
   return DateTime.fromISO(`${date.toISODate()}T${timeOfDay}`, { zone }).toMillis();
 }

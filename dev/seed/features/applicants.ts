@@ -8,6 +8,7 @@ import { TEST_LOGINS } from '../test-logins';
 import type { Residents } from './residents';
 
 export async function seedApplicants({ community, helga }: Residents): Promise<void> {
+  await runAtTime(getLocalTime(-4, '21:45'), () => addApplicant(community, PROFILES.tom));
   await runAtTime(getLocalTime(-3, '18:20'), () => addApplicant(community, PROFILES.daniel));
 
   const eva = await runAtTime(getLocalTime(-2, '09:05'), async () => {
