@@ -6,8 +6,9 @@ export default defineConfig({
       'domain/**/*.test.ts',
       'functions/src/**/*.test.ts',
       'dev/{fakes/server,functions,scripts,seed}/**/*.test.ts',
-      'tests/{indexes,rules}/**/*.test.ts',
+      'tests/{deployment,indexes,rules}/**/*.test.ts',
     ],
+    setupFiles: ['tests/indexes/vitest-setup.ts'],
     // Each test has its own Firebase project, and loading the SDKs once saves seconds a file.
     isolate: false,
     env: { METADATA_SERVER_DETECTION: 'none' },

@@ -4,12 +4,17 @@ import { findMissingIndex, type Index } from './find-missing-index';
 
 const INDEX_FILE = new URL('../../firestore.indexes.json', import.meta.url);
 
+export type QueryRecorder = ReturnType<typeof createQueryRecorder>;
+
+function readIndexes(): Index[] {
+  return JSON.parse(readFileSync(INDEX_FILE, 'utf8')).indexes;
+}
+
 /**
  * The emulator runs any query, while hosted Firestore refuses one without its composite index.
  * The recorder checks the queries that a test really sends against firestore.indexes.json.
  */
-export function createQueryRecorder() {
-  const { indexes }: { indexes: Index[] } = JSON.parse(readFileSync(INDEX_FILE, 'utf8'));
+export function createQueryRecorder(indexes = readIndexes()) {
   const missingIndexes = new Set<string>();
 
   return {

@@ -3,6 +3,7 @@ import { test as baseTest, type BrowserContext, expect, type Page } from '@playw
 import { resetDevState } from '../../../dev/functions/dev-state';
 import { createCommunity } from '../../../dev/seed/builders/communities';
 import { createQueryRecorder } from '../../indexes/query-recorder';
+import { recordAppQueries } from '../../indexes/record-queries';
 import { collectConsoleErrors } from './console-errors';
 import { launchApp, type PhoneOptions } from './phone';
 
@@ -13,16 +14,6 @@ interface Fixtures {
   community: Awaited<ReturnType<typeof createCommunity>>;
   /** Opens a separate phone. A console error or a query without its index fails the test. */
   openPhone(person: { id: string } | null, options?: PhoneOptions): Promise<Page>;
-}
-
-/** The Firestore web SDK posts its requests as form fields that each hold JSON. */
-function recordAppQueries(context: BrowserContext, recorder): void {
-  context.on('request', (request) => {
-    if (!request.url().includes('/google.firestore.v1.Firestore/Listen/')) return;
-    for (const value of new URLSearchParams(request.postData() ?? '').values()) {
-      recorder.recordRequest(value);
-    }
-  });
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -43,7 +34,7 @@ export const test = baseTest.extend<Fixtures>({
     await provide(async (person, options = {}) => {
       const context = await browser.newContext({ locale: options.locale ?? locale });
       phones.push({ context, errors: collectConsoleErrors(context) });
-      recordAppQueries(context, recorder);
+      recordAppQueries(recorder, context);
       return launchApp(context, person, options);
     });
 
