@@ -3,6 +3,7 @@ import { getEarliestDrivingTime } from '@liftgate/domain/ride-rules';
 import { COMMITTED_STATUSES } from '@liftgate/domain/ride-status';
 import { decodePolyline, findPositionAlong } from '@liftgate/domain/route-progress';
 import { type EpochMs, SECOND_MS } from '@liftgate/domain/time';
+import { getNextStop } from '@liftgate/domain/tracking';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { createApi } from '../seed/builders/people';
@@ -18,8 +19,12 @@ const BOARDING_DURATION_MS = 8 * SECOND_MS;
 async function driveLeg(ride: Ride, driverId: string, legStartedAt: EpochMs): Promise<boolean> {
   const fraction = Math.min(1, (devClock.getTime() - legStartedAt) / LEG_DURATION_MS);
   const leg = await getCurrentLeg(ride);
-  const position = findPositionAlong(decodePolyline(leg.polyline), fraction * leg.distanceKm);
-  if (!position) throw new Error(`The route of ride ${ride.id} has no points.`);
+  const { lat, lng } = getNextStop(ride);
+  const position = findPositionAlong(decodePolyline(leg.polyline), fraction * leg.distanceKm) ?? {
+    lat,
+    lng,
+    heading: null,
+  };
   const reference = getDevServices().database.collection('pings').doc(ride.id);
   await reference.set({ ...position, driverId, at: FieldValue.serverTimestamp() });
   return fraction === 1;

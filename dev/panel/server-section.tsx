@@ -18,11 +18,11 @@ const CLOCK_STEPS = [
   { label: '+1 day', durationMs: DAY_MS },
 ];
 
-/** The app corrects its clock from the header of any API response, a refusal included. */
+/** The app corrects its clock from the header of any API response. */
 function useAppClockSync(clockOffsetMs: number | undefined): void {
   const { api } = useServices();
   useEffect(() => {
-    if (clockOffsetMs) void Promise.allSettled([api.trips.getDatabaseTime.query()]);
+    if (clockOffsetMs) void Promise.allSettled([api.status.getMinimumApiVersion.query()]);
   }, [api, clockOffsetMs]);
 }
 
