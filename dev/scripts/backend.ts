@@ -9,6 +9,7 @@ import type { StackSettings } from '../functions/stack-settings';
 import { type EmulatorOptions, getEmulatorEnv, startEmulators } from './emulators';
 import { addCleanupTask } from './lifecycle';
 import { resolveFromRoot } from './paths';
+import type { Ports } from './ports';
 import { startSmtpInbox } from './smtp-inbox';
 
 /** Bundles the dev entry, and again whenever its source changes if `shouldWatch` is set. */
@@ -22,19 +23,21 @@ async function buildDevFunctions(outputDirectory: string, shouldWatch: boolean):
   if (shouldWatch) await builder.watch();
 }
 
-/** Starts the inbox and the emulators, and points this process and its children at them. */
+/** Points this process and its children at the stack, whose inbox starts empty. */
+export function publishStackSettings(runDirectory: string, ports: Ports): void {
+  const regionDirectory = resolveFromRoot('functions/region');
+  const settings: StackSettings = { runDirectory, regionDirectory, ports };
+  Object.assign(process.env, getEmulatorEnv(ports), { LIFTGATE_STACK: JSON.stringify(settings) });
+  clearInbox();
+}
+
+/** Starts the inbox, and the emulators on the dev entry. */
 export async function startDevBackend(
   options: EmulatorOptions & { shouldWatch: boolean; onEmail?: (email: Email) => void },
 ): Promise<void> {
   const { runDirectory, ports } = options;
-  const settings: StackSettings = {
-    runDirectory,
-    ports,
-    regionDirectory: resolveFromRoot('functions/region'),
-  };
-  Object.assign(process.env, getEmulatorEnv(ports), { LIFTGATE_STACK: JSON.stringify(settings) });
+  publishStackSettings(runDirectory, ports);
   resetDevState();
-  clearInbox();
 
   await startSmtpInbox(ports.smtp, (email) => {
     storeEmail(email);

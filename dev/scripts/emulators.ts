@@ -13,12 +13,12 @@ export const LOOPBACK_HOST = '127.0.0.1';
 const PROBLEM_PATTERN = /"severity":"(ERROR|WARNING)"|firestore\.rules:\d|Error:/;
 
 export interface EmulatorOptions {
-  /** Holds the generated Firebase config and the emulators' logs. */
+  /** Holds the package to serve in `functions/`, and receives the Firebase config and the logs. */
   runDirectory: string;
   ports: Ports;
   host?: string;
-  /** Starts the Functions emulator too, on the package in `<runDirectory>/functions`. */
-  functions?: { maxWorkerCount: number };
+  /** How many requests the Functions emulator serves at once, each in its own process. */
+  maxWorkerCount: number;
   onLine?: (line: string) => void;
 }
 
@@ -65,20 +65,19 @@ function createFirebaseConfig({ ports, host = LOOPBACK_HOST }: EmulatorOptions) 
 }
 
 export async function startEmulators(options: EmulatorOptions): Promise<void> {
-  const { runDirectory, functions, onLine = printProblem } = options;
+  const { runDirectory, maxWorkerCount, onLine = printProblem } = options;
   const config = JSON.stringify(createFirebaseConfig(options), null, 2);
   await writeFile(path.join(runDirectory, 'firebase.json'), config);
   // The CLI refuses paths outside the directory of its config file.
   await symlink(resolveFromRoot('firestore.rules'), path.join(runDirectory, 'firestore.rules'));
 
-  const emulatorNames = functions ? 'auth,firestore,functions' : 'auth,firestore';
   await startServer(
     {
       file: 'firebase',
-      args: ['emulators:start', '--only', emulatorNames, '--project', PROJECT_ID],
+      args: ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID],
       cwd: runDirectory,
       env: {
-        FUNCTIONS_EMULATOR_PARALLEL: String(functions?.maxWorkerCount ?? 1),
+        FUNCTIONS_EMULATOR_PARALLEL: String(maxWorkerCount),
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
         METADATA_SERVER_DETECTION: 'none',
       },

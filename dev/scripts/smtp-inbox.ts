@@ -11,6 +11,7 @@ export async function startSmtpInbox(
 ): Promise<SMTPServer> {
   const server = new SMTPServer({
     disabledCommands: offersTls ? [] : ['STARTTLS'],
+    logger: false,
     authOptional: true,
     disableReverseLookup: true,
     onData(stream, { envelope }, callback) {

@@ -47,7 +47,7 @@ async function startBackend(options: DevOptions): Promise<string | null> {
     runDirectory: RUN_DIRECTORY,
     ports: DEV_PORTS,
     host: options.lanAddress ? '0.0.0.0' : LOOPBACK_HOST,
-    functions: { maxWorkerCount: FUNCTION_WORKER_COUNT },
+    maxWorkerCount: FUNCTION_WORKER_COUNT,
     shouldWatch: true,
     onEmail: ({ to, subject }) => console.log(`Email to ${to}: ${subject}`),
   });

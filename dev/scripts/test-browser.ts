@@ -45,7 +45,7 @@ await runScript(async () => {
     startDevBackend({
       runDirectory,
       ports,
-      functions: { maxWorkerCount: FUNCTION_WORKER_COUNT },
+      maxWorkerCount: FUNCTION_WORKER_COUNT,
       shouldWatch: false,
     }),
   ]);

@@ -59,7 +59,8 @@ export function createHttpApp(services: Services): Express {
         userId: await getRequestUserId(services, req),
       }),
       onError({ error, path }) {
-        if (toApiError(error).reason !== 'internal') return;
+        const { reason } = toApiError(error);
+        if (reason !== 'internal') return logger.info('Procedure refused', { path, reason });
         logger.error('Procedure failed', { path, error: describeError(error.cause ?? error) });
       },
     }),
