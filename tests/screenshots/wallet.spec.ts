@@ -61,7 +61,8 @@ test('a member with earnings and history', async ({ community, openPhone }) => {
   await captureWhenShown(page, 'Rode with Jonas', 'wallet', { small: true });
   await getButton(page, 'Statement').click();
   await captureWhenShown(page, 'Share a CSV statement', 'wallet-statement');
-  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Close').click();
+  await getShownText(page, 'Transactions').hover();
   await page.mouse.wheel(0, 500);
   await capture(page, 'wallet-transactions');
 

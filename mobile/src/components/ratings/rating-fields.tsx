@@ -17,6 +17,8 @@ import { PaymentStatus } from '../wallet/payment-status';
 import { StarInput } from './star-input';
 import { STAR_COUNTS } from './star-row';
 
+const QUESTION_WIDTH = 280;
+
 export function RatingFields({ ride, control }: { ride: Ride; control: RatingForm['control'] }) {
   const { t } = useTranslation('ratings');
   const otherPartyId = getOtherPartyId(ride, useUserId());
@@ -27,7 +29,7 @@ export function RatingFields({ ride, control }: { ride: Ride; control: RatingFor
     <>
       <Stack align="center">
         <Avatar name={member?.name ?? null} photoUrl={member?.photoUrl} size="huge" />
-        <Text role="heading" variant="headline" align="center">
+        <Text role="heading" variant="headline" align="center" style={{ maxWidth: QUESTION_WIDTH }}>
           {t('question', { name })}
         </Text>
         <Controller

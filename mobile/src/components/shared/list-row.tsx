@@ -11,6 +11,8 @@ import { Text } from './text';
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
   title: string;
   subtitle?: string;
+  /** Lines of `subtitle` before it is cut short. */
+  subtitleLineCount?: number;
   icon?: IconName;
   /** Colours the icon; `error` also colours the title. */
   tone?: Tone;
@@ -26,6 +28,7 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   tone,
   leading = icon && <IconTile name={icon} tone={tone} />,
@@ -43,7 +46,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -5,7 +5,6 @@ import { useServices } from '../../contexts/services-context';
 import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
 import { useConfirmPayment } from '../../hooks/wallet/use-payment-actions';
 import { usePaymentDetails } from '../../hooks/wallet/use-payment-details';
-import { joinDetails } from '../../utils/format-text';
 import { Button } from '../shared/button';
 import { Divider } from '../shared/card';
 import { IconButton } from '../shared/icon-button';
@@ -23,8 +22,7 @@ export function DirectPaymentCard({ payment }: { payment: RideTransaction }) {
   const { canConfirm, confirmPayment, isPending, error } = useConfirmPayment(payment);
   const { instructions } = payment;
 
-  function getMessage() {
-    if (role === 'driver') return t('direct.driver.message');
+  function getRiderAdvice() {
     if (canConfirm) return t('direct.rider.driverUnavailable');
     return t(`direct.rider.${instructions?.method ?? 'cash'}`, { name });
   }
@@ -33,8 +31,9 @@ export function DirectPaymentCard({ payment }: { payment: RideTransaction }) {
     <ActionCard
       state="due"
       title={t(`direct.${role}.title`, { name, amount })}
-      message={joinDetails(formatTime(payment.createdAt), getMessage())}
+      message={formatTime(payment.createdAt)}
     >
+      {role === 'rider' && <Text>{getRiderAdvice()}</Text>}
       {role === 'rider' && instructions?.method === 'bank' && (
         <BankDetails account={instructions} />
       )}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
 import { usePayNow } from '../../hooks/wallet/use-payment-actions';
 import { usePaymentDetails } from '../../hooks/wallet/use-payment-details';
+import { usePaymentReadiness } from '../../hooks/wallet/use-payment-readiness';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Button } from '../shared/button';
 import { ErrorNotice } from '../shared/notice';
@@ -17,7 +18,13 @@ export function FailedChargeCard({ payment }: { payment: RideTransaction }) {
   const navigation = useAppNavigation();
   const formatTime = useRideTimeFormatter();
   const { name, amount } = usePaymentDetails(payment);
-  const { payNow, isPending, error } = usePayNow(payment);
+  const { payNow, clearError, isPending, error } = usePayNow(payment);
+  const isCardMissing = usePaymentReadiness().riderBlocker === 'cardRequired';
+
+  function changeCard() {
+    clearError();
+    navigation.navigate('AddCard');
+  }
 
   function getMessage() {
     if (payment.isProcessing) return t('failed.processing');
@@ -30,10 +37,10 @@ export function FailedChargeCard({ payment }: { payment: RideTransaction }) {
       <ErrorNotice error={error} />
       <Row gap="sm" wrap>
         <Button
-          label={t('failed.changeCard')}
+          label={t(isCardMissing ? 'card.add' : 'failed.changeCard')}
           variant="secondary"
           size="small"
-          onPress={() => navigation.navigate('AddCard')}
+          onPress={changeCard}
           style={styles.button}
         />
         <Button
@@ -41,6 +48,7 @@ export function FailedChargeCard({ payment }: { payment: RideTransaction }) {
           size="small"
           onPress={payNow}
           isLoading={isPending || payment.isProcessing}
+          isDisabled={isCardMissing}
           requiresNetwork
           style={styles.button}
         />
@@ -49,4 +57,4 @@ export function FailedChargeCard({ payment }: { payment: RideTransaction }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 120 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -38,6 +38,7 @@ export function TransactionRow({ payment }: { payment: RideTransaction }) {
       leading={<Avatar name={member?.name ?? null} photoUrl={member?.photoUrl} size="small" />}
       title={title}
       subtitle={subtitle}
+      subtitleLineCount={1}
       accessibilityLabel={[title, subtitle, signedAmount, stateLabel].join(', ')}
       onPress={() => navigation.navigate('Receipt', { transactionId: payment.id })}
       trailing={

@@ -10,12 +10,12 @@ export function usePayNow({ rideId }: RideTransaction) {
   const { t } = useTranslation('wallet');
   const api = useApi();
   const { showToast } = useOverlays();
-  const { mutate, isPending, error } = useMutation(
+  const { mutate, reset, isPending, error } = useMutation(
     api.payments.retryCharge.mutationOptions({
       onSuccess: ({ isProcessing }) => showToast(t(isProcessing ? 'failed.sent' : 'failed.paid')),
     }),
   );
-  return { payNow: () => mutate({ rideId }), isPending, error };
+  return { payNow: () => mutate({ rideId }), clearError: reset, isPending, error };
 }
 
 export function useConfirmPayment(payment: RideTransaction) {

@@ -5,6 +5,7 @@ import { renderScreen } from '../../../tests/render-screen';
 import { DRIVER_ID, RIDER_ID } from '../../../tests/sample-documents';
 import {
   BANK_ACCOUNT,
+  CARD,
   createCompletedRide,
   createDirectPayment,
   createFailedPayment,
@@ -27,6 +28,7 @@ function renderWith(Screen, payment, { api = {}, documents = {}, ...options } = 
     documents: {
       transactions: payment ? [payment] : [],
       rides: [createCompletedRide()],
+      paymentAccounts: { [RIDER_ID]: { card: CARD } },
       ...documents,
     },
     ...options,
@@ -67,7 +69,7 @@ describe('Wallet', () => {
       documents: { walletTotals: { [RIDER_ID]: { EUR: { spentMinor: 390, savedMinor: 855 } } } },
     });
 
-    expect(await screen.findByText('€8.55 saved against ride-hail')).toBeOnTheScreen();
+    expect(await screen.findByText('You’ve saved €8.55')).toBeOnTheScreen();
   });
 
   test('a transaction opens its receipt', async () => {
@@ -125,6 +127,13 @@ describe('a failed charge', () => {
     await pressButton('Pay now');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Use another card/);
+  });
+
+  test('asks for a card when the rider has removed theirs', async () => {
+    await renderWith(ReceiptScreen, createFailedPayment(), { documents: { paymentAccounts: {} } });
+
+    expect(await screen.findByRole('button', { name: 'Add a card' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Pay now' })).toBeDisabled();
   });
 
   test('Pay now is disabled offline', async () => {
