@@ -39,6 +39,8 @@ async function saveScreenshot(page: Page, fileName: string): Promise<void> {
  * `small`, also saves `-small.png` at 320 × 568. A violation fails the test without stopping it.
  */
 export async function capture(page: Page, name: string, { small = false } = {}): Promise<void> {
+  // A render that reads the media query during the switch makes Chromium drop its change event.
+  await waitUntilSettled(page);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await saveScreenshot(page, `${name}-${colorScheme}`);
