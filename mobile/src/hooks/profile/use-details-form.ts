@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatPhoneNumber, normalizePhoneNumber } from '@liftgate/domain/phone-number';
+import { createPhoneSchema } from '@liftgate/domain/community-inputs';
+import { formatPhoneNumber } from '@liftgate/domain/phone-number';
 import { personalDetailsSchema } from '@liftgate/domain/profile';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
@@ -11,22 +12,15 @@ import { useMembership } from '../../contexts/session-context';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useDiscardGuard } from '../use-discard-guard';
 
-function createDetailsSchema(countryCode: string) {
-  return personalDetailsSchema.extend({
-    phone: personalDetailsSchema.shape.phone.refine(
-      (phone) => normalizePhoneNumber(phone, countryCode) !== null,
-      'phoneInvalid',
-    ),
-  });
-}
-
 export function useDetailsForm() {
   const { t } = useTranslation('profile');
   const navigation = useAppNavigation();
   const { showToast } = useOverlays();
   const { name, phone, community } = useMembership();
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(createDetailsSchema(community.countryCode)),
+    resolver: zodResolver(
+      personalDetailsSchema.extend({ phone: createPhoneSchema(community.countryCode) }),
+    ),
     defaultValues: { name, phone: formatPhoneNumber(phone) },
   });
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
