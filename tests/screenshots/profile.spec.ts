@@ -1,4 +1,5 @@
 import { SAMPLE_WAYPOINTS } from '../../dev/fakes/server/sample-waypoints';
+import { resolveFromRoot } from '../../dev/scripts/paths';
 import { addDriver, addMember, addRider } from '../../dev/seed/builders/communities';
 import { createPastRide, createRide } from '../../dev/seed/builders/rides';
 import { getLocalTime } from '../../dev/seed/builders/time';
@@ -66,6 +67,12 @@ test('the profile of a new member', async ({ community, openPhone }) => {
   await capture(page, 'personal-details', { small: true });
   await pressAndWait(page, 'Add a photo', 'Take a photo');
   await capture(page, 'personal-details-photo');
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose from your photos' }).click();
+  await (await fileChooser).setFiles(resolveFromRoot('mobile/assets/icon.png'));
+  await expect(page.getByText('Change photo')).toBeVisible();
+  await capture(page, 'personal-details-with-photo');
 });
 
 test('a neighbour with no reviews, and a former one', async ({ community, openPhone }) => {

@@ -7,6 +7,7 @@ import { SAMPLE_WAYPOINTS } from '../../dev/fakes/server/sample-waypoints';
 import { TEST_CARDS } from '../../dev/fakes/server/test-cards';
 import { createFounder, submitApplication, uploadDocument } from './applications';
 import { createDriver, createUser, PAYOUT_ACCOUNT } from './members';
+import { sendMessage } from './messages';
 import { driveRide, matchRide, requestRide } from './rides';
 import { SCHOOL_RUN, WEEKDAYS } from './series';
 import { enrolPasskey, PASSKEY_CONFIG } from './software-authenticator';
@@ -81,7 +82,7 @@ async function shareRide(backend, rider, driver, options) {
   await backend.database.doc(`pings/${rideId}`).set({ ...destination, driverId: driver.id });
   await driveRide(driver, rideId);
   for (const party of [rider, driver]) {
-    await backend.database.collection('messages').add({ rideId, senderId: party.id, body: NAME });
+    await sendMessage(backend, rideId, party, NAME);
     await party.api.ratings.rateRide({ rideId, stars: 5, comment: NAME });
   }
   backend.clock.advanceTime(2 * HOUR_MS);
@@ -92,7 +93,7 @@ async function offerOnSeries(backend, rider, driver, overrides) {
   const seriesId = randomUUID();
   await rider.api.series.createSeries({ ...SCHOOL_RUN, seriesId, ...overrides });
   const [{ id: rideId }] = await backend.listDocuments('rides', { seriesId });
-  await driver.api.seriesOffers.offerSeries({ rideId, weekdays: WEEKDAYS });
+  await driver.api.seriesOffers.offerSeries({ rideId, weekdays: overrides.weekdays });
 }
 
 async function planRides({ backend, user, neighbour }) {

@@ -12,6 +12,8 @@ import { Row, Stack } from '../shared/stack';
 import { StatRow } from '../shared/stat-row';
 import { Text } from '../shared/text';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface MemberCardProps {
   member: User;
   /** Follows "Verified resident". */
@@ -28,12 +30,11 @@ export function MemberCard({ member, detail, trailing }: MemberCardProps) {
       <Row>
         <Avatar name={member.name} photoUrl={member.photoUrl} size="large" />
         <Stack gap="none" fill>
-          <Row gap="xs">
-            <Text role="heading" variant="subheading">
-              {member.name}
-            </Text>
+          <Text role="heading" variant="subheading" accessibilityLabel={member.name}>
+            <Text variant="subheading">{member.name}</Text>
+            {NO_BREAK_SPACE}
             <Icon name="checkmark-circle" size={16} color="primary" />
-          </Row>
+          </Text>
           <Text variant="caption" color="textSecondary">
             {joinDetails(t('verified'), detail)}
           </Text>

@@ -37,7 +37,7 @@ export function VehicleForm({ savedVehicle }: { savedVehicle: Vehicle | null }) 
       }
     >
       <Text color="textSecondary">{t('vehicle.intro')}</Text>
-      {DESCRIPTION_FIELDS.map((name) => (
+      {DESCRIPTION_FIELDS.map((name, index) => (
         <FormTextField
           key={name}
           control={form.control}
@@ -45,6 +45,9 @@ export function VehicleForm({ savedVehicle }: { savedVehicle: Vehicle | null }) 
           label={t(`vehicle.${name}`)}
           placeholder={t(`vehicle.${name}Placeholder`)}
           autoCapitalize="words"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus(DESCRIPTION_FIELDS[index + 1] ?? 'plate')}
           autoCorrect={false}
         />
       ))}

@@ -19,7 +19,7 @@ export function useVehicleForm(savedVehicle: Vehicle | null) {
   const userId = useUserId();
   const navigation = useAppNavigation();
   const { confirm, showToast } = useOverlays();
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(vehicleSchema),
     defaultValues: savedVehicle ?? NEW_VEHICLE,
   });
@@ -54,6 +54,7 @@ export function useVehicleForm(savedVehicle: Vehicle | null) {
 
   return {
     control,
+    setFocus,
     error: mutation.error,
     isSaving: mutation.isPending,
     saveVehicle: () => void handleSubmit(writeVehicle)(),

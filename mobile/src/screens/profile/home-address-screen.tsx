@@ -13,6 +13,7 @@ import { useCommunity, useUserDetails } from '../../contexts/session-context';
 import { useHomeAddress } from '../../hooks/profile/use-home-address';
 import { useMapPadding } from '../../hooks/use-screen-padding';
 import { getCircleBounds } from '../../services/map/map-projection';
+import { getErrorReason } from '../../utils/error-message';
 
 export function HomeAddressScreen() {
   const { t } = useTranslation('profile');
@@ -20,12 +21,16 @@ export function HomeAddressScreen() {
   const { home } = useUserDetails();
   const padding = useMapPadding();
   const { chooseHome, clearHome, isSaving, error } = useHomeAddress();
+  const isRadiusShown = home === null || getErrorReason(error) === 'homeOutsideCommunity';
 
   return (
     <MapScreen
       map={
-        <MapCanvas focus={home ? [home] : getCircleBounds(gate, radiusKm)} padding={padding}>
-          <RadiusCircle center={gate} radiusKm={radiusKm} />
+        <MapCanvas
+          focus={isRadiusShown ? getCircleBounds(gate, radiusKm) : [home]}
+          padding={padding}
+        >
+          {isRadiusShown && <RadiusCircle center={gate} radiusKm={radiusKm} />}
           <PlaceMarker kind="home" position={home ?? gate} />
         </MapCanvas>
       }

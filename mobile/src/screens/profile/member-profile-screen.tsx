@@ -33,7 +33,7 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>) {
 
   return (
     <HeaderListScreen
-      title={t(isOwnProfile ? 'menu.reviews' : 'member.title')}
+      title={t(isOwnProfile ? 'title' : 'member.title')}
       subtitle={community.name}
       hasBackButton
       data={member.data ? reviews.data : []}

@@ -38,7 +38,7 @@ describe('Profile', () => {
     const users = [createUser({ ratingAvg: 0, ratingCount: 0 })];
     await renderScreen(ProfileScreen, { documents: { users } });
 
-    expect(screen.getByText('no ratings yet')).toBeOnTheScreen();
+    expect(screen.getByText('no ratings')).toBeOnTheScreen();
     expect(screen.queryByText('0.0')).toBeNull();
   });
 
