@@ -13,6 +13,15 @@ import { createVenueEntries } from './venue-entries';
 const HOUSE_NUMBER_FIRST_COUNTRIES =
   'AE AU BD BW CA DZ EG FR GB GH IE IN JM KE LK LU MA MC MY NA NG NZ PH PK SA SG TH TN TT UG US VN ZA ZM ZW';
 
+function findLargestTown(features: MapFeature[]): string | undefined {
+  const getPopulation = ({ tags }: MapFeature) => Number(tags.population) || 0;
+  const listByPopulation = (place: string) =>
+    features
+      .filter(({ tags }) => tags.place === place && tags.name)
+      .sort((left, right) => getPopulation(right) - getPopulation(left));
+  return [...listByPopulation('city'), ...listByPopulation('town')][0]?.tags.name;
+}
+
 export function createAddressFile(features: MapFeature[], defaultAreaName: string): AddressFile {
   const roads = features.filter(({ roadPoints }) => roadPoints.length > 0);
   if (roads.length === 0) {
@@ -25,7 +34,7 @@ export function createAddressFile(features: MapFeature[], defaultAreaName: strin
   ];
 
   const towns = entries.map(({ locality }) => locality.split(', ').at(-1));
-  const areaName = findMostFrequentValue(towns) ?? defaultAreaName;
+  const areaName = findLargestTown(features) ?? findMostFrequentValue(towns) ?? defaultAreaName;
   const townEntry = entries.find(({ kind, name }) => kind === 'locality' && name === areaName);
   const roadCenter = calculateCenter(roads);
   const { lat, lng } = townEntry ?? new SpatialIndex(roads).findNearest(roadCenter) ?? roadCenter;

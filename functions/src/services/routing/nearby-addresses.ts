@@ -3,12 +3,13 @@ import {
   MAX_ROAD_DISTANCE_M,
   type VenueKind,
 } from '@liftgate/domain/address-search';
-import type { Coordinates } from '@liftgate/domain/geography';
+import { type Coordinates, getDistanceKm } from '@liftgate/domain/geography';
 
 import { createEntrySuggestion, createHouseSuggestion } from './address-suggestions';
-import type { AddressEntry, AddressFile, House } from './region-files';
+import type { AddressEntry, AddressFile } from './region-files';
 import { SpatialIndex } from './spatial-index';
 
+const MAX_ROAD_DISTANCE_KM = MAX_ROAD_DISTANCE_M / 1000;
 /** A building further away than this is a neighbour, and its address would mislead the driver. */
 const MAX_BUILDING_DISTANCE_KM = 0.04;
 /** A venue and its house number are often mapped at one position. */
@@ -22,34 +23,62 @@ const NOTABLE_KINDS: VenueKind[] = [
   'hospital',
 ];
 
-interface AddressPoint extends Coordinates {
-  entry: AddressEntry;
-  house?: House;
+interface NearbyAddress {
+  distanceKm: number;
+  createSuggestion: () => AddressSuggestion;
 }
 
+/** Returns the distance from the entry's own position to its furthest house or road point. */
+function measureExtentKm(entry: AddressEntry): number {
+  let extentKm = 0;
+  for (const [, lat, lng] of entry.houses)
+    extentKm = Math.max(extentKm, getDistanceKm(entry, { lat, lng }));
+  for (const [lat, lng] of entry.roadPositions)
+    extentKm = Math.max(extentKm, getDistanceKm(entry, { lat, lng }));
+  return extentKm;
+}
+
+function findNearest(addresses: NearbyAddress[], maxDistanceKm: number): NearbyAddress | undefined {
+  return addresses
+    .filter(({ distanceKm }) => distanceKm <= maxDistanceKm)
+    .sort((left, right) => left.distanceKm - right.distanceKm)[0];
+}
+
+/** Filters whole streets by their extent: an index of every house would slow the cold start. */
 export function createReverseGeocoder(addressFile: AddressFile) {
-  const buildings: AddressPoint[] = [];
-  const roadPoints: AddressPoint[] = [];
-  for (const entry of addressFile.entries) {
-    const isVenue = entry.kind !== 'street' && entry.kind !== 'locality';
-    if (isVenue) buildings.push({ lat: entry.lat, lng: entry.lng, entry });
-    for (const house of entry.houses)
-      buildings.push({ lat: house[1], lng: house[2], entry, house });
-    for (const [lat, lng] of entry.roadPositions) roadPoints.push({ lat, lng, entry });
-  }
-  const buildingIndex = new SpatialIndex(buildings);
-  const roadIndex = new SpatialIndex(roadPoints);
+  const extents = addressFile.entries.map((entry) => ({ entry, extentKm: measureExtentKm(entry) }));
 
   return function getNearestAddress(point: Coordinates): AddressSuggestion | null {
+    const entries = extents
+      .filter(
+        ({ entry, extentKm }) => getDistanceKm(point, entry) <= extentKm + MAX_ROAD_DISTANCE_KM,
+      )
+      .map(({ entry }) => entry);
+
+    const venues = entries
+      .filter(({ kind }) => kind !== 'street' && kind !== 'locality')
+      .map((entry) => ({
+        distanceKm: getDistanceKm(point, entry),
+        createSuggestion: () => createEntrySuggestion(entry),
+      }));
+    const houses = entries.flatMap((entry) =>
+      entry.houses.map((house) => ({
+        distanceKm: getDistanceKm(point, { lat: house[1], lng: house[2] }),
+        createSuggestion: () => createHouseSuggestion(addressFile, entry, house),
+      })),
+    );
+    const roadPoints = entries.flatMap((entry) =>
+      entry.roadPositions.map(([lat, lng]) => ({
+        distanceKm: getDistanceKm(point, { lat, lng }),
+        createSuggestion: () => ({ ...createEntrySuggestion(entry), lat, lng }),
+      })),
+    );
+
     const nearest =
-      buildingIndex.listWithin(point, SAME_POSITION_DISTANCE_KM).find(({ house }) => !house) ??
-      buildingIndex.findNearest(point, MAX_BUILDING_DISTANCE_KM) ??
-      roadIndex.findNearest(point, MAX_ROAD_DISTANCE_M / 1000);
-    if (!nearest) return null;
-    const { entry, house, lat, lng } = nearest;
-    return house
-      ? createHouseSuggestion(addressFile, entry, house)
-      : { ...createEntrySuggestion(entry), lat, lng };
+      findNearest(venues, SAME_POSITION_DISTANCE_KM) ??
+      findNearest([...venues, ...houses], MAX_BUILDING_DISTANCE_KM) ??
+      findNearest(roadPoints, MAX_ROAD_DISTANCE_KM);
+    return nearest?.createSuggestion() ?? null;
   };
 }
 

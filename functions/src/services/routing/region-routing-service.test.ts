@@ -100,6 +100,12 @@ describe('getNearestAddress', () => {
     expect(await routing.getNearestAddress(venue)).toEqual(venue);
   });
 
+  test('names only the street where no building is close', async () => {
+    expect(await routing.getNearestAddress({ lat: 53.564357, lng: 13.216905 })).toMatchObject({
+      address: 'Weitiner Straße',
+    });
+  });
+
   test('finds nothing far from a road', async () => {
     expect(await routing.getNearestAddress(LAKE)).toBeNull();
   });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { QuoteState } from '../../hooks/rides/use-quote';
 import { useAnnouncement } from '../../hooks/use-announcement';
-import { getErrorMessage } from '../../utils/error-message';
+import { getErrorMessage, getErrorReason } from '../../utils/error-message';
 import { formatDistance, formatDuration, formatMoney } from '../../utils/format-number';
 import { joinDetails } from '../../utils/format-text';
 import { Notice } from '../shared/notice';
@@ -28,7 +28,11 @@ export function QuoteSummary({ state }: { state: QuoteState }) {
           tone="error"
           title={t('request.unavailable')}
           message={getErrorMessage(state.error)}
-          action={{ label: t('common:actions.retry'), onPress: state.retry }}
+          action={
+            isOffRoad(state.error)
+              ? undefined
+              : { label: t('common:actions.retry'), onPress: state.retry }
+          }
         />
       );
     case 'loading':
@@ -86,3 +90,9 @@ const styles = StyleSheet.create({
   summary: { minHeight: SUMMARY_HEIGHT },
   struck: { textDecorationLine: 'line-through' },
 });
+
+/** Only another address fixes these, so a retry is not offered. */
+function isOffRoad(error: unknown): boolean {
+  const reason = getErrorReason(error);
+  return reason === 'pickupOffRoad' || reason === 'destinationOffRoad';
+}
