@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { createLineSchema } from './schemas';
 
-export const MAX_HOLDER_NAME_LENGTH = 80;
-export const MAX_ACCOUNT_DETAILS_LENGTH = 120;
+const MAX_HOLDER_NAME_LENGTH = 80;
+const MAX_ACCOUNT_DETAILS_LENGTH = 120;
 const MAX_CARD_TOKEN_LENGTH = 500;
 
 const IBAN_PATTERN = /^[A-Z]{2}\d{2}[A-Z\d]{11,30}$/;
@@ -33,14 +33,17 @@ const accountDetailsSchema = createLineSchema(MAX_ACCOUNT_DETAILS_LENGTH)
   }, 'ibanInvalid')
   .overwrite((text) => parseIban(text)?.replace(/.{4}(?=.)/g, '$& ') ?? text);
 
-export const payoutAccountSchema = z.discriminatedUnion('method', [
-  z.object({
-    method: z.literal('bank'),
-    holderName: createLineSchema(MAX_HOLDER_NAME_LENGTH),
-    accountDetails: accountDetailsSchema,
-  }),
-  z.object({ method: z.literal('cash') }),
-]);
+const bankSchema = z.strictObject({
+  method: z.literal('bank'),
+  holderName: createLineSchema(MAX_HOLDER_NAME_LENGTH),
+  accountDetails: accountDetailsSchema,
+});
+const cashSchema = z.strictObject({ method: z.literal('cash') });
+
+export const payoutAccountSchema = z.discriminatedUnion('method', [bankSchema, cashSchema]);
+
+/** The form keeps its bank fields while cash is chosen, and this drops them on submit. */
+export const payoutFormSchema = z.discriminatedUnion('method', [bankSchema, cashSchema.strip()]);
 
 export const saveCardSchema = z.strictObject({
   token: z.string().min(1).max(MAX_CARD_TOKEN_LENGTH),

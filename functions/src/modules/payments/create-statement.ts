@@ -13,7 +13,7 @@ import { requireData } from '../../database/read-documents';
 import { translateText } from '../../locales/translate';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/consume-rate-limit';
 
-export const STATEMENT_LIMIT: RateLimit = { name: 'statement', maxCount: 20, windowMs: HOUR_MS };
+const STATEMENT_LIMIT: RateLimit = { name: 'statement', maxCount: 20, windowMs: HOUR_MS };
 
 const COLUMNS = [
   'date',

@@ -9,7 +9,7 @@ import { createChargeRequest } from './payment-task';
 import { readOwnPayment } from './read-payment';
 
 /** Card networks penalise repeated attempts on a declined card. */
-export const RETRY_CHARGE_LIMIT: RateLimit = {
+const RETRY_CHARGE_LIMIT: RateLimit = {
   name: 'retryCharge',
   maxCount: 20,
   windowMs: HOUR_MS,

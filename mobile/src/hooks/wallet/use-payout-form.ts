@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { payoutAccountSchema } from '@liftgate/domain/payment-inputs';
+import { payoutFormSchema } from '@liftgate/domain/payment-inputs';
 import { useMutation } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ export function usePayoutForm({ mode, payoutAccount }: PaymentSettings) {
   const { name } = useMembership();
 
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(payoutAccountSchema),
+    resolver: zodResolver(payoutFormSchema),
     defaultValues: {
       holderName: name,
       accountDetails: '',

@@ -204,6 +204,16 @@ describe('Receipt', () => {
     expect(refundPayment).toHaveBeenCalledWith({ rideId: 'ride-1' });
   });
 
+  test('shows a cancellation fee beside the fuel share that it halves', async () => {
+    const fee = createPayment({ kind: 'cancellationFee', amountMinor: 195, savedMinor: 0 });
+
+    await renderWith(ReceiptScreen, fee);
+
+    expect(await screen.findByText('Cancellation fee to Jonas')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: '€1.95' })).toBeOnTheScreen();
+    expect(screen.getByText('€3.90')).toBeOnTheScreen();
+  });
+
   test('says so when the payment does not exist', async () => {
     await renderWith(ReceiptScreen, null);
 
