@@ -6,8 +6,14 @@ import { getDevServices } from '../../dev/functions/dev-services';
 import { addDriver, addRider } from '../../dev/seed/builders/communities';
 import { createRide } from '../../dev/seed/builders/rides';
 import { getLocalTime } from '../../dev/seed/builders/time';
+import { PROFILES } from '../../dev/seed/profiles';
 import { expect, test } from '../e2e/support/fixtures';
-import { followRoute, setLocationPermission, setPosition } from '../e2e/support/location';
+import {
+  followRoute,
+  pausePings,
+  setLocationPermission,
+  setPosition,
+} from '../e2e/support/location';
 import { openLink } from '../e2e/support/phone';
 import { capture } from './support/capture';
 
@@ -83,7 +89,7 @@ test('live tracking for the driver', async ({ community, openPhone }) => {
   const page = await openPhone(driver, { path: getTrackingPath(laterRide) });
   const pressButton = (name) => page.getByRole('button', { name, exact: true }).last().click();
   await expect(page.getByTestId('base-map').last()).toBeVisible();
-  await captureWithText(page, /^You can start from/, 'driver-too-early');
+  await captureWithText(page, /^You can start at/, 'driver-too-early');
 
   await openLink(page, getTrackingPath(ride));
   await captureWithText(page, /will see your location/, 'driver-scheduled');
@@ -102,15 +108,35 @@ test('live tracking for the driver', async ({ community, openPhone }) => {
   await captureWithText(page, /^\d+ min · [\d.]+ km$/, 'driver-to-pickup', { small: true });
 
   await setPosition(page, ride.pickup);
+  await expect(page.getByText(/^1 min · 0\.0 km$/)).toBeVisible();
   await pressButton('Arrived');
-  await expect(page.getByText('You’ve arrived')).toBeVisible();
-  await followRoute(page, ride.polyline);
   await captureWithText(page, 'You’ve arrived', 'driver-at-pickup');
 
+  await followRoute(page, ride.polyline);
   await pressButton('Start trip');
   await captureWithText(page, 'Complete trip', 'driver-to-destination');
+  await page.context().setOffline(true);
+  await pausePings(page);
+  await captureWithText(page, /You’re offline/, 'driver-offline');
+  await page.context().setOffline(false);
+  await writePing(ride, ride.pickup, 90_000);
+  await captureWithText(page, /can’t see you moving/, 'driver-stale');
+
   await pressButton('Complete trip');
   await captureWithText(page, 'Complete the trip here?', 'driver-early-completion');
   await pressButton('Yes, complete it');
   await captureWithText(page, 'Rate Maya', 'driver-completed');
+
+  const longName = await addRider(community, PROFILES.longName);
+  const address =
+    'Gemeinschaftspraxis für Kinder- und Jugendmedizin, Friedrich-Engels-Ring 123, Hof';
+  const destination = { ...SAMPLE_WAYPOINTS.station, address };
+  const otherRide = await createRide({
+    rider: longName,
+    driver,
+    destination,
+    status: 'inProgress',
+  });
+  await openLink(page, getTrackingPath(otherRide));
+  await captureWithText(page, 'Share location', 'driver-second-phone', { small: true });
 });

@@ -41,7 +41,7 @@ function getRiderTitle({ ride, name, progress }: TripContext): string {
   if (phase === 'atPickup') return t('rider.isHere', { name });
 
   const isToPickup = phase === 'toPickup';
-  if (!progress) return isToPickup ? t('rider.onTheWay', { name }) : t('rider.onYourWay');
+  if (!progress) return isToPickup ? t('rider.onTheWay') : t('rider.onYourWay');
   if (isArriving(progress)) return isToPickup ? t('rider.arriving') : t('rider.almostThere');
   const duration = formatDuration(progress.durationMin);
   return isToPickup ? t('rider.away', { duration }) : t('rider.toGo', { duration });
@@ -85,9 +85,8 @@ export function describeTripToDriver({ ride, name, progress }: TripContext): Tri
 export function summarizeTripToRider(trip: TripContext, vehicle: string): TripDescription {
   const { ride, name, pingStatus, progress } = trip;
   const subtitle = pingStatus === 'stale' ? t('pingStatus.stale') : vehicle;
-  if (getTripPhase(ride) !== 'toPickup' || !progress) {
-    return { title: getRiderTitle(trip), subtitle };
-  }
+  if (getTripPhase(ride) !== 'toPickup') return { title: getRiderTitle(trip), subtitle };
+  if (!progress) return { title: t('bar.onTheWay', { name }), subtitle };
   const title = isArriving(progress)
     ? t('bar.arriving', { name })
     : t('bar.away', { name, duration: formatDuration(progress.durationMin) });

@@ -1,6 +1,6 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
-import { getEarliestDrivingTime } from '@liftgate/domain/ride-rules';
-import { SECOND_MS } from '@liftgate/domain/time';
+import { getEarliestDrivingTime, START_DRIVING_WINDOW_MS } from '@liftgate/domain/ride-rules';
+import { MINUTE_MS, SECOND_MS } from '@liftgate/domain/time';
 import type { TripPhase } from '@liftgate/domain/tracking';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,8 @@ import { useAdvanceTrip } from '../../hooks/tracking/use-advance-trip';
 import { useOtherParty } from '../../hooks/tracking/use-other-party';
 import { useSharingConsent } from '../../hooks/tracking/use-sharing-consent';
 import { useNow } from '../../hooks/use-now';
-import { formatDay, formatTime } from '../../utils/format-time';
+import { formatDuration } from '../../utils/format-number';
+import { formatTime } from '../../utils/format-time';
 import { Button } from '../shared/button';
 import { DetailLine } from '../shared/detail-line';
 import { Stack } from '../shared/stack';
@@ -37,7 +38,7 @@ export function DriverControls({ ride, phase }: { ride: Ride; phase: TripPhase }
           <DetailLine
             icon="time-outline"
             text={t('driver.startsFrom', {
-              day: formatDay(earliestTimeMs, timeZone, nowMs),
+              duration: formatDuration(START_DRIVING_WINDOW_MS / MINUTE_MS),
               time: formatTime(earliestTimeMs, timeZone),
             })}
           />

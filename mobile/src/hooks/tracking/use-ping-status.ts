@@ -6,6 +6,7 @@ import { useSyncExternalStore } from 'react';
 
 import { useServices } from '../../contexts/services-context';
 import { PERSISTED_QUERY } from '../../services/query-cache';
+import { useIsOnline } from '../use-is-online';
 
 export type PingStatus = 'waiting' | 'live' | 'stale';
 
@@ -28,12 +29,14 @@ function useDatabaseClockOffset() {
 /** Renders the caller again only when the status changes. */
 export function usePingStatus(ping: Ping | null): PingStatus {
   const { clock } = useServices();
+  const isOnline = useIsOnline();
   const { data: offsetMs, isLoading } = useDatabaseClockOffset();
 
   return useSyncExternalStore(subscribeToSeconds, () => {
     if (ping === null || isLoading) return 'waiting';
     // With the API out of reach, the app's clock is the best estimate of the database's.
     const databaseNow = offsetMs === undefined ? clock.getNow() : Date.now() + offsetMs;
-    return isPingStale(ping, databaseNow) ? 'stale' : 'live';
+    if (isPingStale(ping, databaseNow)) return 'stale';
+    return isOnline ? 'live' : 'waiting';
   });
 }

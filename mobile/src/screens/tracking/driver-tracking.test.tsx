@@ -84,7 +84,7 @@ describe('the trip button', () => {
 
   test('is disabled until 30 minutes before the pickup', async () => {
     const { setNow } = await renderTracking({ ride: { status: 'matched' } });
-    expect(screen.getByText('You can start from 07:10 (Today)')).toBeOnTheScreen();
+    expect(screen.getByText('You can start at 07:10, 30 min before pickup')).toBeOnTheScreen();
     expect(getButton('Start driving')).toBeDisabled();
 
     await setNow(NOW_MS + 10 * MINUTE_MS);

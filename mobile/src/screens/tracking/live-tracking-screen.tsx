@@ -49,7 +49,7 @@ export function LiveTrackingScreen({ route }: ScreenProps<'LiveTracking'>) {
     return (
       <MapScreen
         {...frame}
-        topRight={<DirectionsButton ride={ride} />}
+        topRight={phase !== 'scheduled' && <DirectionsButton ride={ride} />}
         footer={<DriverControls ride={ride} phase={phase} />}
       >
         <DriverSheet ride={ride} phase={phase} />

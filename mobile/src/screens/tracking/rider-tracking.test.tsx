@@ -94,7 +94,7 @@ describe('the estimate', () => {
   test('still shows the car when routing fails', async () => {
     await renderTracking({ api: { 'trips.getRemainingRoute': refuseRoute } });
 
-    expect(screen.getByText('Jonas is on the way')).toBeOnTheScreen();
+    expect(screen.getByText('On the way')).toBeOnTheScreen();
     expect(screen.getByLabelText('Driver’s car')).toBeOnTheScreen();
   });
 
@@ -188,6 +188,12 @@ describe('staleness', () => {
 
   test('is not judged before the time of the database is known', async () => {
     await renderTracking({ api: { 'trips.getDatabaseTime': () => new Promise(() => {}) } });
+
+    expect(screen.getByText('Connecting')).toBeOnTheScreen();
+  });
+
+  test('is preceded by "Connecting" and not "Live" while offline', async () => {
+    await renderTracking({ isOnline: false });
 
     expect(screen.getByText('Connecting')).toBeOnTheScreen();
   });

@@ -1,8 +1,8 @@
 import type { Coordinates } from '@liftgate/domain/geography';
 
 /**
- * `undetermined` means that a request will show the system prompt. `denied` and `disabled`
- * (location is switched off for the whole phone) can only be changed in Settings.
+ * `undetermined` means that a request will show the system prompt. `denied` (which includes
+ * approximate location only) and `disabled` (off for the whole phone) need a change in Settings.
  */
 export type LocationPermission = 'granted' | 'undetermined' | 'denied' | 'disabled';
 

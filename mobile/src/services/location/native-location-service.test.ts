@@ -63,6 +63,8 @@ describe('permission', () => {
     [{ granted: true, canAskAgain: true }, 'granted'],
     [{ granted: false, canAskAgain: true }, 'undetermined'],
     [{ granted: false, canAskAgain: false }, 'denied'],
+    [{ granted: true, ios: { accuracy: 'reduced' } }, 'denied'],
+    [{ granted: true, android: { accuracy: 'coarse' } }, 'denied'],
   ])('reports %j as %s', async (response, expected) => {
     jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(response);
 

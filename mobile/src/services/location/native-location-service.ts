@@ -22,9 +22,14 @@ function toHeadedPosition({ coords }: Location.LocationObject): HeadedPosition {
   return { lat: coords.latitude, lng: coords.longitude, heading };
 }
 
-async function toPermission(response: Location.PermissionResponse): Promise<LocationPermission> {
+async function toPermission(
+  response: Location.LocationPermissionResponse,
+): Promise<LocationPermission> {
   if (!(await Location.hasServicesEnabledAsync())) return 'disabled';
-  if (response.granted) return 'granted';
+  // An approximate position is kilometres off, which is no use for a pickup or an estimate.
+  const isApproximate =
+    response.ios?.accuracy === 'reduced' || response.android?.accuracy === 'coarse';
+  if (response.granted) return isApproximate ? 'denied' : 'granted';
   return response.canAskAgain ? 'undetermined' : 'denied';
 }
 
