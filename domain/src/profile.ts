@@ -4,7 +4,7 @@ import { residentSchema } from './community-inputs';
 import { waypointSchema } from './geography';
 
 /** The photo is stored in the user's document, which every list of neighbours loads. */
-export const MAX_PHOTO_BYTES = 48 * 1024;
+export const MAX_PHOTO_BYTES = 96 * 1024;
 export const PHOTO_SIZE_PX = 256;
 
 export const personalDetailsSchema = residentSchema.pick({ name: true, phone: true });
