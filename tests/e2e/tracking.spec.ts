@@ -3,6 +3,7 @@ import { addDriver, addRider } from '../../dev/seed/builders/communities';
 import { createRide } from '../../dev/seed/builders/rides';
 import { expect, test } from './support/fixtures';
 import { pausePings, setPosition } from './support/location';
+import { waitUntilStored } from './support/restart';
 
 const formatPosition = ({ lat, lng }) => `${lat.toFixed(5)},${lng.toFixed(5)}`;
 
@@ -46,7 +47,7 @@ test('sharing resumes when the driver’s app restarts', async ({ community, ope
   const car = phone.getByRole('img', { name: 'Driver’s car' });
   await phone.getByRole('button', { name: 'Start driving' }).click();
   await expect(car).toBeVisible();
-  await phone.waitForFunction(() => JSON.stringify(sessionStorage).includes('sharingRideId'));
+  await waitUntilStored(phone, 'sharingRideId');
 
   await phone.reload();
   await phone.getByTestId('active-ride-bar').click();
