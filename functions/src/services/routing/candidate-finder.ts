@@ -52,6 +52,15 @@ function createTermIndex(entries: AddressEntry[]) {
 export function createCandidateFinder(entries: AddressEntry[]) {
   const { index, streetWordCounts } = createTermIndex(entries);
 
+  const candidatesByEntry = new Map<AddressEntry, Candidate>();
+
+  /** Terms are kept from first use, since each keystroke ranks much the same entries. */
+  function getCandidate(entry: AddressEntry): Candidate {
+    const candidate = candidatesByEntry.get(entry) ?? { entry, terms: createSearchTerms(entry) };
+    candidatesByEntry.set(entry, candidate);
+    return candidate;
+  }
+
   function isCommonStreetWord(word: string): boolean {
     return listFullForms(word).some(
       (fullForm) => (streetWordCounts.get(fullForm) ?? 0) > MAX_STREET_WORD_ENTRY_COUNT,
@@ -97,6 +106,6 @@ export function createCandidateFinder(entries: AddressEntry[]) {
       })
       .sort((left, right) => right.weight - left.weight || left.distanceKm - right.distanceKm)
       .slice(0, MAX_CANDIDATE_COUNT)
-      .map(({ entry }) => ({ entry, terms: createSearchTerms(entry) }));
+      .map(({ entry }) => getCandidate(entry));
   };
 }

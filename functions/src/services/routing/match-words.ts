@@ -14,6 +14,16 @@ const QUALITY = { exact: 1, prefix: 0.85, infix: 0.75, typo: 0.7 };
 /** A street word says little about which street is meant, so omitting it costs little. */
 const STREET_WORD_WEIGHT = 2;
 
+const NO_MATCH = { quality: 0, length: 0 };
+
+interface TermMatch {
+  quality: number;
+  /** How many characters of the term the typed word covers. */
+  length: number;
+}
+
+type Comparer = (term: string) => TermMatch;
+
 interface Name {
   words: string[];
   /** Each way to type one word, or several without their spaces, and the words that it covers. */
@@ -63,42 +73,42 @@ export function createSearchTerms(entry: AddressEntry): SearchTerms {
   return { names: listNames(entry), qualifiers: [...new Set(splitWords(qualifiers.join(' ')))] };
 }
 
-/** Returns the similarity of a typed `word` to `term`, and how many of its characters it covers. */
-function compareWord(word: string, term: string): { quality: number; length: number } {
+/** Returns a function that compares the typed `word` with one term of a name. */
+function createComparer(word: string): Comparer {
   const fullForms = listFullForms(word);
-  if (word === term || fullForms.includes(term)) {
-    return { quality: QUALITY.exact, length: term.length };
-  }
-  if (/^\d+$/.test(word)) return { quality: 0, length: 0 };
+  const completions = listCompletions(word);
+  const isNumber = /^\d+$/.test(word);
+  // "Hauptstr." is a complete name, not a partial word.
+  const exactTerms = [...completions, ...fullForms];
 
-  const suffix = fullForms.find((fullForm) => word.length > 1 && term.endsWith(fullForm));
-  if (suffix) return { quality: QUALITY.prefix, length: suffix.length };
-  if (term.startsWith(word)) {
-    // "Hauptstr." is a complete name, not a partial word.
-    const isAbbreviated = /str$/.test(word) && /^(asse|aat)$/.test(term.slice(word.length));
-    return isAbbreviated
-      ? { quality: QUALITY.exact, length: term.length }
-      : { quality: QUALITY.prefix, length: word.length };
-  }
-  const canHaveTypo = Math.max(word.length, term.length) >= MIN_TYPO_WORD_LENGTH;
-  if (canHaveTypo && listCompletions(word).some((text) => isOneEditApart(text, term))) {
-    return { quality: QUALITY.typo, length: term.length };
-  }
-  const isInfix = word.length >= MIN_INFIX_LENGTH && term.includes(word);
-  return isInfix ? { quality: QUALITY.infix, length: word.length } : { quality: 0, length: 0 };
+  return (term) => {
+    if (exactTerms.includes(term)) return { quality: QUALITY.exact, length: term.length };
+    if (isNumber) return NO_MATCH;
+
+    const suffix = fullForms.find((fullForm) => word.length > 1 && term.endsWith(fullForm));
+    if (suffix) return { quality: QUALITY.prefix, length: suffix.length };
+    if (term.startsWith(word)) return { quality: QUALITY.prefix, length: word.length };
+
+    const canHaveTypo = Math.max(word.length, term.length) >= MIN_TYPO_WORD_LENGTH;
+    if (canHaveTypo && completions.some((text) => isOneEditApart(text, term))) {
+      return { quality: QUALITY.typo, length: term.length };
+    }
+    const isInfix = word.length >= MIN_INFIX_LENGTH && term.includes(word);
+    return isInfix ? { quality: QUALITY.infix, length: word.length } : NO_MATCH;
+  };
 }
 
-/** Returns `word`, and its full spelling if it ends in an abbreviated "strasse". */
+/** Returns `word`, and its full spellings if it ends in the German or Dutch "str". */
 export function listCompletions(word: string): string[] {
-  return word.endsWith('str') ? [word, `${word}asse`] : [word];
+  return word.endsWith('str') ? [word, `${word}asse`, `${word}aat`] : [word];
 }
 
-function matchName(words: string[], name: Name) {
+function matchName(comparers: Comparer[], name: Name) {
   const coveredLengths = name.words.map(() => 0);
-  const qualities = words.map((word) => {
+  const qualities = comparers.map((compareTerm) => {
     let best = { quality: 0, length: 0, wordIndexes: [0] };
     for (const { text, wordIndexes } of name.terms) {
-      const match = compareWord(word, text);
+      const match = compareTerm(text);
       if (match.quality > best.quality) best = { ...match, wordIndexes };
     }
     let remainingLength = best.length;
@@ -124,15 +134,16 @@ function matchName(words: string[], name: Name) {
 
 /** Each word may match any of the entry's names ("einstein school") or a qualifier. */
 export function matchWords(words: string[], { names, qualifiers }: SearchTerms): WordMatch {
-  const nameMatches = names.map((name) => matchName(words, name));
+  const comparers = words.map(createComparer);
+  const nameMatches = names.map((name) => matchName(comparers, name));
   const nameQualities = words.map((_, index) =>
     Math.max(...nameMatches.map((match) => match.qualities[index] ?? 0)),
   );
   const nameEndIndex = nameQualities.findLastIndex((quality) => quality > 0);
-  const qualities = words.map((word, index) => {
+  const qualities = comparers.map((compareTerm, index) => {
     const nameQuality = nameQualities[index] ?? 0;
     if (nameQuality === QUALITY.exact) return nameQuality;
-    return Math.max(nameQuality, ...qualifiers.map((term) => compareWord(word, term).quality));
+    return Math.max(nameQuality, ...qualifiers.map((term) => compareTerm(term).quality));
   });
   return {
     quality: qualities.reduce((sum, quality) => sum + quality, 0) / Math.max(words.length, 1),
