@@ -1,9 +1,11 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { getChunkBase64, getChunkCount } from '@liftgate/domain/identity-document';
+import { expect } from 'vitest';
 
 import { SAMPLE_WAYPOINTS } from '../../dev/fakes/server/sample-waypoints';
 import { createUser } from './members';
+import { createTestBackend } from './test-backend';
 
 export const COMMUNITY_INPUT = {
   communityName: 'Linden Park',
@@ -75,4 +77,22 @@ export async function createRejectedApplicant(backend, founder) {
   const applicant = await createApplicant(backend, founder);
   await founder.api.admin.rejectApplication({ ...applicant.application, reason: 'Unit not found' });
   return applicant;
+}
+
+/** Creates a backend with one community, and a user whom `createSubject` adds to it. */
+export async function createCommunityScenario(createSubject = createApplicant) {
+  const backend = createTestBackend();
+  const founder = await createFounder(backend);
+  const subject = await createSubject(backend, founder);
+  return {
+    backend,
+    founder,
+    subject,
+    getMembership: (user = subject) => backend.getDocument(`memberships/${user.id}`),
+    getCommunity: () => backend.getDocument(`communities/${founder.communityId}`),
+  };
+}
+
+export function expectRefusal(call, reason) {
+  return expect(call).rejects.toMatchObject({ reason });
 }

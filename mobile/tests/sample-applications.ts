@@ -1,0 +1,33 @@
+import type { Membership } from '@liftgate/domain/documents/community';
+import { HOUR_MS } from '@liftgate/domain/time';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createMembership, NOW_MS } from './sample-documents';
+
+export const ID_DOCUMENT = {
+  id: 'document-1',
+  fileName: 'passport.pdf',
+  contentType: 'application/pdf',
+  sizeBytes: 1_258_291,
+} as const;
+
+/** Samir Aziz's pending application, sent two hours ago. */
+export function createApplication(overrides: Partial<Membership> = {}): Membership {
+  return createMembership({
+    userId: 'samir',
+    name: 'Samir Aziz',
+    unit: '22',
+    status: 'pending',
+    idDocument: ID_DOCUMENT,
+    submittedAt: NOW_MS - 2 * HOUR_MS,
+    ...overrides,
+  });
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
