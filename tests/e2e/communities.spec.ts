@@ -44,7 +44,7 @@ test('a second user applies with a PDF, is pending, and the admin can view it', 
   await getField(page, 'Invite code').fill(community.inviteCode.toLowerCase());
   await getButton(page, 'Continue').click();
   await fillResidentFields(page, PROFILES.samir);
-  await chooseFile(page, 'Choose a PDF', SAMPLE_PDF);
+  await chooseFile(page, 'PDF file', SAMPLE_PDF);
   await sendApplication(page);
   await expect(getShownText(page, 'An admin is checking your ID')).toBeVisible();
 

@@ -59,17 +59,17 @@ test('joining a community', async ({ browser, community, openPhone }) => {
   await fillResidentFields(page, PROFILES.samir);
   await capture(page, 'community-apply', { small: true });
 
-  await chooseFile(page, 'Choose a PDF', { ...SAMPLE_PDF, buffer: Buffer.from('Shopping list') });
+  await chooseFile(page, 'PDF file', { ...SAMPLE_PDF, buffer: Buffer.from('Shopping list') });
   await page.getByText(/isn’t a PDF, JPEG or PNG/).scrollIntoViewIfNeeded();
   await capture(page, 'community-apply-wrong-type');
 
   await page.route('**/identityDocuments.completeUpload', () => {}, { times: 1 });
-  await chooseFile(page, 'Choose a PDF', SAMPLE_PDF);
+  await chooseFile(page, 'PDF file', SAMPLE_PDF);
   await expect(page.getByText(/^Uploading · 50%/)).toBeVisible();
   await capture(page, 'community-apply-uploading');
 
   await getButton(page, 'Remove this file').click();
-  await chooseFile(page, 'Choose a photo', await createSpecimenPhoto(browser));
+  await chooseFile(page, 'Photos', await createSpecimenPhoto(browser));
   await expect(getButton(page, 'View photo.jpg')).toBeVisible();
   await page.getByRole('checkbox').click();
   await capture(page, 'community-apply-photo');

@@ -7,7 +7,6 @@ import { useApplicants } from '../../hooks/admin/use-applicants';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { formatInteger } from '../../utils/format-number';
 import { joinDetails } from '../../utils/format-text';
-import { Chip, ChipRow } from '../shared/chip';
 import { HeroHeader } from '../shared/hero-header';
 import { OfflineBanner } from '../shared/offline-banner';
 import { ScreenStatusBar } from '../shared/screen-status-bar';
@@ -17,6 +16,7 @@ import { ApplicantsTab } from './applicants-tab';
 import { InviteTab } from './invite-tab';
 import { MembersTab } from './members-tab';
 import { RulesTab } from './rules-tab';
+import { TabChips } from './tab-chips';
 
 /** Each tab does its own scrolling, and loads its data only while it is selected. */
 const TABS = [
@@ -38,6 +38,13 @@ export function AdminTabs({ tabName, onSelect }: AdminTabsProps) {
   const { name: communityName, memberCount } = useCommunity();
   const { count, countText } = useApplicants();
   const selected = TABS.find(({ name }) => name === tabName) ?? TABS[0];
+  const tabs = TABS.map(({ name }) => ({
+    name,
+    label:
+      name === 'applicants' && count > 0
+        ? t('tabs.applicantsWithCount', { countText })
+        : t(`tabs.${name}`),
+  }));
 
   return (
     <View style={styles.screen}>
@@ -53,21 +60,7 @@ export function AdminTabs({ tabName, onSelect }: AdminTabsProps) {
       />
       <Stack style={styles.tabs}>
         <OfflineBanner isInset />
-        <ChipRow role="tablist">
-          {TABS.map(({ name }) => (
-            <Chip
-              key={name}
-              role="tab"
-              label={
-                name === 'applicants' && count > 0
-                  ? t('tabs.applicantsWithCount', { countText })
-                  : t(`tabs.${name}`)
-              }
-              isSelected={name === selected.name}
-              onPress={() => onSelect(name)}
-            />
-          ))}
-        </ChipRow>
+        <TabChips tabs={tabs} selectedName={selected.name} onSelect={onSelect} />
       </Stack>
       <selected.Content />
     </View>

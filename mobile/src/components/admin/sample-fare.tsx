@@ -9,10 +9,19 @@ import { Text } from '../shared/text';
 
 const SAMPLE_TRIP = { distanceKm: 10, durationMin: 20, seats: 1 };
 
-export function SampleFare({ pricing }: { pricing: Pricing }) {
+function formatSampleFare(pricing: Pricing) {
+  const { equivalentFareMinor, contributionMinor } = calculateFare(SAMPLE_TRIP, pricing);
+  return {
+    equivalentFare: formatMoney(equivalentFareMinor, pricing.currency),
+    contribution: formatMoney(contributionMinor, pricing.currency),
+  };
+}
+
+/** `pricing` is `null` while an amount in the form is invalid. */
+export function SampleFare({ pricing }: { pricing: Pricing | null }) {
   const { t } = useTranslation('admin');
   const styles = useStyles();
-  const { equivalentFareMinor, contributionMinor } = calculateFare(SAMPLE_TRIP, pricing);
+  const fare = pricing && formatSampleFare(pricing);
   return (
     <Row style={styles.panel}>
       <Stack gap="none" fill>
@@ -20,13 +29,13 @@ export function SampleFare({ pricing }: { pricing: Pricing }) {
           {t('rules.sampleTrip', SAMPLE_TRIP)}
         </Text>
         <Text variant="caption" color="onPrimaryContainer">
-          {t('rules.sampleEquivalent', {
-            fare: formatMoney(equivalentFareMinor, pricing.currency),
-          })}
+          {fare
+            ? t('rules.sampleEquivalent', { fare: fare.equivalentFare })
+            : t('rules.sampleIncomplete')}
         </Text>
       </Stack>
       <Text variant="headline" color="onPrimaryContainer">
-        {formatMoney(contributionMinor, pricing.currency)}
+        {fare?.contribution}
       </Text>
     </Row>
   );

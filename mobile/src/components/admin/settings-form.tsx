@@ -86,6 +86,7 @@ export function SettingsForm() {
         <SectionHeading title={t('rules.rideHailTitle')} />
         <Text color="textSecondary">{t('rules.rideHailMessage', { currency })}</Text>
       </Stack>
+      <SampleFare pricing={pricing} />
       <Row align="flex-start" wrap>
         {FARE_CONSTANT_NAMES.map((name) => (
           <Stack key={name} style={{ flexGrow: 1, flexBasis: '40%' }}>
@@ -98,7 +99,6 @@ export function SettingsForm() {
           </Stack>
         ))}
       </Row>
-      {pricing && <SampleFare pricing={pricing} />}
     </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 
 import { radii, sizes, spacing } from '../../constants/theme';
@@ -50,13 +50,16 @@ export function Chip({
 export function ChipRow({
   children,
   role,
+  ref,
 }: {
   children: ReactNode;
   role?: 'tablist' | 'radiogroup';
+  ref?: Ref<ScrollView>;
 }) {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       role={role}
       showsHorizontalScrollIndicator={false}

@@ -139,6 +139,22 @@ describe('Members', () => {
     expect(await screen.findByText('Jonas Keller')).toBeOnTheScreen();
   });
 
+  test('a search among 2,000 members reads one page', async () => {
+    const members = Array.from({ length: 2000 }, (_value, index) =>
+      createMembership({ userId: `user-${index}`, name: `Resident ${index}`, unit: `H${index}` }),
+    );
+    const { services } = await renderForAdmin(AdminScreen, { members, params: { tab: 'members' } });
+    const watchQuery = jest.spyOn(services.store, 'watchQuery');
+
+    await fillField('Search by name or unit', 'h 1987');
+
+    expect(await screen.findByText('Resident 1987')).toBeOnTheScreen();
+    expect(watchQuery.mock.lastCall[0]).toMatchObject({
+      where: expect.arrayContaining([['searchKeys', 'array-contains', 'h1987']]),
+      limit: 30,
+    });
+  });
+
   test.each([
     ['admin.promoteMember', JONAS, 'Make admin', 'Yes, make admin'],
     ['admin.demoteMember', { ...JONAS, role: 'admin' }, 'Remove as admin', 'Yes, remove'],

@@ -59,7 +59,7 @@ async function acceptRulesAndSend() {
 test('sends the details with the uploaded document', async () => {
   const { submitApplication } = await renderApply();
   await fillDetails();
-  await pressButton('Choose a PDF');
+  await pressButton('PDF file');
 
   await acceptRulesAndSend();
 
@@ -87,7 +87,7 @@ test('shows the progress of an upload, and holds the submit until it ends', asyn
   const { uploadChunk } = await renderApply();
   uploadChunk.mockResolvedValueOnce(undefined).mockReturnValue(new Promise(() => {}));
 
-  await pressButton('Choose a PDF');
+  await pressButton('PDF file');
 
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 33 });
   expect(screen.getByRole('button', { name: 'Uploading your ID…' })).toBeDisabled();
@@ -96,7 +96,7 @@ test('shows the progress of an upload, and holds the submit until it ends', asyn
 test('a retry continues from the chunk that failed', async () => {
   const { uploadChunk } = await renderApply();
   uploadChunk.mockResolvedValueOnce(undefined).mockRejectedValueOnce(new Error('Timeout'));
-  await pressButton('Choose a PDF');
+  await pressButton('PDF file');
 
   await pressButton('Try again');
 
@@ -113,7 +113,7 @@ test.each([
   view[step].mockRejectedValue(error);
   await fillDetails();
 
-  await pressButton('Choose a PDF');
+  await pressButton('PDF file');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(message);
   expect(screen.getByLabelText('Unit or house number')).toHaveDisplayValue('22');
@@ -123,7 +123,7 @@ test('links to Settings when the camera is denied', async () => {
   const { pickPhoto, services } = await renderApply();
   pickPhoto.mockRejectedValue(new CameraPermissionError());
 
-  await pressButton('Take a photo');
+  await pressButton('Camera');
   await pressButton('Open Settings');
 
   expect(services.links.openSettings).toHaveBeenCalled();
