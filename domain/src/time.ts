@@ -19,3 +19,14 @@ export function toLocalDate(time: EpochMs, timeZone: string): LocalDate {
 export function getLocalWeekday(time: EpochMs, timeZone: string): number {
   return DateTime.fromMillis(time, { zone: timeZone }).weekday;
 }
+
+/** Returns the wall-clock time as `HH:mm`. */
+export function toTimeOfDay(time: EpochMs, timeZone: string): string {
+  return DateTime.fromMillis(time, { zone: timeZone }).toFormat('HH:mm', {
+    numberingSystem: 'latn',
+  });
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(Date.parse(date) + dayCount * DAY_MS, 'utc');
+}

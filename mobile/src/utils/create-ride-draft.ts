@@ -5,6 +5,8 @@ import { MIN_RIDE_SEATS } from '@liftgate/domain/ride-rules';
 import type { RideDraft } from '../hooks/rides/use-ride-draft';
 import { toWaypoint } from './to-waypoint';
 
+const NO_REPEAT = { pattern: 'once', weekdays: null, endDate: null } as const;
+
 export function createRideDraft(
   pickup: Waypoint,
   { destination, scheduledAt }: { destination?: Waypoint; scheduledAt?: number } = {},
@@ -15,6 +17,7 @@ export function createRideDraft(
     seats: MIN_RIDE_SEATS,
     scheduledAt: scheduledAt ?? null,
     note: '',
+    ...NO_REPEAT,
   };
 }
 
@@ -27,5 +30,6 @@ export function copyRideToDraft(ride: Ride, nowMs: number): RideDraft {
     seats: ride.seats,
     scheduledAt: isTimeUsable ? ride.scheduledAt : null,
     note: ride.note,
+    ...NO_REPEAT,
   };
 }

@@ -10,18 +10,20 @@ import { useOverlays } from '../shared/overlay-provider';
 interface PickupTimeRowProps {
   /** `null` means now. */
   value: number | null;
+  /** A series starts at a set time, never now. */
+  isRepeating: boolean;
   onChange: (value: number | null) => void;
 }
 
-export function PickupTimeRow({ value, onChange }: PickupTimeRowProps) {
-  const { t } = useTranslation(['rides', 'common']);
+export function PickupTimeRow({ value, isRepeating, onChange }: PickupTimeRowProps) {
+  const { t } = useTranslation(['rides', 'common', 'series']);
   const { maxAdvanceDays } = useCommunity();
   const { showActionSheet } = useOverlays();
   const formatRideTime = useRideTimeFormatter();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function showTimeChoices() {
-    if (value === null) return setIsPickerOpen(true);
+    if (value === null || isRepeating) return setIsPickerOpen(true);
     showActionSheet({
       title: t('request.pickupTime'),
       actions: [
@@ -50,7 +52,7 @@ export function PickupTimeRow({ value, onChange }: PickupTimeRowProps) {
     <>
       <ListRow
         icon="calendar-outline"
-        title={t('request.when')}
+        title={isRepeating ? t('series:repeat.starting') : t('request.when')}
         subtitle={value === null ? t('common:time.now') : formatRideTime(value)}
         onPress={showTimeChoices}
       />

@@ -14,8 +14,8 @@ import { Text } from '../shared/text';
 
 const SUMMARY_HEIGHT = 50;
 
-export function QuoteSummary({ state }: { state: QuoteState }) {
-  const { t } = useTranslation(['rides', 'common']);
+export function QuoteSummary({ state, isRepeating }: { state: QuoteState; isRepeating: boolean }) {
+  const { t } = useTranslation(['rides', 'common', 'series']);
 
   switch (state.status) {
     case 'incomplete':
@@ -38,14 +38,19 @@ export function QuoteSummary({ state }: { state: QuoteState }) {
     case 'loading':
       return <QuoteSkeleton />;
     case 'ready':
-      return <QuoteFigures quote={state.quote} />;
+      return (
+        <QuoteFigures
+          quote={state.quote}
+          shareLabel={isRepeating ? t('series:repeat.share') : t('request.share')}
+        />
+      );
   }
 }
 
-function QuoteFigures({ quote }: { quote: Quote }) {
+function QuoteFigures({ quote, shareLabel }: { quote: Quote; shareLabel: string }) {
   const { t } = useTranslation('rides');
   const contribution = formatMoney(quote.contributionMinor, quote.currency);
-  useAnnouncement(joinDetails(t('request.share'), contribution));
+  useAnnouncement(joinDetails(shareLabel, contribution));
 
   return (
     <Row justify="space-between" align="flex-end" style={styles.summary}>
@@ -62,7 +67,7 @@ function QuoteFigures({ quote }: { quote: Quote }) {
       </Stack>
       <Stack accessible gap="none" align="flex-end">
         <Text variant="caption" color="textSecondary">
-          {t('request.share')}
+          {shareLabel}
         </Text>
         <Text variant="headline" color="primary">
           {contribution}

@@ -7,8 +7,13 @@ import { useCommunity } from '../../contexts/session-context';
 
 const SUGGESTION_STEP_MS = 15 * MINUTE_MS;
 
+/** Returns a quarter hour that is 15 to 30 minutes after `nowMs`. */
+export function getSuggestedPickupTime(nowMs: number): number {
+  return (Math.ceil(nowMs / SUGGESTION_STEP_MS) + 1) * SUGGESTION_STEP_MS;
+}
+
 interface PickupTimePickerProps {
-  /** `null` opens the picker on a quarter hour that is 15 to 30 minutes away. */
+  /** `null` opens the picker on a suggested time. */
   valueMs: number | null;
   onConfirm: (valueMs: number) => void;
   onCancel: () => void;
@@ -20,14 +25,13 @@ export function PickupTimePicker({ valueMs, onConfirm, onCancel }: PickupTimePic
   const { DateTimePicker, clock } = useServices();
   const { timeZone, maxAdvanceDays } = useCommunity();
   const [openedAtMs] = useState(() => clock.getNow());
-  const suggestedMs = (Math.ceil(openedAtMs / SUGGESTION_STEP_MS) + 1) * SUGGESTION_STEP_MS;
 
   return (
     <DateTimePicker
       mode="dateTime"
       title={t('request.pickupTime')}
       timeZone={timeZone}
-      valueMs={valueMs ?? suggestedMs}
+      valueMs={valueMs ?? getSuggestedPickupTime(openedAtMs)}
       minimumMs={openedAtMs}
       maximumMs={openedAtMs + maxAdvanceDays * DAY_MS}
       onConfirm={onConfirm}

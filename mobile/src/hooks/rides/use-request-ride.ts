@@ -6,6 +6,7 @@ import { useApi } from '../../contexts/api-context';
 import { useServices } from '../../contexts/services-context';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { getErrorReason } from '../../utils/error-message';
+import { useSeriesPlan } from '../series/use-series-plan';
 import { useDiscardGuard } from '../use-discard-guard';
 import { usePaymentReadiness } from '../wallet/use-payment-readiness';
 import { useQuote } from './use-quote';
@@ -17,38 +18,43 @@ export function useRequestRide(initialDraft: RideDraft) {
   const queryClient = useQueryClient();
   const navigation = useAppNavigation();
   // One id for the life of the form, so that a retry after a timeout creates no second ride.
-  const [rideId] = useState(useServices().createId);
+  const [requestId] = useState(useServices().createId);
   const form = useRideDraft(initialDraft);
   const { draft, trip } = form;
+  const { plan, firstDates } = useSeriesPlan(draft);
   const quoteState = useQuote(trip);
   const { riderBlocker } = usePaymentReadiness();
   const { allowLeaving } = useDiscardGuard(draft.note !== initialDraft.note);
   const [submittedDraft, setSubmittedDraft] = useState<RideDraft | null>(null);
 
-  const request = useMutation(
-    api.rides.requestRide.mutationOptions({
-      async onError(error) {
-        if (getErrorReason(error) === 'quoteChanged') {
-          await queryClient.invalidateQueries(api.rides.getQuote.queryFilter());
-        }
-      },
-    }),
-  );
-
-  function openRide() {
-    allowLeaving();
-    navigation.replace('RideDetail', { rideId });
+  async function refreshChangedQuote(error: unknown) {
+    if (getErrorReason(error) === 'quoteChanged') {
+      await queryClient.invalidateQueries(api.rides.getQuote.queryFilter());
+    }
   }
+
+  const options = { onError: refreshChangedQuote, onSuccess: allowLeaving };
+  const rideRequest = useMutation(api.rides.requestRide.mutationOptions(options));
+  const seriesRequest = useMutation(api.series.createSeries.mutationOptions(options));
+  const request = plan ? seriesRequest : rideRequest;
 
   function submitRequest() {
     if (!trip || quoteState.status !== 'ready') return;
     const { scheduledAt, note } = draft;
     const expectedContributionMinor = quoteState.quote.contributionMinor;
+    const quotedTrip = { ...trip, note, expectedContributionMinor };
     setSubmittedDraft(draft);
-    request.mutate(
-      { ...trip, rideId, scheduledAt, note, expectedContributionMinor },
-      { onSuccess: openRide },
-    );
+    if (plan) {
+      seriesRequest.mutate(
+        { ...quotedTrip, ...plan, seriesId: requestId },
+        { onSuccess: () => navigation.replace('SeriesDetail', { seriesId: requestId }) },
+      );
+    } else {
+      rideRequest.mutate(
+        { ...quotedTrip, rideId: requestId, scheduledAt },
+        { onSuccess: () => navigation.replace('RideDetail', { rideId: requestId }) },
+      );
+    }
   }
 
   // An edit answers the error, and a payment blocker has its own notice with a link to the fix.
@@ -56,12 +62,15 @@ export function useRequestRide(initialDraft: RideDraft) {
 
   return {
     ...form,
+    plan,
+    firstDates,
     quoteState,
     canSubmit:
       quoteState.status === 'ready' &&
       riderBlocker === null &&
+      (plan === null || firstDates.length > 0) &&
       draft.note.length <= MAX_RIDE_NOTE_LENGTH,
-    isSubmitting: request.isPending,
+    isSubmitting: rideRequest.isPending || seriesRequest.isPending,
     submitError: isSubmitErrorRelevant ? request.error : null,
     submitRequest,
   };

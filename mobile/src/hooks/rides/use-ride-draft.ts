@@ -1,5 +1,6 @@
 import type { Waypoint } from '@liftgate/domain/geography';
 import type { TripInput } from '@liftgate/domain/ride-inputs';
+import type { LocalDate } from '@liftgate/domain/time';
 import { useState } from 'react';
 
 import { useAddressPicker } from '../addresses/use-address-picker';
@@ -11,6 +12,11 @@ export interface RideDraft {
   /** `null` means now. */
   scheduledAt: number | null;
   note: string;
+  pattern: 'once' | 'daily' | 'weekly';
+  /** `null` follows the weekday of `scheduledAt`. */
+  weekdays: number[] | null;
+  /** `null` is four weeks from `scheduledAt`. */
+  endDate: LocalDate | null;
 }
 
 export function useRideDraft(initialDraft: RideDraft) {

@@ -3,25 +3,26 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../shared/button';
-import { ListRow } from '../shared/list-row';
+import { Chip } from '../shared/chip';
+import { FieldError } from '../shared/field-error';
 import { ModalSheet } from '../shared/modal-sheet';
 import { TextField } from '../shared/text-field';
 
 /** Each keystroke goes to the draft, so dismissing the sheet loses nothing. */
-export function NoteRow({ value, onChange }: { value: string; onChange: (note: string) => void }) {
+export function NoteChip({ value, onChange }: { value: string; onChange: (note: string) => void }) {
   const { t } = useTranslation(['rides', 'common', 'validation']);
   const [isEditing, setIsEditing] = useState(false);
   const error = value.length > MAX_RIDE_NOTE_LENGTH ? t('validation:tooLong') : undefined;
 
   return (
     <>
-      <ListRow
+      <Chip
         icon="reader-outline"
-        tone={error ? 'error' : 'primary'}
-        title={t('note.title')}
-        subtitle={error ?? (value.trim() || t('note.optional'))}
+        label={value.trim() || t('note.add')}
+        accessibilityLabel={`${t('note.title')}, ${value.trim() || t('note.optional')}`}
         onPress={() => setIsEditing(true)}
       />
+      {!isEditing && <FieldError message={error} />}
       <ModalSheet
         isVisible={isEditing}
         title={t('note.title')}
