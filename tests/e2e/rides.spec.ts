@@ -100,3 +100,24 @@ test('books Walter-Karbe-Weg 1 to the airport on real roads, at about 10.7 km', 
   await expect(getShownText(page, 'Walter-Karbe-Weg 1')).toBeVisible();
   await expect(getShownText(page, /^10\.[5-9] km$/)).toBeVisible();
 });
+
+test('expands the sheet over the map on a drag, and collapses it on a tap', async ({
+  community,
+  openPhone,
+}) => {
+  const page = await openPhone(await addRider(community));
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(getButton(page, /^Ride to/).first()).toBeVisible();
+  const handle = getButton(page, /^Show more/);
+  const getHandleTop = async () => (await handle.boundingBox()).y;
+  await handle.hover();
+  const restingTop = await getHandleTop();
+
+  await page.mouse.down();
+  await page.mouse.move(160, restingTop - 40, { steps: 8 });
+  await page.mouse.up();
+  await expect.poll(getHandleTop).toBeLessThan(restingTop - 100);
+
+  await handle.click();
+  await expect.poll(getHandleTop).toBe(restingTop);
+});

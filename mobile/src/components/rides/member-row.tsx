@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   member: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 140,
+    flexBasis: 148,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

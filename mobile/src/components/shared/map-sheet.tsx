@@ -7,7 +7,6 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { floatingShadow, radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { OfflineBanner } from './offline-banner';
-import { Pressable } from './pressable';
 
 const HANDLE_HEIGHT = 24;
 const DRAG_THRESHOLD = 6;
@@ -46,6 +45,9 @@ export function MapSheet({
     offset.set(withSpring(shouldExpand ? maxOffset : 0, SPRING));
   }
 
+  const toggleSheet = () => settleSheet(!isExpanded);
+  // A gesture and not a Pressable, whose press could also fire at the end of a drag.
+  const tapGesture = Gesture.Tap().runOnJS(true).onStart(toggleSheet);
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
@@ -59,21 +61,25 @@ export function MapSheet({
 
   return (
     <Animated.View style={[styles.sheet, offsetStyle]}>
-      <GestureDetector gesture={dragGesture}>
-        <View collapsable={false} style={styles.handleArea}>
-          {maxOffset > 0 && (
-            <Pressable
-              label={isExpanded ? t('sheet.collapse') : t('sheet.expand')}
-              aria-expanded={isExpanded}
-              hitSlop={spacing.md}
-              onPress={() => settleSheet(!isExpanded)}
-              style={styles.handleButton}
-            >
-              <View style={styles.handle} />
-            </Pressable>
-          )}
-        </View>
-      </GestureDetector>
+      {maxOffset > 0 ? (
+        <GestureDetector gesture={Gesture.Exclusive(dragGesture, tapGesture)}>
+          <View
+            accessible
+            role="button"
+            aria-label={isExpanded ? t('sheet.collapse') : t('sheet.expand')}
+            aria-expanded={isExpanded}
+            accessibilityActions={[{ name: 'activate' }]}
+            onAccessibilityAction={toggleSheet}
+            hitSlop={spacing.md}
+            collapsable={false}
+            style={styles.handleArea}
+          >
+            <View style={styles.handle} />
+          </View>
+        </GestureDetector>
+      ) : (
+        <View style={styles.handleArea} />
+      )}
       <ScrollView
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         alwaysBounceVertical={false}
@@ -93,8 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
     ...floatingShadow,
   },
-  handleArea: { height: HANDLE_HEIGHT },
-  handleButton: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  handleArea: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   handle: {
     width: 40,
     height: 4,
