@@ -153,12 +153,17 @@ service cloud.firestore {
 
       function isTrustedDriver(data) {
         let driver = get(/databases/$(database)/documents/users/$(data.driverId)).data;
-        return hasExactly(data, ['riderId', 'driverId'])
+        return hasExactly(data, ['riderId', 'driverId', 'isTrustedWithChildren'])
+          && data.isTrustedWithChildren is bool
           && trustId == data.riderId + '_' + data.driverId
           && isSelf(data.riderId)
           && data.driverId != data.riderId
           && isMemberOf(driver.communityId);
       }
+    }
+
+    match /boardingCodes/{rideId} {
+      allow get: if isMemberOf(resource.data.communityId) && isSelf(resource.data.riderId);
     }
 
     match /pings/{rideId} {

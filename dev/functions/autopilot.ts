@@ -7,6 +7,7 @@ import { getNextStop } from '@liftgate/domain/tracking';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { createApi } from '../seed/builders/people';
+import { getBoardingCode } from '../seed/builders/rides';
 import { getCurrentLeg, listDriverRides } from './current-leg';
 import { devClock } from './dev-clock';
 import { getDevServices } from './dev-services';
@@ -43,7 +44,8 @@ async function advanceRide(ride: Ride, driverId: string): Promise<void> {
     await trips.completeTrip({ rideId });
     await ratings.rateRide({ rideId, stars: 5, comment: 'Ready on time. A pleasure to drive.' });
   } else if (ride.arrivedAt !== null) {
-    if (now >= ride.arrivedAt + BOARDING_DURATION_MS) await trips.startTrip({ rideId });
+    if (now < ride.arrivedAt + BOARDING_DURATION_MS) return;
+    await trips.startTrip({ rideId, boardingCode: await getBoardingCode(rideId) });
   } else if (await driveLeg(ride, driverId, departureTime)) {
     await trips.markArrived({ rideId });
   }

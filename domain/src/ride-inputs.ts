@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { PARTY_CANCELLATION_REASONS } from './documents/ride';
 import { waypointSchema } from './geography';
+import { passengerSchema } from './passenger';
 import { MAX_RIDE_NOTE_LENGTH, MAX_RIDE_SEATS, MIN_RIDE_SEATS } from './ride-rules';
 import { clientIdSchema, createTextSchema, epochMsSchema, idSchema } from './schemas';
 
@@ -18,6 +19,7 @@ export const quotedTripSchema = tripSchema.extend({
   /** The contribution that the rider saw. A different one is refused with `quoteChanged`. */
   expectedContributionMinor: z.int().min(0),
   note: createTextSchema(MAX_RIDE_NOTE_LENGTH).default(''),
+  passenger: passengerSchema.nullable().default(null),
 });
 
 export const rideRequestSchema = quotedTripSchema.extend({

@@ -34,3 +34,12 @@ export function createLineSchema(maxLength: number) {
     .min(1, 'required')
     .max(maxLength, 'tooLong');
 }
+
+/** A code of `length` digits, typed or pasted with any spaces and hyphens. */
+export function createDigitCodeSchema(length: number, message: string) {
+  return z
+    .string()
+    .normalize('NFKC')
+    .overwrite((text) => text.replace(/[\s-]/g, ''))
+    .regex(new RegExp(`^\\d{${length}}$`), message);
+}

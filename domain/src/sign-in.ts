@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createDigitCodeSchema } from './schemas';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -21,11 +22,7 @@ export const emailSchema = z
   .regex(z.regexes.html5Email, 'invalidEmail')
   .regex(/\.[^.@]{2,}$/, 'invalidEmail');
 
-export const signInCodeSchema = z
-  .string()
-  .normalize('NFKC')
-  .overwrite((text) => text.replace(/[\s-]/g, ''))
-  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), 'invalidSignInCode');
+export const signInCodeSchema = createDigitCodeSchema(SIGN_IN_CODE_LENGTH, 'invalidSignInCode');
 
 /** A BCP 47 language tag, which selects the language of the user's mail. */
 export const languageSchema = z

@@ -4,6 +4,7 @@ import type { Offer, OpenRequest, Ride } from '@liftgate/domain/documents/ride';
 import type { User, UserDetails, Vehicle } from '@liftgate/domain/documents/user';
 import { createDefaultPricing } from '@liftgate/domain/fare';
 import { createMemberSearchFields } from '@liftgate/domain/member-search';
+import { createDefaultSafetySettings } from '@liftgate/domain/safety-settings';
 import { DAY_MS, MINUTE_MS } from '@liftgate/domain/time';
 
 /** Thursday 14 January 2027, 07:00 in the sample community's time zone. */
@@ -58,6 +59,7 @@ export function createCommunity(overrides: Partial<Community> = {}): Community {
     rulesText: 'Be on time.',
     pricing: createDefaultPricing('EUR'),
     maxAdvanceDays: 30,
+    safety: createDefaultSafetySettings('DE'),
     memberCount: 128,
     createdBy: 'priya',
     createdAt: NOW_MS - 100 * DAY_MS,
@@ -109,6 +111,8 @@ export function createOpenRequest(overrides: Partial<OpenRequest> = {}): OpenReq
     pickup: { ...PICKUP, address: 'Walter-Karbe-Weg' },
     destination: DESTINATION,
     seats: 2,
+    isForChild: false,
+    needsChildSeat: false,
     scheduledAt: NOW_MS + 40 * MINUTE_MS,
     distanceKm: 5,
     durationMin: 7,
@@ -130,6 +134,7 @@ export function createRide(overrides: Partial<Ride> = {}): Ride {
     replacedByRideId: null,
     timeZone: 'Europe/Berlin',
     note: '',
+    passenger: null,
     driverId: null,
     partyIds: [RIDER_ID],
     status: 'open',
@@ -139,6 +144,8 @@ export function createRide(overrides: Partial<Ride> = {}): Ride {
     createdAt: NOW_MS - DAY_MS,
     matchedAt: null,
     arrivedAt: null,
+    boardingConfirmedAt: null,
+    wrongBoardingCodeCount: 0,
     startedAt: null,
     endedAt: null,
     cancelledBy: null,

@@ -12,7 +12,7 @@ import { describe, expect, test } from 'vitest';
 
 import { APPROVED_MEMBERS, COMMUNITY_ID, setUpRules, USER_KINDS } from './rules-environment';
 
-const TRUST = { riderId: 'rider', driverId: 'driver' };
+const TRUST = { riderId: 'rider', driverId: 'driver', isTrustedWithChildren: false };
 
 const { isAllowed, listAllowedUsers } = setUpRules({
   'rideSeries/series': { communityId: COMMUNITY_ID, riderId: 'rider' },
@@ -93,6 +93,11 @@ describe('trustedDrivers', () => {
   test.each([
     ["under another rider's id", 'admin_driver', TRUST],
     ['with an extra key', 'rider_driver', { ...TRUST, isAdmin: true }],
+    [
+      'with a non-boolean isTrustedWithChildren',
+      'rider_driver',
+      { ...TRUST, isTrustedWithChildren: 'no' },
+    ],
     ['in a stranger', 'rider_noMembership', { ...TRUST, driverId: 'noMembership' }],
   ])('refuses trust %s', async (_, id, data) => {
     const isWritten = await isAllowed('rider', (firestore) =>

@@ -22,6 +22,7 @@ const PERSONAL_VALUES = {
   previousSurname: 'Quillfeather',
   surname: 'Thistlewood',
   phone: '+491713920077',
+  passengerName: 'Peregrine',
   unit: 'Lodge 77Q',
   plate: 'NB ZQ 7788',
   carModel: 'Multipla',
@@ -38,6 +39,7 @@ const PERSONAL_VALUES = {
   commuteDestination: airport.address,
 };
 const NAME = `${PERSONAL_VALUES.firstName} ${PERSONAL_VALUES.surname}`;
+const PASSENGER = { name: PERSONAL_VALUES.passengerName, isChild: false, needsChildSeat: false };
 
 async function joinCommunity({ admin, user }) {
   const { firstName, previousSurname, unit, phone, documentText } = PERSONAL_VALUES;
@@ -97,16 +99,20 @@ async function offerOnSeries(backend, rider, driver, overrides) {
 }
 
 async function planRides({ backend, user, neighbour }) {
-  const ownRideId = await requestRide(backend, user, { note: NAME });
+  const ownRideId = await requestRide(backend, user, { note: NAME, passenger: PASSENGER });
   await neighbour.api.offers.offerRide({ rideId: ownRideId });
   await user.api.offers.offerRide({
     rideId: await requestRide(backend, neighbour, NEIGHBOUR_TRIP),
   });
-  await offerOnSeries(backend, user, neighbour, { note: NAME, weekdays: [2] });
+  await offerOnSeries(backend, user, neighbour, {
+    note: NAME,
+    passenger: PASSENGER,
+    weekdays: [2],
+  });
   await offerOnSeries(backend, neighbour, user, { ...NEIGHBOUR_TRIP, weekdays: [3] });
   await backend.database
     .doc(`trustedDrivers/${user.id}_${neighbour.id}`)
-    .set({ riderId: user.id, driverId: neighbour.id });
+    .set({ riderId: user.id, driverId: neighbour.id, isTrustedWithChildren: true });
 }
 
 /** Creates a member with data in every collection. A new feature adds its step here. */
@@ -121,7 +127,7 @@ export async function createFullAccount() {
 
   await joinCommunity(scenario);
   await completeProfile(scenario);
-  const polyline = await shareRide(backend, user, neighbour, { note: NAME });
+  const polyline = await shareRide(backend, user, neighbour, { note: NAME, passenger: PASSENGER });
   // A pending direct payment holds a copy of the driver's bank details.
   backend.payments.mode = 'direct';
   await shareRide(backend, neighbour, user, NEIGHBOUR_TRIP);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createDefaultPricing } from '@liftgate/domain/fare';
 import { createMemberSearchFields } from '@liftgate/domain/member-search';
+import { createDefaultSafetySettings } from '@liftgate/domain/safety-settings';
 
 import { SAMPLE_WAYPOINTS } from '../../dev/fakes/server/sample-waypoints';
 import { TEST_CARDS } from '../../dev/fakes/server/test-cards';
@@ -31,6 +32,7 @@ export async function createCommunity(backend, overrides = {}) {
     rulesText: 'Be on time.',
     pricing: createDefaultPricing('EUR'),
     maxAdvanceDays: 30,
+    safety: createDefaultSafetySettings('DE'),
     memberCount: 0,
     createdBy: 'founder',
     createdAt: backend.clock.getTime(),

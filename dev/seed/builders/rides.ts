@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { Ride } from '@liftgate/domain/documents/ride';
 import type { Waypoint } from '@liftgate/domain/geography';
+import type { Passenger } from '@liftgate/domain/passenger';
 import type { RideStatus } from '@liftgate/domain/ride-status';
 import { type EpochMs, HOUR_MS, MINUTE_MS } from '@liftgate/domain/time';
+import { requireData } from '@liftgate/functions/src/database/read-documents';
 import { runJobs } from '@liftgate/functions/src/jobs/run-jobs';
 
 import { SAMPLE_WAYPOINTS } from '../../fakes/server/sample-waypoints';
@@ -21,6 +23,7 @@ export interface RideOptions {
   destination?: Waypoint;
   seats?: number;
   note?: string;
+  passenger?: Passenger;
   /** Defaults to now. A trip can start at most 30 minutes before it. */
   scheduledAt?: EpochMs;
 }
@@ -31,9 +34,15 @@ export async function getRide(rideId: string): Promise<Ride> {
   return ride;
 }
 
+/** The code that the passenger would tell the driver. */
+export async function getBoardingCode(rideId: string): Promise<string> {
+  const reference = getDevServices().database.collection('boardingCodes').doc(rideId);
+  return requireData(await reference.get()).code;
+}
+
 async function requestRide(options: RideOptions): Promise<string> {
   const { pickup = SAMPLE_WAYPOINTS.home, destination = SAMPLE_WAYPOINTS.school } = options;
-  const { rider, seats = 1, scheduledAt = null, note } = options;
+  const { rider, seats = 1, scheduledAt = null, note, passenger } = options;
   const trip = { pickup, destination, seats };
   const quote = await rider.api.rides.getQuote(trip);
   const { rideId } = await rider.api.rides.requestRide({
@@ -41,6 +50,7 @@ async function requestRide(options: RideOptions): Promise<string> {
     rideId: randomUUID(),
     scheduledAt,
     note,
+    passenger,
     expectedContributionMinor: quote.contributionMinor,
   });
   return rideId;
@@ -54,7 +64,7 @@ async function driveUntil(status: RideStatus, rideId: string, rider: Person, dri
   await driver.api.trips.startDriving({ rideId });
   if (status === 'driverArriving') return;
   await driver.api.trips.markArrived({ rideId });
-  await driver.api.trips.startTrip({ rideId });
+  await driver.api.trips.startTrip({ rideId, boardingCode: await getBoardingCode(rideId) });
   if (status === 'inProgress') return;
   await driver.api.trips.completeTrip({ rideId });
 }

@@ -4,7 +4,7 @@ import type { DeviceToken, Notification } from './notification';
 import type { DriverPreferences } from './commute';
 import type { PaymentAccount, RideTransaction, WalletTotals } from './payment';
 import type { Rating } from './rating';
-import type { Offer, OpenRequest, Ping, Ride, TrustedDriver } from './ride';
+import type { BoardingCode, Offer, OpenRequest, Ping, Ride, TrustedDriver } from './ride';
 import type { RideSeries, SeriesOffer } from './series';
 import type { KarmaEvent, User, UserDetails, Vehicle } from './user';
 
@@ -25,6 +25,7 @@ export interface DocumentsByCollection {
   seriesOffers: SeriesOffer;
   driverPreferences: DriverPreferences;
   trustedDrivers: TrustedDriver;
+  boardingCodes: BoardingCode;
   pings: Ping;
   paymentAccounts: PaymentAccount;
   transactions: RideTransaction;

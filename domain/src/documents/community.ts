@@ -2,6 +2,7 @@ import type { Pricing } from '../fare';
 import type { Waypoint } from '../geography';
 import type { IdentityDocumentSummary } from '../identity-document';
 import type { MemberSearchFields } from '../member-search';
+import type { SafetySettings } from '../safety-settings';
 import type { EpochMs } from '../time';
 
 /** `communities/{communityId}` */
@@ -15,6 +16,7 @@ export interface Community {
   rulesText: string;
   pricing: Pricing;
   maxAdvanceDays: number;
+  safety: SafetySettings;
   /** Counts the memberships with one of `VERIFIED_STATUSES`. */
   memberCount: number;
   createdBy: string;
@@ -72,6 +74,7 @@ export type AuditAction =
   | 'memberReinstated'
   | 'memberRenamed'
   | 'settingsChanged'
+  | 'safetySettingsChanged'
   | 'inviteCodeRotated';
 
 /** `auditEntries/{entryId}`: readable by admins only. */
@@ -89,4 +92,4 @@ export interface AuditEntry {
 }
 
 export type CommunitySettingName =
-  'rulesText' | 'maxAdvanceDays' | Exclude<keyof Pricing, 'currency'>;
+  'rulesText' | 'maxAdvanceDays' | Exclude<keyof Pricing, 'currency'> | keyof SafetySettings;

@@ -1,5 +1,6 @@
 import type { Quote } from '../fare';
 import type { Coordinates, Waypoint } from '../geography';
+import type { Passenger } from '../passenger';
 import type { RideStatus } from '../ride-status';
 import type { EpochMs, LocalDate } from '../time';
 import type { Vehicle } from './user';
@@ -50,6 +51,8 @@ export interface Ride extends PricedTrip {
   timeZone: string;
   /** From the rider, for the matched driver only. */
   note: string;
+  /** `null` when the rider travels. */
+  passenger: Passenger | null;
   status: RideStatus;
   pendingOfferCount: number;
   /** Copied on matching. */
@@ -59,6 +62,9 @@ export interface Ride extends PricedTrip {
   createdAt: EpochMs;
   matchedAt: EpochMs | null;
   arrivedAt: EpochMs | null;
+  /** When the rider confirmed the pickup from their own phone, in place of the boarding code. */
+  boardingConfirmedAt: EpochMs | null;
+  wrongBoardingCodeCount: number;
   startedAt: EpochMs | null;
   endedAt: EpochMs | null;
   /** `null` when the server cancelled the ride. */
@@ -75,7 +81,7 @@ export interface Ride extends PricedTrip {
   unmatchedWarningAt: EpochMs | null;
   /** When the driver is reminded to complete the trip. */
   completionReminderAt: EpochMs | null;
-  /** When the phone numbers and the last ping are deleted. */
+  /** When the phone numbers, the boarding code and the last ping are deleted. */
   contactExpiresAt: EpochMs | null;
 }
 
@@ -89,6 +95,8 @@ export interface OpenRequest {
   pickup: Waypoint;
   destination: Waypoint;
   seats: number;
+  isForChild: boolean;
+  needsChildSeat: boolean;
   scheduledAt: EpochMs;
   distanceKm: number;
   durationMin: number;
@@ -121,10 +129,22 @@ export function getOfferId(rideId: string, driverId: string): string {
 export interface TrustedDriver {
   riderId: string;
   driverId: string;
+  /** Without this, the driver's offers on a child's ride wait for the rider. */
+  isTrustedWithChildren: boolean;
 }
 
 export function getTrustedDriverId(riderId: string, driverId: string): string {
   return `${riderId}_${driverId}`;
+}
+
+/** `boardingCodes/{rideId}`: written on matching, and readable by the rider only. */
+export interface BoardingCode {
+  rideId: string;
+  communityId: string;
+  riderId: string;
+  code: string;
+  /** A wrong code that is sent again, as after a timeout, uses no further attempt. */
+  wrongCodes: string[];
 }
 
 /** `pings/{rideId}`: the driver's newest position. */

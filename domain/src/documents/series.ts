@@ -1,4 +1,5 @@
 import type { Waypoint } from '../geography';
+import type { Passenger } from '../passenger';
 import type { Recurrence } from '../recurrence';
 import type { EpochMs, LocalDate } from '../time';
 import type { Offer } from './ride';
@@ -25,6 +26,7 @@ export interface RideSeries extends SeriesSchedule {
   pickup: Waypoint;
   destination: Waypoint;
   note: string;
+  passenger: Passenger | null;
   timeZone: string;
   /** The date of the first occurrence. */
   startDate: LocalDate;

@@ -13,5 +13,8 @@ export const RIDE_ERROR_CODES = {
   rideStatusChanged: 'CONFLICT',
   tooEarlyToStart: 'PRECONDITION_FAILED',
   anotherTripUnderWay: 'CONFLICT',
+  boardingCodeRequired: 'PRECONDITION_FAILED',
+  boardingCodeWrong: 'BAD_REQUEST',
+  boardingCodeLocked: 'PRECONDITION_FAILED',
   cancellationFeeChanged: 'CONFLICT',
 } as const;

@@ -2,6 +2,7 @@ import { AdminScreen } from '../screens/admin/admin-screen';
 import { CommunityCreatedScreen } from '../screens/admin/community-created-screen';
 import { CommunitySettingsScreen } from '../screens/admin/community-settings-screen';
 import { ManageMemberScreen } from '../screens/admin/manage-member-screen';
+import { SafetySettingsScreen } from '../screens/admin/safety-settings-screen';
 import { documentScreens } from './onboarding-routes';
 import type { ScreenDefinition } from './types';
 
@@ -9,6 +10,7 @@ export type AdminParams = {
   Admin: { tab?: string } | undefined;
   CommunityCreated: undefined;
   CommunitySettings: undefined;
+  SafetySettings: undefined;
   ManageMember: { userId: string };
 };
 
@@ -21,6 +23,7 @@ export const adminScreens: ScreenDefinition[] = [
     options: { animation: 'slide_from_bottom' },
   },
   { name: 'CommunitySettings', getComponent: () => CommunitySettingsScreen },
+  { name: 'SafetySettings', getComponent: () => SafetySettingsScreen, path: 'admin/safety' },
   { name: 'ManageMember', getComponent: () => ManageMemberScreen },
   ...documentScreens,
 ];

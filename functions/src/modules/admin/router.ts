@@ -6,6 +6,7 @@ import {
   rejectionSchema,
   suspensionSchema,
 } from '@liftgate/domain/community-inputs';
+import { safetyInputSchema } from '@liftgate/domain/safety-settings';
 
 import { adminProcedure, createRouter } from '../../api/trpc';
 import { changeRole } from './change-role';
@@ -13,6 +14,7 @@ import { decideApplication } from './decide-application';
 import { reinstateMember } from './reinstate-member';
 import { rotateInviteCode } from './rotate-invite-code';
 import { suspendMember } from './suspend-member';
+import { updateSafetySettings } from './update-safety-settings';
 import { updateSettings } from './update-settings';
 
 export const adminRouter = createRouter({
@@ -41,6 +43,9 @@ export const adminRouter = createRouter({
   updateSettings: adminProcedure
     .input(communitySettingsSchema.partial())
     .mutation(({ ctx, input }) => updateSettings(ctx, input)),
+  updateSafetySettings: adminProcedure
+    .input(safetyInputSchema.partial())
+    .mutation(({ ctx, input }) => updateSafetySettings(ctx, input)),
   rotateInviteCode: adminProcedure
     .input(inviteCodeRotationSchema)
     .mutation(({ ctx, input }) => rotateInviteCode(ctx, input.currentCode)),

@@ -5,6 +5,7 @@ import {
   type Membership,
 } from '@liftgate/domain/documents/community';
 import { createDefaultPricing } from '@liftgate/domain/fare';
+import { createDefaultSafetySettings } from '@liftgate/domain/safety-settings';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { ApiError } from '../../api/api-error';
@@ -41,6 +42,7 @@ function buildCommunity(
     rulesText,
     pricing: createDefaultPricing(currency),
     maxAdvanceDays: MAX_ADVANCE_DAYS,
+    safety: createDefaultSafetySettings(countryCode),
     memberCount: 1,
     createdBy: userId,
     createdAt: services.clock.getTime(),

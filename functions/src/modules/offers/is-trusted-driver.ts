@@ -1,6 +1,7 @@
 import { getTrustedDriverId, type Ride } from '@liftgate/domain/documents/ride';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { readDocument } from '../../database/read-documents';
 import type { Services } from '../../services/services';
 
 export async function isTrustedDriver(
@@ -10,5 +11,7 @@ export async function isTrustedDriver(
   driverId: string,
 ): Promise<boolean> {
   const id = getTrustedDriverId(ride.riderId, driverId);
-  return (await transaction.get(database.collection('trustedDrivers').doc(id))).exists;
+  const trust = await readDocument(transaction, database.collection('trustedDrivers').doc(id));
+  if (!trust) return false;
+  return ride.passenger?.isChild ? trust.isTrustedWithChildren : true;
 }

@@ -4,6 +4,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Services } from '../../services/services';
 import { writeRideStatus } from '../rides/write-ride-status';
+import { writeBoardingCode } from '../trips/boarding-code';
 import type { Pairing } from './check-pairing';
 import { declineOffers, readPendingOffers } from './pending-offers';
 
@@ -25,6 +26,7 @@ export async function writeMatch(
     ...offer,
     status: 'accepted',
   });
+  writeBoardingCode(transaction, services, ride);
   writeRideStatus(transaction, services, ride, {
     status: 'matched',
     driverId,

@@ -65,6 +65,7 @@ export async function requestRide(
       scheduledAt,
       timeZone: community.timeZone,
       note: input.note,
+      passenger: input.passenger,
     });
   });
   return { rideId };

@@ -1,6 +1,7 @@
 import { getNextUnmatchedWarningTime } from '@liftgate/domain/unmatched-warning';
 
 import type { Services } from '../../services/services';
+import { notifyRiderOfTrip } from '../trips/notify-rider-of-trip';
 import { processDueRides } from './process-due-rides';
 import { writeRideNotification } from './write-ride-notification';
 
@@ -24,6 +25,7 @@ export function remindDriversToComplete(services: Services): Promise<void> {
         actorId: ride.riderId,
       });
     }
+    notifyRiderOfTrip(transaction, services, ride, 'overdue');
     return {};
   });
 }
@@ -31,6 +33,7 @@ export function remindDriversToComplete(services: Services): Promise<void> {
 export function deleteExpiredContactData(services: Services): Promise<void> {
   return processDueRides(services, 'contactExpiresAt', (transaction, ride) => {
     transaction.delete(services.database.collection('pings').doc(ride.id));
+    transaction.delete(services.database.collection('boardingCodes').doc(ride.id));
     return { phones: null };
   });
 }

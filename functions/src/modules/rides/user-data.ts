@@ -38,6 +38,7 @@ async function eraseRide(services: Services, ride: Ride, userId: string): Promis
       destination: waypoint,
       polyline: '',
       note: '',
+      passenger: null,
       phones: null,
     });
   } else {
@@ -58,6 +59,7 @@ export const rideUserData = {
       }
     },
   },
+  boardingCodes: createOwnedDocumentsPolicy('boardingCodes', 'riderId'),
   // Erased with its ride.
   pings: { ...createOwnedDocumentsPolicy('pings', 'driverId'), eraseData: null },
   // A copy of an open ride, deleted when that ride is cancelled.

@@ -18,6 +18,7 @@ export type NewRide = PricedTrip &
     | 'scheduledAt'
     | 'timeZone'
     | 'note'
+    | 'passenger'
   >;
 
 function toPublicWaypoint(waypoint: RideWaypoint): Waypoint {
@@ -34,6 +35,8 @@ export function toOpenRequest(ride: NewRide): OpenRequest {
     pickup: toPublicWaypoint(ride.pickup),
     destination: toPublicWaypoint(ride.destination),
     seats: ride.seats,
+    isForChild: ride.passenger?.isChild ?? false,
+    needsChildSeat: ride.passenger?.needsChildSeat ?? false,
     scheduledAt: ride.scheduledAt,
     distanceKm: ride.distanceKm,
     durationMin: ride.durationMin,
@@ -66,6 +69,8 @@ export function writeOpenRide(
     createdAt: now,
     matchedAt: null,
     arrivedAt: null,
+    boardingConfirmedAt: null,
+    wrongBoardingCodeCount: 0,
     startedAt: null,
     endedAt: null,
     cancelledBy: null,

@@ -72,6 +72,7 @@ export async function createSeries(
       pickup: input.pickup,
       destination: input.destination,
       note: input.note,
+      passenger: input.passenger,
       active: true,
       isOnHold: false,
       shouldCancelMatchedRides: false,

@@ -69,6 +69,7 @@ export function generateOccurrence(
         scheduledAt: scheduledAt.getTime(),
         timeZone: series.timeZone,
         note: series.note,
+        passenger: series.passenger,
       },
       { shouldAlertDrivers: localDate === series.startDate },
     );

@@ -1,5 +1,4 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
-import { getOtherPartyId } from '@liftgate/domain/ride-rules';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { ApiError } from '../../api/api-error';
@@ -12,6 +11,7 @@ import { createRideTransaction } from '../payments/create-ride-transaction';
 import { readOwnRide } from '../rides/read-rides';
 import { writeRideNotification } from '../rides/write-ride-notification';
 import { writeRideStatus } from '../rides/write-ride-status';
+import { notifyRiderOfTrip } from './notify-rider-of-trip';
 
 /** `completedBy` is `null` when the trip's deadline completes it. Reads, then writes. */
 export async function writeCompletion(
@@ -34,13 +34,14 @@ export async function writeCompletion(
     transaction.update(services.database.collection('users').doc(userId), {
       rideCount: FieldValue.increment(1),
     });
-    if (userId !== completedBy) {
-      writeRideNotification(transaction, services, ride, {
-        userId,
-        type: 'tripCompleted',
-        actorId: getOtherPartyId(ride, userId),
-      });
-    }
+  }
+  notifyRiderOfTrip(transaction, services, ride, completedBy === null ? 'timedOut' : 'completed');
+  if (completedBy === null) {
+    writeRideNotification(transaction, services, ride, {
+      userId: ride.driverId,
+      type: 'tripCompleted',
+      actorId: ride.riderId,
+    });
   }
 }
 

@@ -1,10 +1,10 @@
 import type { MemberContext } from '../../api/trpc';
 import { readOwnRide } from '../rides/read-rides';
-import { writeRideNotification } from '../rides/write-ride-notification';
+import { notifyRiderOfTrip } from './notify-rider-of-trip';
 import { requireRideStatus } from './require-ride-status';
 
 export function markArrived(context: MemberContext, rideId: string): Promise<void> {
-  const { services, userId } = context;
+  const { services } = context;
 
   return services.database.runTransaction(async (transaction) => {
     const ride = await readOwnRide(transaction, context, rideId, 'driver');
@@ -13,10 +13,6 @@ export function markArrived(context: MemberContext, rideId: string): Promise<voi
     if (ride.arrivedAt !== null) return;
 
     transaction.update(services.database.collection('rides').doc(rideId), { arrivedAt: now });
-    writeRideNotification(transaction, services, ride, {
-      userId: ride.riderId,
-      type: 'driverArrived',
-      actorId: userId,
-    });
+    notifyRiderOfTrip(transaction, services, ride, 'arrived');
   });
 }

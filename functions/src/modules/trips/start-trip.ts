@@ -1,3 +1,4 @@
+import type { TripStartInput } from '@liftgate/domain/boarding';
 import { TRIP_REMINDER_DELAY_MS, TRIP_TIMEOUT_MS } from '@liftgate/domain/ride-rules';
 import { MINUTE_MS } from '@liftgate/domain/time';
 
@@ -6,18 +7,22 @@ import type { MemberContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { isActiveMember, requireActiveMember } from '../memberships/require-membership';
 import { readOwnRide } from '../rides/read-rides';
-import { writeRideNotification } from '../rides/write-ride-notification';
 import { writeRideStatus } from '../rides/write-ride-status';
+import { checkBoardingCode } from './boarding-code';
+import { notifyRiderOfTrip } from './notify-rider-of-trip';
 import { requireRideStatus } from './require-ride-status';
 
-export function startTrip(context: MemberContext, rideId: string): Promise<void> {
-  const { services, userId } = context;
+export async function startTrip(
+  context: MemberContext,
+  { rideId, boardingCode }: TripStartInput,
+): Promise<void> {
+  const { services } = context;
 
-  return services.database.runTransaction(async (transaction) => {
+  const refusal = await services.database.runTransaction(async (transaction) => {
     const ride = await readOwnRide(transaction, context, rideId, 'driver');
     const now = services.clock.getTime();
     requireRideStatus(ride, ['driverArriving', 'inProgress'], now);
-    if (ride.status === 'inProgress') return;
+    if (ride.status === 'inProgress') return null;
 
     // A suspension of either party cancels this ride in a later transaction.
     await requireActiveMember(transaction, services, context);
@@ -25,6 +30,9 @@ export function startTrip(context: MemberContext, rideId: string): Promise<void>
     if (!isActiveMember(await readDocument(transaction, riderReference), ride.communityId)) {
       throw new ApiError('rideStatusChanged', { status: 'cancelled' });
     }
+
+    const boardingRefusal = await checkBoardingCode(transaction, services, ride, boardingCode);
+    if (boardingRefusal) return boardingRefusal;
 
     const expectedEndAt = now + ride.durationMin * MINUTE_MS;
     writeRideStatus(transaction, services, ride, {
@@ -34,10 +42,9 @@ export function startTrip(context: MemberContext, rideId: string): Promise<void>
       completionReminderAt: expectedEndAt + TRIP_REMINDER_DELAY_MS,
       deadlineAt: expectedEndAt + TRIP_TIMEOUT_MS,
     });
-    writeRideNotification(transaction, services, ride, {
-      userId: ride.riderId,
-      type: 'tripStarted',
-      actorId: userId,
-    });
+    notifyRiderOfTrip(transaction, services, ride, 'started');
+    return null;
   });
+  // Thrown after the commit, because a rollback would give the attempt back.
+  if (refusal) throw new ApiError(refusal);
 }

@@ -25,6 +25,7 @@ const ICONS: Record<AuditAction, { name: IconName; tone: Tone }> = {
   memberReinstated: { name: 'play-outline', tone: 'primary' },
   memberRenamed: { name: 'create-outline', tone: 'warning' },
   settingsChanged: { name: 'options-outline', tone: 'info' },
+  safetySettingsChanged: { name: 'shield-checkmark-outline', tone: 'info' },
   inviteCodeRotated: { name: 'key-outline', tone: 'info' },
 };
 

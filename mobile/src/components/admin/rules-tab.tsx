@@ -5,6 +5,7 @@ import { useCommunity } from '../../contexts/session-context';
 import { FARE_CONSTANT_NAMES } from '../../hooks/admin/use-settings-form';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { RulesCard } from '../communities/rules-card';
+import { SafetySettingsSection } from '../safety/safety-settings-section';
 import { ListGroup, ValueRow } from '../shared/list-row';
 import { SectionHeading } from '../shared/section-heading';
 import { SampleFare } from './sample-fare';
@@ -35,6 +36,7 @@ export function RulesTab() {
         action={{ ...editAction, accessibilityLabel: t('rules.editRules') }}
       />
       <RulesCard rulesText={rulesText} />
+      <SafetySettingsSection />
       <SectionHeading
         title={t('rules.faresTitle')}
         action={{ ...editAction, accessibilityLabel: t('rules.editFares') }}

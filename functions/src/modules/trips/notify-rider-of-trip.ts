@@ -1,0 +1,33 @@
+import type { NotificationType } from '@liftgate/domain/documents/notification';
+import type { Ride } from '@liftgate/domain/documents/ride';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { Services } from '../../services/services';
+import { writeNotification } from '../notifications/write-notification';
+
+/** What the rider is told when they travel themselves, and when their passenger does. */
+const NOTIFICATION_TYPES = {
+  arrived: { own: 'driverArrived', passenger: 'passengerDriverArrived' },
+  started: { own: 'tripStarted', passenger: 'passengerPickedUp' },
+  overdue: { own: null, passenger: 'passengerTripOverdue' },
+  completed: { own: 'tripCompleted', passenger: 'passengerDroppedOff' },
+  // A deadline is no evidence that the passenger arrived.
+  timedOut: { own: 'tripCompleted', passenger: 'passengerTripTimedOut' },
+} satisfies Record<string, Record<'own' | 'passenger', NotificationType | null>>;
+
+export function notifyRiderOfTrip(
+  transaction: Transaction,
+  services: Services,
+  { id, riderId, driverId, scheduledAt, passenger }: Ride,
+  event: keyof typeof NOTIFICATION_TYPES,
+): void {
+  const type = NOTIFICATION_TYPES[event][passenger ? 'passenger' : 'own'];
+  if (type === null) return;
+  writeNotification(transaction, services, {
+    userId: riderId,
+    type,
+    rideId: id,
+    actorId: driverId,
+    params: { scheduledAt, ...(passenger && { passenger: passenger.name }) },
+  });
+}
