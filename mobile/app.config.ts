@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 const RUNTIME_VARIABLES = [
   'API_URL',
@@ -29,6 +30,9 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     ios: {
       bundleIdentifier: applicationId,
       associatedDomains: env.PASSKEY_DOMAIN ? [`webcredentials:${env.PASSKEY_DOMAIN}`] : undefined,
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
       config: { usesNonExemptEncryption: false },
     },
     android: {
@@ -42,6 +46,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       // expo-task-manager schedules a persisted job, which crashes without this permission.
       permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -97,4 +102,13 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
   };
 }
 
-export default createAppConfig('./assets');
+/**
+ * Expo applies two plugins unasked. expo-task-manager's adds the `fetch` background mode, and
+ * expo-dev-client's, found in the workspace's shared node_modules, adds local network access.
+ */
+export default withInfoPlist(createAppConfig('./assets'), (config) => {
+  config.modResults.UIBackgroundModes = ['location'];
+  delete config.modResults.NSBonjourServices;
+  delete config.modResults.NSLocalNetworkUsageDescription;
+  return config;
+});

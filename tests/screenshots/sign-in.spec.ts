@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../e2e/support/fixtures';
 import { waitForSignInCode } from '../e2e/support/inbox';
+import { restartOffline } from '../e2e/support/restart';
 import { getButton } from '../e2e/support/rides';
 import { capture } from './support/capture';
 
@@ -38,4 +39,16 @@ test('update required', async ({ openPhone }) => {
   await page.reload();
   await expect(page.getByText('Time to update Liftgate')).toBeVisible();
   await capture(page, 'update-required');
+});
+
+test('an offline start with nothing cached', async ({ community, openPhone }) => {
+  const page = await openPhone(community.admin);
+  await expect(getButton(page, 'Where to?')).toBeVisible();
+  await page.addInitScript(
+    (userId) => sessionStorage.removeItem(`user.${userId}.queryCache`),
+    community.admin.id,
+  );
+  await restartOffline(page);
+  await expect(getButton(page, 'Sign out')).toBeVisible();
+  await capture(page, 'session-offline');
 });

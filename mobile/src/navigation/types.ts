@@ -48,7 +48,7 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootPar
 export type ScreenDefinition = {
   [Name in RouteName]: {
     name: Name;
-    /** A function, so that the screen's modules are evaluated when it first opens. */
+    /** A function, so that inline requires can defer the screen's modules until it opens. */
     getComponent: () => ComponentType<ScreenProps<Name>>;
     /** The deep link after `liftgate://`, such as `rides/:rideId`. */
     path?: string;

@@ -5,6 +5,7 @@ import type { User } from '@liftgate/domain/documents/user';
 import { i18n } from '../locales/i18n';
 import { formatMoney } from './format-number';
 import { getFirstName } from './format-text';
+import { formatDayAndTime } from './format-time';
 
 const translateText = i18n.getFixedT(null, 'notificationTexts');
 
@@ -28,4 +29,15 @@ export function describeNotification(
     title: translateText(`${type}.title`, { replace }),
     body: message?.body ?? translateText(`${type}.body`, { replace }),
   };
+}
+
+/** Says which ride the notification is about. Null when it is about none. */
+export function describePickup(
+  { params }: Notification,
+  timeZone: string,
+  nowMs: number,
+): string | null {
+  if (typeof params.scheduledAt !== 'number') return null;
+  const time = formatDayAndTime(params.scheduledAt, timeZone, nowMs);
+  return i18n.t('pickup', { ns: 'notifications', time });
 }

@@ -50,6 +50,7 @@ export function MessageComposer({ rideId, otherPartyName, isUserDriving }: Messa
             isLabelHidden
             isRound
             multiline
+            numberOfLines={draft.text === '' ? 1 : undefined}
             value={draft.text}
             onChangeText={draft.setText}
             error={draft.isTooLong ? lengthError : undefined}

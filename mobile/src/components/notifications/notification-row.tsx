@@ -9,8 +9,12 @@ import { useLiveDocument } from '../../hooks/data/use-live-document';
 import { useMarkRead } from '../../hooks/notifications/use-mark-read';
 import { useMember } from '../../hooks/use-member';
 import { createThemedStyles } from '../../hooks/use-theme';
-import { describeNotification, getMessageId } from '../../utils/describe-notification';
-import { formatDayAndTime, formatTime } from '../../utils/format-time';
+import {
+  describeNotification,
+  describePickup,
+  getMessageId,
+} from '../../utils/describe-notification';
+import { formatTime } from '../../utils/format-time';
 import { getNotificationUrl } from '../../utils/notification-destination';
 import { IconTile } from '../shared/icon';
 import { Pressable } from '../shared/pressable';
@@ -44,12 +48,10 @@ export function NotificationRow({ notification, timeZone, nowMs }: NotificationR
   const actor = useMember(notification.actorId);
   const message = useLiveDocument('messages', getMessageId(notification)).data;
 
-  const { type, read: isRead, params } = notification;
+  const { type, read: isRead } = notification;
   const { title, body } = describeNotification(notification, actor, message);
   const time = formatTime(notification.at, timeZone);
-  const pickup =
-    typeof params.scheduledAt === 'number' &&
-    t('pickup', { time: formatDayAndTime(params.scheduledAt, timeZone, nowMs) });
+  const pickup = describePickup(notification, timeZone, nowMs);
 
   function openNotification() {
     if (!isRead) markRead(notification);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { radii, sizes, spacing } from '../../constants/theme';
@@ -14,10 +14,13 @@ import { Text } from '../shared/text';
 
 // The part of the artwork below the dark sky, where white text would not be legible.
 const LANDSCAPE_HEIGHT = 220;
+// Below this, the logo would push the main action off the screen.
+const SHORT_SCREEN_HEIGHT = 640;
 
 export function SignInFrame({ children }: { children: ReactNode }) {
   const { t } = useTranslation(['signIn', 'common']);
   const styles = useStyles();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const padding = useScreenPadding();
 
   return (
@@ -32,7 +35,7 @@ export function SignInFrame({ children }: { children: ReactNode }) {
       <View style={[styles.hero, { paddingTop: padding.top }]}>
         <Landscape scene="signIn" />
         <Stack align="center" gap="xs" style={styles.brand}>
-          <Logo />
+          {!isShortScreen && <Logo />}
           <Text role="heading" variant="display" color="onHeader" maxFontSizeMultiplier={1.2}>
             {t('common:appName')}
           </Text>

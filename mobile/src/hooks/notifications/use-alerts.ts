@@ -3,10 +3,14 @@ import { NOTIFICATION_RULES } from '@liftgate/domain/notification-rules';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useServices } from '../../contexts/services-context';
-import { useUserDetails, useUserId } from '../../contexts/session-context';
+import { useMembership, useUserDetails, useUserId } from '../../contexts/session-context';
 import { getVersionKey } from '../../services/push/watch-new-notifications';
 import { readDocument } from '../../services/read-document';
-import { describeNotification, getMessageId } from '../../utils/describe-notification';
+import {
+  describeNotification,
+  describePickup,
+  getMessageId,
+} from '../../utils/describe-notification';
 import { getNotificationUrl, isNotificationShownBy } from '../../utils/notification-destination';
 import { useIsOnline } from '../use-is-online';
 import { useVisibleRoute } from '../use-visible-route';
@@ -15,9 +19,10 @@ import { useUnreadNotifications } from './use-unread-notifications';
 
 /** Raises an alert for each new notification, except those that the open screen makes read. */
 export function useAlerts(): void {
-  const { push, store } = useServices();
+  const { clock, push, store } = useServices();
   const userId = useUserId();
   const { mutedAlertTopics } = useUserDetails();
+  const { timeZone } = useMembership().community;
   const unreadNotifications = useUnreadNotifications();
   const route = useVisibleRoute();
   const isOnline = useIsOnline();
@@ -33,8 +38,14 @@ export function useAlerts(): void {
       actorId ? readDocument(store, 'users', actorId) : null,
       messageId ? readDocument(store, 'messages', messageId) : null,
     ]);
-    const text = describeNotification(notification, actor, message);
-    await push.showAlert({ id, ...text, url: getNotificationUrl(notification) });
+    const { title, body } = describeNotification(notification, actor, message);
+    const pickup = message ? null : describePickup(notification, timeZone, clock.getNow());
+    await push.showAlert({
+      id,
+      title,
+      body: pickup ? `${body}\n${pickup}` : body,
+      url: getNotificationUrl(notification),
+    });
   });
 
   useEffect(() => {

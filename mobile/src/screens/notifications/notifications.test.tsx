@@ -102,6 +102,7 @@ describe('alerts', () => {
     await waitFor(() => expect(services.push.showAlert).toHaveBeenCalledTimes(1));
     expect(services.push.showAlert.mock.calls[0][0]).toMatchObject({
       title: 'Jonas has arrived',
+      body: expect.stringContaining('Pickup: Today, 07:40'),
       url: 'liftgate://rides/ride-1/tracking',
     });
     expect(services.push.setBadgeCount).toHaveBeenLastCalledWith(2);
