@@ -1,15 +1,16 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { Button, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { createFirestoreError } from '../../../tests/memory-store';
 import { renderScreen } from '../../../tests/render-screen';
 import { createRide, RIDER_ID } from '../../../tests/sample-documents';
+import { Button } from '../../components/shared/button';
 import { useLiveDocument } from './use-live-document';
 import { usePagedQuery } from './use-paged-query';
 
 function RideStatus() {
   const { data, error, refetch } = useLiveDocument('rides', 'ride-1');
-  if (error) return <Button title="Retry" onPress={refetch} />;
+  if (error) return <Button label="Retry" onPress={refetch} />;
   return <Text>{data === null ? 'unreadable' : (data?.status ?? 'loading')}</Text>;
 }
 
@@ -23,7 +24,7 @@ function RideIds() {
   return (
     <>
       <Text>{data?.map((ride) => ride.id).join('')}</Text>
-      {hasMore && <Button title="More" onPress={loadMore} />}
+      {hasMore && <Button label="More" onPress={loadMore} />}
     </>
   );
 }
