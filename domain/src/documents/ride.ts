@@ -39,7 +39,7 @@ export interface Ride extends PricedTrip {
   id: string;
   communityId: string;
   seriesId: string | null;
-  /** The series' days when this ride was generated. */
+  /** The series' days on this ride's date. */
   recurrence: { weekdays: number[]; endDate: LocalDate } | null;
   /** The cancelled ride that this request stands in for. */
   replacesRideId: string | null;

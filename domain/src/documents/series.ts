@@ -30,6 +30,7 @@ export interface RideSeries extends SeriesSchedule {
   timeZone: string;
   /** The date of the first occurrence. */
   startDate: LocalDate;
+  /** Inclusive. Ending the series early moves it to that day. */
   endDate: LocalDate;
   /** Ordered by `fromDate`. */
   changes: SeriesChange[];
@@ -46,6 +47,13 @@ export interface RideSeries extends SeriesSchedule {
 
 /** An `accepted` offer is an arrangement: its driver is matched with each ride on `weekdays`. */
 export type SeriesOfferStatus = Offer['status'] | 'ended' | 'termsChanged';
+
+/** The statuses in which either party can still act on an offer. */
+export const CURRENT_SERIES_OFFER_STATUSES: SeriesOfferStatus[] = [
+  'pending',
+  'accepted',
+  'termsChanged',
+];
 
 /**
  * `seriesOffers/{seriesId}_{driverId}`. The agreed terms are `timeOfDay` and the price, distance

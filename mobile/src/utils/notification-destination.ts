@@ -11,7 +11,8 @@ interface Destination {
   params?: Record<string, unknown>;
 }
 
-function getDestination({ type, rideId, params: { seriesId } }: Notification): Destination {
+function getDestination({ type, rideId, params }: Notification): Destination {
+  const { seriesId, recipient } = params;
   const rideRoutes: Omit<Destination, 'path'> = {
     routeNames: ['RideDetail', 'LiveTracking'],
     params: { rideId },
@@ -31,7 +32,9 @@ function getDestination({ type, rideId, params: { seriesId } }: Notification): D
         params: { transactionId: rideId },
       };
     case 'series':
-      return { path: 'history', routeNames: ['SeriesDetail'], params: { seriesId } };
+      return recipient === 'driver'
+        ? { path: `series/${seriesId}/drive`, routeNames: ['DriveSeries'], params: { seriesId } }
+        : { path: `series/${seriesId}`, routeNames: ['SeriesDetail'], params: { seriesId } };
     case 'drive':
       return { path: 'drive', routeNames: ['Drive'] };
     case 'admin':

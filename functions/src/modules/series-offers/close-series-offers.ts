@@ -6,7 +6,7 @@ import type { Services } from '../../services/services';
 import { queryLiveSeriesOffers } from './read-series-offers';
 import { writeSeriesOffer, writeSeriesOfferNotification } from './write-series-offer';
 
-/** Ends an accepted offer, or declines or withdraws a pending one, on behalf of `closedBy`. */
+/** Ends an arrangement, or declines or withdraws a pending one, on behalf of `closedBy`. */
 export function writeSeriesOfferClosure(
   transaction: Transaction,
   services: Services,
@@ -14,7 +14,7 @@ export function writeSeriesOfferClosure(
   closedBy: string,
 ): void {
   const otherParty = closedBy === offer.riderId ? 'driver' : 'rider';
-  if (offer.status === 'accepted') {
+  if (offer.status !== 'pending') {
     writeSeriesOffer(transaction, services, offer, 'ended');
     writeSeriesOfferNotification(transaction, services, offer, otherParty, 'arrangementEnded');
   } else if (otherParty === 'driver') {
@@ -25,7 +25,7 @@ export function writeSeriesOfferClosure(
   }
 }
 
-/** Closes every pending and accepted offer of one series or one driver. */
+/** Closes every current offer of one series or one driver. */
 export function closeSeriesOffers(
   services: Services,
   field: 'seriesId' | 'driverId',

@@ -1,4 +1,5 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
+import { CURRENT_SERIES_OFFER_STATUSES } from '@liftgate/domain/documents/series';
 import type { SeriesOfferReference } from '@liftgate/domain/series-inputs';
 import { getLocalWeekday } from '@liftgate/domain/time';
 
@@ -22,13 +23,13 @@ export async function endSeriesOffer(
     ) {
       throw new ApiError('notFound', { collection: 'seriesOffers' });
     }
-    if (stored.status === 'pending' || stored.status === 'accepted') {
+    if (CURRENT_SERIES_OFFER_STATUSES.includes(stored.status)) {
       writeSeriesOfferClosure(transaction, services, stored, userId);
     }
     return stored;
   });
   // A retry finds the offer ended, and finishes the cancellations.
-  if (offer.status !== 'accepted' && offer.status !== 'ended') return;
+  if (!['accepted', 'termsChanged', 'ended'].includes(offer.status)) return;
 
   function isArrangedRide(ride: Ride): boolean {
     return (

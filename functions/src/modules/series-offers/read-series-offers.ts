@@ -1,4 +1,8 @@
-import { getSeriesOfferId, type SeriesOffer } from '@liftgate/domain/documents/series';
+import {
+  CURRENT_SERIES_OFFER_STATUSES,
+  getSeriesOfferId,
+  type SeriesOffer,
+} from '@liftgate/domain/documents/series';
 import type { SeriesOfferReference } from '@liftgate/domain/series-inputs';
 import type { Transaction } from 'firebase-admin/firestore';
 
@@ -22,10 +26,10 @@ export function queryLiveSeriesOffers(
   return database
     .collection('seriesOffers')
     .where(field, '==', value)
-    .where('status', 'in', ['pending', 'accepted']);
+    .where('status', 'in', CURRENT_SERIES_OFFER_STATUSES);
 }
 
-/** Returns other drivers' pending and accepted offers that share a weekday with `offer`. */
+/** Returns other drivers' current offers that share a weekday with `offer`. */
 export async function readOverlappingOffers(
   transaction: Transaction,
   services: Services,

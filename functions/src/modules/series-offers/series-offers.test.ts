@@ -163,6 +163,16 @@ test('agreeing again matches the rides at the new price', async () => {
   expect(await scenario.listDays('open')).toEqual([]);
 });
 
+test('an arrangement whose terms changed can be ended', async () => {
+  const { backend, driver, seriesId, advanceDays } = await createArrangedSeries();
+  backend.routing.distanceKm = 12;
+  await advanceDays(1);
+
+  await driver.api.seriesOffers.endSeriesOffer({ seriesId, driverId: driver.id });
+
+  expect(await backend.listDocuments('seriesOffers')).toMatchObject([{ status: 'ended' }]);
+});
+
 test('a change of time needs the driver to agree again', async () => {
   const { rider, seriesId, listDays } = await createArrangedSeries();
 

@@ -1,3 +1,6 @@
+import type { RideSeries } from '@liftgate/domain/documents/series';
+import { toLocalDate } from '@liftgate/domain/time';
+
 import type { MemberContext } from '../../api/trpc';
 import type { Services } from '../../services/services';
 import { queryActiveSeries, requireOwnSeries } from './read-series';
@@ -5,13 +8,20 @@ import { syncSeries } from './sync-series';
 
 async function deactivateSeries(
   services: Services,
-  seriesId: string,
+  { id: seriesId, endDate, timeZone }: RideSeries,
   shouldCancelMatchedRides: boolean,
 ): Promise<void> {
+  const now = services.clock.getTime();
+  const today = toLocalDate(now, timeZone);
   await services.database
     .collection('rideSeries')
     .doc(seriesId)
-    .update({ active: false, shouldCancelMatchedRides, nextSyncAt: services.clock.getTime() });
+    .update({
+      active: false,
+      endDate: today < endDate ? today : endDate,
+      shouldCancelMatchedRides,
+      nextSyncAt: now,
+    });
   await syncSeries(services, seriesId);
 }
 
@@ -21,10 +31,10 @@ export async function endSeries(
 ): Promise<void> {
   const snapshot = await context.services.database.collection('rideSeries').doc(seriesId).get();
   const series = requireOwnSeries(snapshot.data(), context);
-  if (series.active) await deactivateSeries(context.services, seriesId, shouldCancelMatchedRides);
+  if (series.active) await deactivateSeries(context.services, series, shouldCancelMatchedRides);
 }
 
 export async function endRiderSeries(services: Services, riderId: string): Promise<void> {
   const { docs } = await queryActiveSeries(services, riderId).get();
-  for (const { id } of docs) await deactivateSeries(services, id, true);
+  for (const snapshot of docs) await deactivateSeries(services, snapshot.data(), true);
 }

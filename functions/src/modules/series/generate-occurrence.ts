@@ -37,6 +37,20 @@ async function canGenerate(transaction: Transaction, services: Services, series:
   return Boolean(currentSeries?.active) && isActiveMember(rider, series.communityId);
 }
 
+/** A ride that outlasts a change of days takes the new days, which drivers see and offer for. */
+function writeRecurrence(
+  transaction: Transaction,
+  { database }: Services,
+  ride: Ride,
+  recurrence: NonNullable<Ride['recurrence']>,
+): void {
+  if (ride.recurrence?.weekdays.join() === recurrence.weekdays.join()) return;
+  transaction.update(database.collection('rides').doc(ride.id), { recurrence });
+  if (ride.status === 'open') {
+    transaction.update(database.collection('openRequests').doc(ride.id), { recurrence });
+  }
+}
+
 /**
  * Creates the ride for `occurrence` unless it exists, and returns that date's rides. The id comes
  * from the date, so a cancelled occurrence stays cancelled, unless a pause or change cancelled it.
@@ -48,11 +62,15 @@ export function generateOccurrence(
   { pricing }: Community,
 ): Promise<Ride[]> {
   const firstRideId = `${series.id}_${localDate}`;
+  const recurrence = { weekdays: listWeekdays(schedule), endDate: series.endDate };
 
   return services.database.runTransaction(async (transaction) => {
     const rides = await readRideChain(transaction, services, firstRideId);
     const previousRide = rides.at(-1);
-    if (previousRide && previousRide.cancellationReason !== 'seriesChanged') return rides;
+    if (previousRide && previousRide.cancellationReason !== 'seriesChanged') {
+      writeRecurrence(transaction, services, previousRide, recurrence);
+      return rides;
+    }
     if (!(await canGenerate(transaction, services, series))) return rides;
 
     const ride = writeOpenRide(
@@ -63,7 +81,7 @@ export function generateOccurrence(
         id: previousRide ? getReplacementRideId(previousRide.id) : firstRideId,
         communityId: series.communityId,
         seriesId: series.id,
-        recurrence: { weekdays: listWeekdays(schedule), endDate: series.endDate },
+        recurrence,
         replacesRideId: previousRide?.id ?? null,
         riderId: series.riderId,
         scheduledAt: scheduledAt.getTime(),

@@ -82,6 +82,14 @@ describe('generation', () => {
     ]);
   });
 
+  test('a series that is ended early has that day as its end date', async () => {
+    const { backend, rider, seriesId } = await createSeriesScenario();
+
+    await rider.api.series.endSeries({ seriesId, shouldCancelMatchedRides: false });
+
+    expect(await backend.listDocuments('rideSeries')).toMatchObject([{ endDate: '2027-02-01' }]);
+  });
+
   test('a rider who cannot pay gets no new rides, and is told once', async () => {
     const { backend, rider, listDays, advanceDays } = await createSeriesScenario({ weekdays: [1] });
     await backend.database.doc(`paymentAccounts/${rider.id}`).delete();
@@ -210,6 +218,15 @@ describe('changing', () => {
     await rider.api.series.changeSeries({ ...change, seriesId, weekdays: [4, 6] });
 
     expect([await listDays('open'), await listDays('matched')]).toEqual([[1, 2, 3, 6], [4]]);
+  });
+
+  test('the days updates the days that a remaining request shows', async () => {
+    const { backend, rider, seriesId, getRideId } = await createSeriesScenario();
+
+    await rider.api.series.changeSeries({ ...change, seriesId, weekdays: [4, 6] });
+
+    const requests = await backend.listDocuments('openRequests', { id: getRideId('2027-02-04') });
+    expect(requests).toMatchObject([{ recurrence: { weekdays: [4, 6] } }]);
   });
 
   test('from a past date is refused', async () => {

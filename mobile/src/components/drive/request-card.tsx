@@ -2,26 +2,27 @@ import type { OpenRequest } from '@liftgate/domain/documents/ride';
 import { useTranslation } from 'react-i18next';
 
 import { useCommunity } from '../../contexts/session-context';
-import { useOfferActions } from '../../hooks/drive/use-offer-actions';
 import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
-import { useMemberName } from '../../hooks/use-member-name';
 import { formatDistance, formatDuration, formatMoney } from '../../utils/format-number';
+import { formatWeekdays } from '../../utils/format-schedule';
 import { joinDetails } from '../../utils/format-text';
 import { formatTime } from '../../utils/format-time';
 import { MemberRow } from '../rides/member-row';
-import { Button } from '../shared/button';
 import { Card, Divider } from '../shared/card';
 import { DetailLine } from '../shared/detail-line';
 import { RouteEndpoints } from '../shared/route-endpoints';
 import { Row, Stack } from '../shared/stack';
 import { StatusBadge } from '../shared/status-badge';
 import { Text } from '../shared/text';
+import { OfferButton, SeriesOfferButton } from './offer-button';
 
 interface RequestCardProps {
   request: OpenRequest;
   /** The status of the user's offer, or `null` when they can make one. */
   offerStatus: 'pending' | 'declined' | 'withdrawn' | null;
   canOffer?: boolean;
+  /** An occurrence then stands for its whole series, and its button opens that. */
+  representsSeries?: boolean;
   /** The time of a drive of the user's that is too close to this one. */
   conflictTime?: number | null;
 }
@@ -30,26 +31,23 @@ export function RequestCard({
   request,
   offerStatus,
   canOffer = true,
+  representsSeries = false,
   conflictTime = null,
 }: RequestCardProps) {
-  const { t } = useTranslation(['drive', 'common', 'rides']);
+  const { t } = useTranslation(['drive', 'common']);
   const { timeZone } = useCommunity();
   const time = useRideTimeFormatter()(request.scheduledAt);
-  const name = useMemberName(request.riderId);
-  const { sendOffer, withdrawOffer, isPending } = useOfferActions(request.id, name);
   const isOffered = offerStatus === 'pending';
   const isClosed = offerStatus === 'declined' || offerStatus === 'withdrawn';
+  const seriesId = representsSeries ? request.seriesId : null;
 
-  const button = (
-    <Button
-      label={isOffered ? t('withdraw') : t('offer')}
-      accessibilityLabel={t(isOffered ? 'withdrawLabel' : 'offerLabel', { name, time })}
-      variant={isOffered ? 'secondary' : 'primary'}
-      size="small"
-      requiresNetwork
-      isDisabled={!isOffered && (!canOffer || conflictTime !== null)}
-      isLoading={isPending}
-      onPress={isOffered ? withdrawOffer : sendOffer}
+  const button = seriesId ? (
+    <SeriesOfferButton seriesId={seriesId} riderId={request.riderId} isOffered={isOffered} />
+  ) : (
+    <OfferButton
+      request={request}
+      isOffered={isOffered}
+      canOffer={canOffer && conflictTime === null}
     />
   );
 
@@ -73,7 +71,7 @@ export function RequestCard({
               formatDistance(request.distanceKm),
               formatDuration(request.durationMin),
               t('common:seats', { count: request.seats }),
-              request.seriesId && t('rides:summary.repeats'),
+              request.recurrence && formatWeekdays(request.recurrence.weekdays),
             )}
           </Text>
           {offerStatus && (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useUpcomingRides } from '../../hooks/rides/use-upcoming-rides';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { collapseSeries } from '../../utils/collapse-series';
 import { RideSummaryCard } from '../rides/ride-summary-card';
 import { EmptyState } from '../shared/empty-state';
 import { QueryState } from '../shared/query-state';
@@ -33,7 +34,7 @@ export function UpcomingRides() {
         empty={<NoUpcomingRides isCompact />}
       >
         {(upcomingRides) =>
-          upcomingRides
+          collapseSeries(upcomingRides)
             .slice(0, MAX_SHOWN_COUNT)
             .map((ride) => <RideSummaryCard key={ride.id} ride={ride} />)
         }

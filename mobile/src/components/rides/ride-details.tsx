@@ -2,6 +2,7 @@ import type { Ride } from '@liftgate/domain/documents/ride';
 import { useTranslation } from 'react-i18next';
 
 import { useUserId } from '../../contexts/session-context';
+import { SeriesLink } from '../series/series-link';
 import { Notice } from '../shared/notice';
 import { PaymentStatus } from '../wallet/payment-status';
 import { CancelRideButton } from './cancel-ride-button';
@@ -19,6 +20,9 @@ export function RideDetails({ ride }: { ride: Ride }) {
     <>
       <RideOverview ride={ride} isDriver={isDriver} />
       <PaymentStatus ride={ride} />
+      {ride.seriesId && (
+        <SeriesLink seriesId={ride.seriesId} recurrence={ride.recurrence} isDriver={isDriver} />
+      )}
       {isOpen ? <RideOffers ride={ride} /> : <RideParty ride={ride} isDriver={isDriver} />}
       {ride.note !== '' && (
         <Notice

@@ -26,11 +26,10 @@ export function getRideStatusLabel(ride: Ride): string {
   return i18n.t(`status.${isDriverWaiting ? 'arrived' : ride.status}`, { ns: 'rides' });
 }
 
+export function getRideStatusTone(ride: Ride): Tone {
+  return hasOffers(ride) ? 'warning' : STATUS_TONES[ride.status];
+}
+
 export function RideStatusBadge({ ride }: { ride: Ride }) {
-  return (
-    <StatusBadge
-      label={getRideStatusLabel(ride)}
-      tone={hasOffers(ride) ? 'warning' : STATUS_TONES[ride.status]}
-    />
-  );
+  return <StatusBadge label={getRideStatusLabel(ride)} tone={getRideStatusTone(ride)} />;
 }

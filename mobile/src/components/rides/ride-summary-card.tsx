@@ -8,6 +8,7 @@ import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter'
 import { useMemberName } from '../../hooks/use-member-name';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { formatMoney } from '../../utils/format-number';
+import { formatWeekdays } from '../../utils/format-schedule';
 import { joinDetails } from '../../utils/format-text';
 import { PressableCard } from '../shared/card';
 import { DetailLine } from '../shared/detail-line';
@@ -28,12 +29,13 @@ export function RideSummaryCard({ ride }: { ride: Ride }) {
 
   const getAddress = ({ address }: Waypoint) =>
     !isDriver && address === home?.address ? t('summary.home') : address;
+  const partyIcon = isDriver ? 'car-outline' : 'person-outline';
   const time = formatRideTime(ride.scheduledAt);
   const pickup = getAddress(ride.pickup);
   const destination = getAddress(ride.destination);
   const details = joinDetails(
     name && t(isDriver ? 'summary.drivingRider' : 'summary.withDriver', { name }),
-    ride.seriesId && t('summary.repeats'),
+    ride.recurrence && formatWeekdays(ride.recurrence.weekdays),
     t('common:seats', { count: ride.seats }),
     formatMoney(ride.contributionMinor, ride.currency),
   );
@@ -55,7 +57,7 @@ export function RideSummaryCard({ ride }: { ride: Ride }) {
           <RideStatusBadge ride={ride} />
         </Row>
         <RouteEndpoints pickup={pickup} destination={destination} numberOfLines={1} />
-        <DetailLine icon={isDriver ? 'car-outline' : 'person-outline'} text={details} />
+        <DetailLine icon={ride.recurrence && !name ? 'repeat' : partyIcon} text={details} />
       </Stack>
     </PressableCard>
   );

@@ -1,16 +1,19 @@
 import type { OpenRequest } from '@liftgate/domain/documents/ride';
 import { getFreeSeatCount, MAX_RIDE_SEATS, REQUEST_EXPIRY_MS } from '@liftgate/domain/ride-rules';
-import { useEffect } from 'react';
 
 import { useCommunity, useUserId } from '../../contexts/session-context';
+import { collapseSeries } from '../../utils/collapse-series';
+import { useFilteredPages } from '../data/use-filtered-pages';
 import { useLiveDocument } from '../data/use-live-document';
 import { usePagedQuery } from '../data/use-paged-query';
 import { useNow } from '../use-now';
 
 const PAGE_SIZE = 30;
-const MIN_SHOWN_COUNT = 5;
 
-/** Neighbours' requests that fit the user's vehicle, or all of them until a vehicle is added. */
+/**
+ * Neighbours' requests that fit the user's vehicle, or all of them until a vehicle is added.
+ * A series appears once, as its earliest open date.
+ */
 export function useOpenRequests() {
   const userId = useUserId();
   const community = useCommunity();
@@ -30,12 +33,5 @@ export function useOpenRequests() {
     nowMs < request.scheduledAt + REQUEST_EXPIRY_MS;
   const requests = vehicle.isPending ? undefined : result.data?.filter(canDrive);
 
-  // A page that the filter empties cannot be scrolled to its end, so the next one loads unasked.
-  const needsNextPage =
-    result.hasMore && requests !== undefined && requests.length < MIN_SHOWN_COUNT;
-  useEffect(() => {
-    if (needsNextPage) result.loadMore();
-  });
-
-  return { ...result, data: requests };
+  return useFilteredPages(result, requests && collapseSeries(requests));
 }

@@ -3,6 +3,8 @@ import { ENDED_STATUSES } from '@liftgate/domain/ride-status';
 
 import { useCommunity, useUserId } from '../../contexts/session-context';
 import type { QuerySpec } from '../../services/document-store';
+import { isSuperseded } from '../../utils/is-superseded';
+import { useFilteredPages } from '../data/use-filtered-pages';
 import { usePagedQuery } from '../data/use-paged-query';
 
 const PAGE_SIZE = 20;
@@ -14,7 +16,7 @@ export interface RideFilters {
 
 export const NO_FILTERS: RideFilters = { role: null, range: null };
 
-export function usePastRides({ role, range }: RideFilters) {
+export function usePastRides({ role, range }: RideFilters, isEnabled: boolean) {
   const userId = useUserId();
   const where: QuerySpec<'rides'>['where'][number][] = [
     ['communityId', '==', useCommunity().id],
@@ -24,10 +26,18 @@ export function usePastRides({ role, range }: RideFilters) {
   if (role) where.push([`${role}Id`, '==', userId]);
   if (range) where.push(['scheduledAt', '>=', range.startMs], ['scheduledAt', '<', range.endMs]);
 
-  return usePagedQuery({
-    collection: 'rides',
-    where,
-    orderBy: [['scheduledAt', 'desc']],
-    limit: PAGE_SIZE,
-  });
+  const result = usePagedQuery(
+    isEnabled
+      ? {
+          collection: 'rides',
+          where,
+          orderBy: [['scheduledAt', 'desc']],
+          limit: PAGE_SIZE,
+        }
+      : null,
+  );
+  return useFilteredPages(
+    result,
+    result.data?.filter((ride) => !isSuperseded(ride)),
+  );
 }

@@ -1,8 +1,9 @@
 import type { Quote } from '@liftgate/domain/fare';
 import type { TripInput } from '@liftgate/domain/ride-inputs';
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '../../contexts/api-context';
+import { getErrorReason } from '../../utils/error-message';
 
 export type QuoteState =
   | { status: 'incomplete' | 'offline' }
@@ -24,4 +25,15 @@ export function useQuote(trip: TripInput | null): QuoteState {
     return { status: 'unavailable', error: query.error, retry: () => void query.refetch() };
   }
   return { status: 'loading', quote: query.data };
+}
+
+/** Returns an `onError` handler that loads the new quote when the server refuses the one shown. */
+export function useQuoteRefresh(): (error: unknown) => Promise<void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return async (error) => {
+    if (getErrorReason(error) === 'quoteChanged') {
+      await queryClient.invalidateQueries(api.rides.getQuote.queryFilter());
+    }
+  };
 }

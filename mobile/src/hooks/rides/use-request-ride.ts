@@ -1,21 +1,19 @@
 import { MAX_RIDE_NOTE_LENGTH } from '@liftgate/domain/ride-rules';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useApi } from '../../contexts/api-context';
 import { useServices } from '../../contexts/services-context';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { getErrorReason } from '../../utils/error-message';
 import { useSeriesPlan } from '../series/use-series-plan';
 import { useDiscardGuard } from '../use-discard-guard';
 import { usePaymentReadiness } from '../wallet/use-payment-readiness';
-import { useQuote } from './use-quote';
+import { useQuote, useQuoteRefresh } from './use-quote';
 import { useRideDraft, type RideDraft } from './use-ride-draft';
 
 /** The state of the Request ride form. */
 export function useRequestRide(initialDraft: RideDraft) {
   const api = useApi();
-  const queryClient = useQueryClient();
   const navigation = useAppNavigation();
   // One id for the life of the form, so that a retry after a timeout creates no second ride.
   const [requestId] = useState(useServices().createId);
@@ -27,13 +25,7 @@ export function useRequestRide(initialDraft: RideDraft) {
   const { allowLeaving } = useDiscardGuard(draft.note !== initialDraft.note);
   const [submittedDraft, setSubmittedDraft] = useState<RideDraft | null>(null);
 
-  async function refreshChangedQuote(error: unknown) {
-    if (getErrorReason(error) === 'quoteChanged') {
-      await queryClient.invalidateQueries(api.rides.getQuote.queryFilter());
-    }
-  }
-
-  const options = { onError: refreshChangedQuote, onSuccess: allowLeaving };
+  const options = { onError: useQuoteRefresh(), onSuccess: allowLeaving };
   const rideRequest = useMutation(api.rides.requestRide.mutationOptions(options));
   const seriesRequest = useMutation(api.series.createSeries.mutationOptions(options));
   const request = plan ? seriesRequest : rideRequest;

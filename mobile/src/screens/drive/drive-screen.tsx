@@ -1,4 +1,5 @@
 import type { Offer, OpenRequest } from '@liftgate/domain/documents/ride';
+import type { SeriesOffer } from '@liftgate/domain/documents/series';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,16 +7,19 @@ import { RequestCard } from '../../components/drive/request-card';
 import { SentOfferCard } from '../../components/drive/sent-offer-card';
 import { VehicleNotice } from '../../components/drive/vehicle-notice';
 import { NotificationBell } from '../../components/notifications/notification-bell';
+import { ArrangementCard } from '../../components/series/series-cards';
 import { EmptyState } from '../../components/shared/empty-state';
 import { HeaderListScreen } from '../../components/shared/header-screen';
 import { QueryState } from '../../components/shared/query-state';
 import { SegmentedControl } from '../../components/shared/segmented-control';
 import { CardSkeletons } from '../../components/shared/skeleton';
 import { PayoutAccountNotice } from '../../components/wallet/readiness-notices';
-import { useDriverOffers, useOfferedRideIds } from '../../hooks/drive/use-driver-offers';
+import { useDriverOffers, useHasPendingOffer } from '../../hooks/drive/use-driver-offers';
 import { useDriverReadiness } from '../../hooks/drive/use-driver-readiness';
 import { useOpenRequests } from '../../hooks/drive/use-open-requests';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+
+type DriveItem = OpenRequest | Offer | SeriesOffer;
 
 const TABS = ['requests', 'offers'] as const;
 
@@ -25,21 +29,23 @@ export function DriveScreen() {
   const [tab, setTab] = useState<(typeof TABS)[number]>('requests');
   const requests = useOpenRequests();
   const offers = useDriverOffers(tab === 'offers');
-  const offeredRideIds = useOfferedRideIds();
+  const hasPendingOffer = useHasPendingOffer();
   const { canOffer, findConflictTime } = useDriverReadiness();
 
   const list = tab === 'requests' ? requests : offers;
   const riderCount = new Set(requests.data?.map((request) => request.riderId)).size;
 
   // The keys stop a recycled row from inheriting another request's pending mutation.
-  function renderItem(item: OpenRequest | Offer) {
+  function renderItem(item: DriveItem) {
+    if ('weekdays' in item) return <ArrangementCard offer={item} />;
     if ('request' in item) return <SentOfferCard key={item.id} offer={item} />;
     return (
       <RequestCard
         key={item.id}
         request={item}
-        offerStatus={offeredRideIds.includes(item.id) ? 'pending' : null}
+        offerStatus={hasPendingOffer(item) ? 'pending' : null}
         canOffer={canOffer}
+        representsSeries
         conflictTime={findConflictTime(item)}
       />
     );
@@ -67,7 +73,7 @@ export function DriveScreen() {
     );
 
   return (
-    <HeaderListScreen<OpenRequest | Offer>
+    <HeaderListScreen<DriveItem>
       title={t('title')}
       subtitle={riderCount > 0 ? t('riderCount', { count: riderCount }) : t('subtitle')}
       headerRight={<NotificationBell />}

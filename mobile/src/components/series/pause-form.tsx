@@ -1,0 +1,59 @@
+import type { RideSeries } from '@liftgate/domain/documents/series';
+import { useTranslation } from 'react-i18next';
+
+import { usePauseForm } from '../../hooks/series/use-pause-form';
+import { formatShortDate } from '../../utils/format-schedule';
+import { Button } from '../shared/button';
+import { DateRow } from '../shared/date-time-rows';
+import { FormScreen } from '../shared/form-screen';
+import { ListGroup } from '../shared/list-row';
+import { ErrorNotice, Notice } from '../shared/notice';
+
+export function PauseForm({ series }: { series: RideSeries }) {
+  const { t } = useTranslation('series');
+  const { pause, resumeDate, ...form } = usePauseForm(series);
+
+  return (
+    <FormScreen
+      title={t('pause.title')}
+      footer={
+        <>
+          <ErrorNotice error={form.error} />
+          <Button
+            label={t('pause.submit')}
+            requiresNetwork
+            isLoading={form.isSubmitting}
+            onPress={form.submitPause}
+          />
+        </>
+      }
+    >
+      <ListGroup>
+        <DateRow
+          icon="pause-outline"
+          title={t('pause.firstDay')}
+          value={pause.startDate}
+          minimum={form.today}
+          maximum={series.endDate}
+          onChange={form.setStartDate}
+        />
+        <DateRow
+          icon="flag-outline"
+          title={t('pause.lastDay')}
+          value={pause.endDate}
+          minimum={pause.startDate}
+          maximum={series.endDate}
+          onChange={form.setEndDate}
+        />
+      </ListGroup>
+      <Notice
+        title={
+          resumeDate
+            ? t('pause.resumes', { date: formatShortDate(resumeDate) })
+            : t('pause.neverResumes')
+        }
+        message={t('pause.effect')}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,84 @@
+import type { RideSeries } from '@liftgate/domain/documents/series';
+import { SERIES_HORIZON_DAYS, SERIES_HORIZON_MS } from '@liftgate/domain/recurrence';
+import { listNextOccurrences } from '@liftgate/domain/series-schedule';
+import { useTranslation } from 'react-i18next';
+
+import { useNow } from '../../hooks/use-now';
+import { useToday } from '../../hooks/use-today';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { describeSeries, isSeriesEnded } from '../../utils/describe-series';
+import { formatShortDate } from '../../utils/format-schedule';
+import { Card } from '../shared/card';
+import { DetailLine } from '../shared/detail-line';
+import { FormScreen } from '../shared/form-screen';
+import { Notice } from '../shared/notice';
+import { RiderPaymentNotice } from '../wallet/readiness-notices';
+import { ComingRides } from './coming-rides';
+import { RegularDrivers } from './regular-drivers';
+import { SeriesActions } from './series-actions';
+import { SeriesPlans } from './series-plans';
+import { SeriesSummary } from './series-summary';
+
+export function SeriesDetails({ series }: { series: RideSeries }) {
+  const { t } = useTranslation('series');
+  const today = useToday();
+  return (
+    <FormScreen title={t('title')}>
+      <Card>
+        <SeriesSummary {...describeSeries(series, today)} />
+      </Card>
+      {isSeriesEnded(series, today) ? (
+        <EndedSeries series={series} />
+      ) : (
+        <ActiveSeries series={series} />
+      )}
+    </FormScreen>
+  );
+}
+
+function ActiveSeries({ series }: { series: RideSeries }) {
+  const { t } = useTranslation('series');
+  const [laterOccurrence] = listNextOccurrences(series, useNow() + SERIES_HORIZON_MS, 1);
+  const footnote = laterOccurrence && !series.isOnHold && (
+    <DetailLine
+      icon="information-circle-outline"
+      text={t('rides.horizon', {
+        dayCount: SERIES_HORIZON_DAYS,
+        date: formatShortDate(laterOccurrence.localDate),
+      })}
+    />
+  );
+
+  return (
+    <>
+      {series.isOnHold && (
+        <>
+          <Notice tone="neutral" title={t('onHold.title')} message={t('onHold.message')} />
+          <RiderPaymentNotice />
+        </>
+      )}
+      <SeriesPlans series={series} />
+      <RegularDrivers seriesId={series.id} />
+      <ComingRides seriesId={series.id} footnote={footnote} />
+      <SeriesActions seriesId={series.id} />
+    </>
+  );
+}
+
+function EndedSeries({ series }: { series: RideSeries }) {
+  const { t } = useTranslation('series');
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <Notice
+        tone="neutral"
+        message={t('ended.message')}
+        action={{
+          label: t('ended.action'),
+          onPress: () => navigation.navigate('RequestRide', { destination: series.destination }),
+        }}
+      />
+      <ComingRides seriesId={series.id} />
+    </>
+  );
+}
