@@ -22,7 +22,12 @@ async function createNotifiedMember(types = ['driverArrived']) {
     createMember(backend),
     createMember(backend, { name: 'Séan O’Neill' }),
   ]);
-  const params = { scheduledAt: START_TIME + 40 * MINUTE_MS, amountMinor: 615, currency: 'EUR' };
+  const params = {
+    scheduledAt: START_TIME + 40 * MINUTE_MS,
+    amountMinor: 615,
+    currency: 'EUR',
+    passenger: 'Ada',
+  };
   await backend.database.runTransaction(async (transaction) => {
     for (const type of types) {
       writeNotification(transaction, backend, {

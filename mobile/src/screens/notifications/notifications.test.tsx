@@ -33,7 +33,13 @@ const muteAlerts = (topic: string) => ({
 afterEach(() => act(async () => focusManager.setFocused(undefined)));
 
 describe('every notification type', () => {
-  const params = { amountMinor: 615, currency: 'EUR', detourMin: 3, seriesId: 'series-1' };
+  const params = {
+    amountMinor: 615,
+    currency: 'EUR',
+    passenger: 'Ada',
+    detourMin: 3,
+    seriesId: 'series-1',
+  };
   const notifications = Object.keys(NOTIFICATION_RULES).map((type) =>
     createNotification({ type, params }),
   );
