@@ -1,6 +1,8 @@
+import type { Passenger } from '@liftgate/domain/passenger';
 import { randomUUID } from 'node:crypto';
 
 import type { TripInput } from '@liftgate/domain/ride-inputs';
+import type { NewSeriesInput } from '@liftgate/domain/series-inputs';
 import { toLocalDate } from '@liftgate/domain/time';
 
 import { SAMPLE_WAYPOINTS } from '../../fakes/server/sample-waypoints';
@@ -15,14 +17,14 @@ const SERIES_LENGTH_DAYS = 90;
 async function createWeeklySeries(
   { api }: Person,
   trip: TripInput,
-  schedule: { weekdays: number[]; timeOfDay: string },
+  options: Pick<NewSeriesInput, 'weekdays' | 'timeOfDay'> & { passenger?: Passenger },
 ): Promise<string> {
   const seriesId = randomUUID();
   const getDate = (dayOffset: number) =>
     toLocalDate(getLocalTime(dayOffset, '12:00'), SAMPLE_TIME_ZONE);
   await api.series.createSeries({
     ...trip,
-    ...schedule,
+    ...options,
     seriesId,
     pattern: 'weekly',
     startDate: getDate(1),
@@ -51,7 +53,11 @@ export async function seedSeries({ maya, jonas, lena }: Residents): Promise<void
   const seriesId = await createWeeklySeries(
     maya,
     { pickup: school, destination: home, seats: 2 },
-    { weekdays, timeOfDay: '15:30' },
+    {
+      weekdays,
+      timeOfDay: '15:30',
+      passenger: { name: 'Ada', isChild: true, needsChildSeat: true },
+    },
   );
   const rides = getDevServices().database.collection('rides');
   const [occurrence] = (await rides.where('seriesId', '==', seriesId).limit(1).get()).docs;

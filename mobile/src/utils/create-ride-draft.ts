@@ -17,6 +17,7 @@ export function createRideDraft(
     seats: MIN_RIDE_SEATS,
     scheduledAt: scheduledAt ?? null,
     note: '',
+    passenger: null,
     ...NO_REPEAT,
   };
 }
@@ -30,6 +31,7 @@ export function copyRideToDraft(ride: Ride, nowMs: number): RideDraft {
     seats: ride.seats,
     scheduledAt: isTimeUsable ? ride.scheduledAt : null,
     note: ride.note,
+    passenger: ride.passenger,
     ...NO_REPEAT,
   };
 }

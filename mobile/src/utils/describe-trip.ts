@@ -8,6 +8,7 @@ import { i18n } from '../locales/i18n';
 import { formatDistance, formatDuration } from './format-number';
 import { joinDetails } from './format-text';
 import { formatTime } from './format-time';
+import { getPassengerWording } from './passenger-wording';
 
 const t = i18n.getFixedT(null, 'tracking');
 
@@ -38,10 +39,11 @@ function formatRemainder({ durationMin, distanceKm }: RouteProgress): string {
 
 function getRiderTitle({ ride, name, progress }: TripContext): string {
   const phase = getTripPhase(ride);
-  if (phase === 'atPickup') return t('rider.isHere', { name });
+  const wording = getPassengerWording(ride);
+  if (phase === 'atPickup') return t('rider.isHere', { ...wording, name });
 
   const isToPickup = phase === 'toPickup';
-  if (!progress) return isToPickup ? t('rider.onTheWay') : t('rider.onYourWay');
+  if (!progress) return isToPickup ? t('rider.onTheWay') : t('rider.onYourWay', wording);
   if (isArriving(progress)) return isToPickup ? t('rider.arriving') : t('rider.almostThere');
   const duration = formatDuration(progress.durationMin);
   return isToPickup ? t('rider.away', { duration }) : t('rider.toGo', { duration });
@@ -51,8 +53,9 @@ function getRiderSubtitle(trip: TripContext, { nowMs, timeZone }: LocalTime): st
   const { ride, name, ping, pingStatus, progress } = trip;
   const phase = getTripPhase(ride);
   const { address } = getNextStop(ride);
+  const wording = getPassengerWording(ride);
 
-  if (phase === 'atPickup') return t('rider.meetAt', { address });
+  if (phase === 'atPickup') return t('rider.meetAt', { ...wording, address });
   if (!ping) return t('rider.waitingForLocation', { name });
   if (pingStatus === 'stale') {
     return t('rider.lastSeenAt', { name, time: formatTime(ping.at, timeZone) });
@@ -61,8 +64,8 @@ function getRiderSubtitle(trip: TripContext, { nowMs, timeZone }: LocalTime): st
 
   const time = formatTime(nowMs + progress.durationMin * MINUTE_MS, timeZone);
   return phase === 'toPickup'
-    ? t('rider.reachesYouAt', { name, time })
-    : t('rider.arriveAt', { address, time });
+    ? t('rider.reachesYouAt', { ...wording, name, time })
+    : t('rider.arriveAt', { ...wording, address, time });
 }
 
 export function describeTripToRider(trip: TripContext, localTime: LocalTime): TripDescription {
@@ -98,7 +101,9 @@ export function summarizeTripToDriver(trip: TripContext): TripDescription {
   const phase = getTripPhase(ride);
   const pickupKey = phase === 'atPickup' ? 'bar.waitingFor' : 'bar.pickingUp';
   return {
-    title: t(phase === 'toDestination' ? 'bar.driving' : pickupKey, { name }),
+    title: t(phase === 'toDestination' ? 'bar.driving' : pickupKey, {
+      name: ride.passenger?.name ?? name,
+    }),
     subtitle:
       pingStatus === 'stale'
         ? t('bar.notSharing')

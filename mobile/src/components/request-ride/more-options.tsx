@@ -1,6 +1,7 @@
 import type { RideDraft } from '../../hooks/rides/use-ride-draft';
 import { Row } from '../shared/stack';
 import { NoteChip } from './note-chip';
+import { PassengerChip } from './passenger-chip';
 
 interface MoreOptionsProps {
   draft: RideDraft;
@@ -11,6 +12,7 @@ interface MoreOptionsProps {
 export function MoreOptions({ draft, onChange }: MoreOptionsProps) {
   return (
     <Row gap="sm" wrap>
+      <PassengerChip value={draft.passenger} onChange={(passenger) => onChange({ passenger })} />
       <NoteChip value={draft.note} onChange={(note) => onChange({ note })} />
     </Row>
   );

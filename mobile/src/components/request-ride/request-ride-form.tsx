@@ -49,7 +49,11 @@ export function RequestRideForm({ initialDraft }: { initialDraft: RideDraft }) {
           isRepeating={plan !== null}
           onChange={(scheduledAt) => updateDraft({ scheduledAt })}
         />
-        <SeatsRow value={draft.seats} onChange={(seats) => updateDraft({ seats })} />
+        <SeatsRow
+          value={draft.seats}
+          isForSomeoneElse={draft.passenger !== null}
+          onChange={(seats) => updateDraft({ seats })}
+        />
         <RepeatFields
           draft={draft}
           plan={plan}

@@ -4,13 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../shared/list-row';
 import { Stepper } from '../shared/stepper';
 
-export function SeatsRow(props: { value: number; onChange: (seats: number) => void }) {
-  const { t } = useTranslation('rides');
+interface SeatsRowProps {
+  value: number;
+  onChange: (seats: number) => void;
+  isForSomeoneElse?: boolean;
+}
+
+export function SeatsRow({ isForSomeoneElse = false, ...props }: SeatsRowProps) {
+  const { t } = useTranslation(['rides', 'safety']);
   return (
     <ListRow
       icon="people-outline"
       title={t('request.seats')}
-      subtitle={t('request.seatsHint')}
+      subtitle={isForSomeoneElse ? t('safety:passenger.seatsHint') : t('request.seatsHint')}
       trailing={
         <Stepper
           label={t('request.seatsQuantity')}

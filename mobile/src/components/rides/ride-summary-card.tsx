@@ -19,7 +19,7 @@ import { getRideStatusLabel, RideStatusBadge } from './ride-status-badge';
 
 /** One of the user's own rides, as rider or driver. It opens Ride detail. */
 export function RideSummaryCard({ ride }: { ride: Ride }) {
-  const { t } = useTranslation(['rides', 'common']);
+  const { t } = useTranslation(['rides', 'common', 'safety']);
   const navigation = useAppNavigation();
   const userId = useUserId();
   const { home } = useUserDetails();
@@ -34,6 +34,7 @@ export function RideSummaryCard({ ride }: { ride: Ride }) {
   const pickup = getAddress(ride.pickup);
   const destination = getAddress(ride.destination);
   const details = joinDetails(
+    ride.passenger && t('safety:passenger.chosen', { passenger: ride.passenger.name }),
     name && t(isDriver ? 'summary.drivingRider' : 'summary.withDriver', { name }),
     ride.recurrence && formatWeekdays(ride.recurrence.weekdays),
     t('common:seats', { count: ride.seats }),

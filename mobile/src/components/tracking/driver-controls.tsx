@@ -2,15 +2,19 @@ import type { Ride } from '@liftgate/domain/documents/ride';
 import { getEarliestDrivingTime, START_DRIVING_WINDOW_MS } from '@liftgate/domain/ride-rules';
 import { MINUTE_MS, SECOND_MS } from '@liftgate/domain/time';
 import type { TripPhase } from '@liftgate/domain/tracking';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCommunity } from '../../contexts/session-context';
+import { useBoardingStatus } from '../../hooks/safety/use-boarding-status';
 import { useAdvanceTrip } from '../../hooks/tracking/use-advance-trip';
 import { useOtherParty } from '../../hooks/tracking/use-other-party';
 import { useSharingConsent } from '../../hooks/tracking/use-sharing-consent';
 import { useNow } from '../../hooks/use-now';
 import { formatDuration } from '../../utils/format-number';
 import { formatTime } from '../../utils/format-time';
+import { BoardingCodeSheet } from '../safety/boarding-code-sheet';
+import { DriverBoardingNotice } from '../safety/driver-boarding-notice';
 import { Button } from '../shared/button';
 import { DetailLine } from '../shared/detail-line';
 import { Stack } from '../shared/stack';
@@ -26,13 +30,18 @@ export function DriverControls({ ride, phase }: { ride: Ride; phase: TripPhase }
   const { name } = useOtherParty(ride);
   const consent = useSharingConsent(ride.id, name);
   const advanceTrip = useAdvanceTrip(ride, consent.enableSharing);
+  const boardingStatus = useBoardingStatus(ride);
+  const [isEnteringCode, setIsEnteringCode] = useState(false);
 
   const isScheduled = phase === 'scheduled';
   const earliestTimeMs = getEarliestDrivingTime(ride);
   const isTooEarly = isScheduled && nowMs < earliestTimeMs;
+  const needsCode = phase === 'atPickup' && boardingStatus === 'codeRequired';
+  const isLocked = phase === 'atPickup' && boardingStatus === 'locked';
 
   return (
     <>
+      <DriverBoardingNotice status={boardingStatus} riderName={name} />
       {isTooEarly && !consent.blocker ? (
         <Stack align="center">
           <DetailLine
@@ -50,9 +59,14 @@ export function DriverControls({ ride, phase }: { ride: Ride; phase: TripPhase }
         label={t(`driver.actions.${phase}`)}
         size="large"
         requiresNetwork
-        isDisabled={isTooEarly || (isScheduled && consent.blocker !== null)}
+        isDisabled={isTooEarly || isLocked || (isScheduled && consent.blocker !== null)}
         isLoading={advanceTrip.isPending}
-        onPress={() => advanceTrip.mutate(phase)}
+        onPress={() => (needsCode ? setIsEnteringCode(true) : advanceTrip.mutate(phase))}
+      />
+      <BoardingCodeSheet
+        ride={ride}
+        isVisible={needsCode && isEnteringCode}
+        onDismiss={() => setIsEnteringCode(false)}
       />
     </>
   );

@@ -12,8 +12,10 @@ import { formatMoney } from '../../utils/format-number';
 import { CancelRideButton } from '../rides/cancel-ride-button';
 import { MemberRow } from '../rides/member-row';
 import { RideProgress } from '../rides/ride-progress';
+import { PassengerRow } from '../safety/passenger-row';
 import { Card } from '../shared/card';
 import { IconButton } from '../shared/icon-button';
+import { ListGroup } from '../shared/list-row';
 import { Notice } from '../shared/notice';
 import { Row } from '../shared/stack';
 import { StatusBadge } from '../shared/status-badge';
@@ -63,6 +65,11 @@ export function DriverSheet({ ride, phase }: { ride: Ride; phase: TripPhase }) {
         />
       )}
       <RideProgress status={ride.status} />
+      {ride.passenger && (
+        <ListGroup>
+          <PassengerRow passenger={ride.passenger} isAwaitingPickup={phase !== 'toDestination'} />
+        </ListGroup>
+      )}
       <Card>
         <MemberRow
           userId={ride.riderId}

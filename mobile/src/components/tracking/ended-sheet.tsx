@@ -1,4 +1,5 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
+import { isDropOffConfirmed } from '@liftgate/domain/tracking';
 import { useTranslation } from 'react-i18next';
 
 import { useCommunity, useUserId } from '../../contexts/session-context';
@@ -6,6 +7,7 @@ import { useCanRate } from '../../hooks/ratings/use-can-rate';
 import { useOtherParty } from '../../hooks/tracking/use-other-party';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { formatTime } from '../../utils/format-time';
+import { getPassengerWording } from '../../utils/passenger-wording';
 import { Button, type ButtonProps } from '../shared/button';
 import { Stack } from '../shared/stack';
 import { PaymentStatus } from '../wallet/payment-status';
@@ -34,8 +36,15 @@ export function EndedSheet({ ride }: { ride: Ride }) {
       return { title: t('ended.expired'), subtitle: t('ended.expiredMessage') };
     if (status === 'cancelled')
       return { title: t('ended.cancelled'), subtitle: describeCancellation() };
+    const wording = getPassengerWording(ride);
+    if (ride.passenger && !isUserDriving && !isDropOffConfirmed(ride)) {
+      return {
+        title: t('ended.unconfirmed'),
+        subtitle: t('ended.unconfirmedMessage', { passenger: ride.passenger.name }),
+      };
+    }
     return {
-      title: isUserDriving ? t('ended.driverCompleted') : t('ended.riderCompleted'),
+      title: isUserDriving ? t('ended.driverCompleted') : t('ended.riderCompleted', wording),
       subtitle: t('ended.completedAt', {
         time: formatTime(ride.endedAt ?? ride.scheduledAt, timeZone),
       }),

@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
 import { useOtherParty } from '../../hooks/tracking/use-other-party';
 import { formatVehicle } from '../../utils/format-vehicle';
+import { getPassengerWording } from '../../utils/passenger-wording';
 import { CancelRideButton } from '../rides/cancel-ride-button';
 import { ContactButtons } from '../rides/contact-buttons';
 import { LicencePlate } from '../rides/licence-plate';
 import { MemberRow } from '../rides/member-row';
 import { RideProgress } from '../rides/ride-progress';
+import { RiderBoarding } from '../safety/rider-boarding';
 import { Card } from '../shared/card';
 import { Notice } from '../shared/notice';
 import { RiderEstimate } from './trip-estimate';
@@ -41,11 +43,12 @@ export function RiderSheet({ ride, phase }: { ride: Ride; phase: TripPhase }) {
           />
         </Card>
       )}
+      <RiderBoarding ride={ride} />
       {phase === 'atPickup' && vehicle && (
         <Notice
           tone="primary"
           icon="shield-checkmark-outline"
-          message={t('rider.checkPlate', { plate: vehicle.plate })}
+          message={t('rider.checkPlate', { ...getPassengerWording(ride), plate: vehicle.plate })}
         />
       )}
       <ContactButtons ride={ride} />

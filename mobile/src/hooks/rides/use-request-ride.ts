@@ -1,3 +1,4 @@
+import { passengerSchema } from '@liftgate/domain/passenger';
 import { MAX_RIDE_NOTE_LENGTH } from '@liftgate/domain/ride-rules';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -22,7 +23,9 @@ export function useRequestRide(initialDraft: RideDraft) {
   const { plan, firstDates } = useSeriesPlan(draft);
   const quoteState = useQuote(trip);
   const { riderBlocker } = usePaymentReadiness();
-  const { allowLeaving } = useDiscardGuard(draft.note !== initialDraft.note);
+  const { allowLeaving } = useDiscardGuard(
+    draft.note !== initialDraft.note || draft.passenger !== initialDraft.passenger,
+  );
   const [submittedDraft, setSubmittedDraft] = useState<RideDraft | null>(null);
 
   const options = { onError: useQuoteRefresh(), onSuccess: allowLeaving };
@@ -32,9 +35,9 @@ export function useRequestRide(initialDraft: RideDraft) {
 
   function submitRequest() {
     if (!trip || quoteState.status !== 'ready') return;
-    const { scheduledAt, note } = draft;
+    const { scheduledAt, note, passenger } = draft;
     const expectedContributionMinor = quoteState.quote.contributionMinor;
-    const quotedTrip = { ...trip, note, expectedContributionMinor };
+    const quotedTrip = { ...trip, note, passenger, expectedContributionMinor };
     setSubmittedDraft(draft);
     if (plan) {
       seriesRequest.mutate(
@@ -61,6 +64,7 @@ export function useRequestRide(initialDraft: RideDraft) {
       quoteState.status === 'ready' &&
       riderBlocker === null &&
       (plan === null || firstDates.length > 0) &&
+      (draft.passenger === null || passengerSchema.safeParse(draft.passenger).success) &&
       draft.note.length <= MAX_RIDE_NOTE_LENGTH,
     isSubmitting: rideRequest.isPending || seriesRequest.isPending,
     submitError: isSubmitErrorRelevant ? request.error : null,

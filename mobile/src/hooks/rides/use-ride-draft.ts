@@ -1,4 +1,5 @@
 import type { Waypoint } from '@liftgate/domain/geography';
+import type { Passenger } from '@liftgate/domain/passenger';
 import type { TripInput } from '@liftgate/domain/ride-inputs';
 import type { LocalDate } from '@liftgate/domain/time';
 import { useState } from 'react';
@@ -12,6 +13,8 @@ export interface RideDraft {
   /** `null` means now. */
   scheduledAt: number | null;
   note: string;
+  /** As typed. `null` when the rider travels. */
+  passenger: Passenger | null;
   pattern: 'once' | 'daily' | 'weekly';
   /** `null` follows the weekday of `scheduledAt`. */
   weekdays: number[] | null;

@@ -5,6 +5,7 @@ import { useRef, useState } from 'react';
 import { useServices } from '../../contexts/services-context';
 import { i18n } from '../../locales/i18n';
 import { getErrorReason } from '../../utils/error-message';
+import { extractDigits } from '../../utils/format-text';
 
 export function useCodeForm(email: string) {
   const { api, auth } = useServices();
@@ -32,7 +33,7 @@ export function useCodeForm(email: string) {
 
   function changeCode(text: string) {
     if (isSigningIn) return;
-    const digits = text.normalize('NFKC').replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+    const digits = extractDigits(text, SIGN_IN_CODE_LENGTH);
     if (digits === code) return;
 
     setCode(digits);

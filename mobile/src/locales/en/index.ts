@@ -15,6 +15,7 @@ import notifications from './notifications.json';
 import profile from './profile.json';
 import ratings from './ratings.json';
 import rides from './rides.json';
+import safety from './safety.json';
 import series from './series.json';
 import signIn from './sign-in.json';
 import tracking from './tracking.json';
@@ -38,6 +39,7 @@ export const en = {
   profile,
   ratings,
   rides,
+  safety,
   series,
   signIn,
   tracking,

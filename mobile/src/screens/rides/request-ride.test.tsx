@@ -182,6 +182,7 @@ describe('the submit', () => {
       seats: 1,
       scheduledAt: NOW_MS + HOUR_MS,
       note: 'Two suitcases',
+      passenger: null,
       expectedContributionMinor: 615,
     });
   });

@@ -3,12 +3,12 @@ import { MINUTE_MS } from '@liftgate/domain/time';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/shared/button';
+import { CodeInput } from '../../components/shared/code-input';
 import { FieldError } from '../../components/shared/field-error';
 import { FormScreen } from '../../components/shared/form-screen';
 import { IconTile } from '../../components/shared/icon';
 import { Stack } from '../../components/shared/stack';
 import { Text } from '../../components/shared/text';
-import { CodeInput } from '../../components/sign-in/code-input';
 import { ResendCodeButton } from '../../components/sign-in/resend-code-button';
 import { useCodeForm } from '../../hooks/sign-in/use-code-form';
 import type { ScreenProps } from '../../navigation/types';
@@ -45,6 +45,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
         </Text>
       </Stack>
       <CodeInput
+        length={SIGN_IN_CODE_LENGTH}
         label={t('code.label')}
         code={form.code}
         onChangeText={form.changeCode}

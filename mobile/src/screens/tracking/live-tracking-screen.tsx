@@ -1,15 +1,16 @@
 import { getTripPhase } from '@liftgate/domain/tracking';
 
 import { MissingRide } from '../../components/rides/missing-ride';
+import { SafetyButton } from '../../components/safety/safety-button';
 import { BackButton } from '../../components/shared/back-button';
 import { MapScreen } from '../../components/shared/map-screen';
 import { QueryState } from '../../components/shared/query-state';
+import { Row } from '../../components/shared/stack';
 import { DirectionsButton } from '../../components/tracking/directions-button';
 import { DriverControls } from '../../components/tracking/driver-controls';
 import { DriverSheet } from '../../components/tracking/driver-sheet';
 import { EndedSheet } from '../../components/tracking/ended-sheet';
 import { RiderSheet } from '../../components/tracking/rider-sheet';
-import { SafetyButton } from '../../components/tracking/safety-button';
 import { TrackingMap } from '../../components/tracking/tracking-map';
 import { TrackingSkeleton } from '../../components/tracking/tracking-skeleton';
 import { useUserId } from '../../contexts/session-context';
@@ -49,7 +50,12 @@ export function LiveTrackingScreen({ route }: ScreenProps<'LiveTracking'>) {
     return (
       <MapScreen
         {...frame}
-        topRight={phase !== 'scheduled' && <DirectionsButton ride={ride} />}
+        topRight={
+          <Row gap="sm">
+            {phase !== 'scheduled' && <DirectionsButton ride={ride} />}
+            <SafetyButton ride={ride} />
+          </Row>
+        }
         footer={<DriverControls ride={ride} phase={phase} />}
       >
         <DriverSheet ride={ride} phase={phase} />

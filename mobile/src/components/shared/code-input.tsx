@@ -1,25 +1,25 @@
-import { SIGN_IN_CODE_LENGTH } from '@liftgate/domain/sign-in';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { radii, sizes } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/use-theme';
-import { Row } from '../shared/stack';
-import { Text } from '../shared/text';
+import { Row } from './stack';
+import { Text } from './text';
 
 interface CodeInputProps {
   label: string;
+  length: number;
   code: string;
   onChangeText: (text: string) => void;
   isInvalid: boolean;
 }
 
 /** One invisible field lies over the boxes, so paste, autofill and screen readers all work. */
-export function CodeInput({ label, code, onChangeText, isInvalid }: CodeInputProps) {
+export function CodeInput({ label, length, code, onChangeText, isInvalid }: CodeInputProps) {
   const styles = useStyles();
   return (
     <View>
       <Row aria-hidden gap="sm">
-        {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_value, index) => (
+        {Array.from({ length }, (_value, index) => (
           <View
             key={index}
             style={[styles.box, index === code.length && styles.next, isInvalid && styles.invalid]}
