@@ -1,4 +1,5 @@
 import type { Waypoint } from '@liftgate/domain/geography';
+import type { Passenger } from '@liftgate/domain/passenger';
 
 import { DriveScreen } from '../screens/drive/drive-screen';
 import { HomeScreen } from '../screens/home/home-screen';
@@ -9,7 +10,14 @@ import { RideDetailScreen } from '../screens/rides/ride-detail-screen';
 import type { ScreenDefinition, TabDefinition } from './types';
 
 export type RideParams = {
-  RequestRide: { copyRideId?: string; destination?: Waypoint; scheduledAt?: number } | undefined;
+  RequestRide:
+    | {
+        copyRideId?: string;
+        destination?: Waypoint;
+        scheduledAt?: number;
+        passenger?: Passenger | null;
+      }
+    | undefined;
   RideDetail: { rideId: string };
   CancelRide: { rideId: string };
   UpcomingRides: undefined;

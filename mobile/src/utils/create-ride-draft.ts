@@ -1,5 +1,6 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
 import type { Waypoint } from '@liftgate/domain/geography';
+import type { Passenger } from '@liftgate/domain/passenger';
 import { MIN_RIDE_SEATS } from '@liftgate/domain/ride-rules';
 
 import type { RideDraft } from '../hooks/rides/use-ride-draft';
@@ -9,7 +10,11 @@ const NO_REPEAT = { pattern: 'once', weekdays: null, endDate: null } as const;
 
 export function createRideDraft(
   pickup: Waypoint,
-  { destination, scheduledAt }: { destination?: Waypoint; scheduledAt?: number } = {},
+  {
+    destination,
+    scheduledAt,
+    passenger = null,
+  }: { destination?: Waypoint; scheduledAt?: number; passenger?: Passenger | null } = {},
 ): RideDraft {
   return {
     pickup: toWaypoint(pickup),
@@ -17,7 +22,7 @@ export function createRideDraft(
     seats: MIN_RIDE_SEATS,
     scheduledAt: scheduledAt ?? null,
     note: '',
-    passenger: null,
+    passenger,
     ...NO_REPEAT,
   };
 }

@@ -8,6 +8,7 @@ import { formatWeekdays } from '../../utils/format-schedule';
 import { joinDetails } from '../../utils/format-text';
 import { formatTime } from '../../utils/format-time';
 import { MemberRow } from '../rides/member-row';
+import { ChildBadges } from '../safety/child-badges';
 import { Card, Divider } from '../shared/card';
 import { DetailLine } from '../shared/detail-line';
 import { RouteEndpoints } from '../shared/route-endpoints';
@@ -82,6 +83,7 @@ export function RequestCard({
             />
           )}
         </Row>
+        <ChildBadges request={request} />
       </Stack>
       <Divider />
       <MemberRow userId={request.riderId} trailing={!isClosed && button} />

@@ -2,10 +2,9 @@ import type { Ride } from '@liftgate/domain/documents/ride';
 import { useTranslation } from 'react-i18next';
 
 import { useUserId } from '../../contexts/session-context';
-import { PassengerRow } from '../safety/passenger-row';
+import { PassengerCard } from '../safety/passenger-card';
 import { RiderBoarding } from '../safety/rider-boarding';
 import { SeriesLink } from '../series/series-link';
-import { ListGroup } from '../shared/list-row';
 import { Notice } from '../shared/notice';
 import { PaymentStatus } from '../wallet/payment-status';
 import { CancelRideButton } from './cancel-ride-button';
@@ -26,11 +25,7 @@ export function RideDetails({ ride }: { ride: Ride }) {
       {ride.seriesId && (
         <SeriesLink seriesId={ride.seriesId} recurrence={ride.recurrence} isDriver={isDriver} />
       )}
-      {ride.passenger && (
-        <ListGroup>
-          <PassengerRow passenger={ride.passenger} />
-        </ListGroup>
-      )}
+      <PassengerCard passenger={ride.passenger} />
       {!isDriver && <RiderBoarding ride={ride} />}
       {isOpen ? <RideOffers ride={ride} /> : <RideParty ride={ride} isDriver={isDriver} />}
       {ride.note !== '' && (

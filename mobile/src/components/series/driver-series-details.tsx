@@ -10,6 +10,7 @@ import { formatSchedule } from '../../utils/format-schedule';
 import { joinDetails } from '../../utils/format-text';
 import { VehicleNotice } from '../drive/vehicle-notice';
 import { MemberRow } from '../rides/member-row';
+import { ChildBadges } from '../safety/child-badges';
 import { Button } from '../shared/button';
 import { Card, Divider } from '../shared/card';
 import { Notice } from '../shared/notice';
@@ -36,6 +37,7 @@ export function DriverSeriesDetails({ series }: { series: DriverSeries }) {
     <>
       <Card>
         <SeriesSummary {...describeTerms(terms, schedule, offer?.status)} />
+        <ChildBadges request={terms} />
         <Divider />
         <MemberRow userId={terms.riderId} />
       </Card>

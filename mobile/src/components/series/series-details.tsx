@@ -8,6 +8,7 @@ import { useToday } from '../../hooks/use-today';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { describeSeries, isSeriesEnded } from '../../utils/describe-series';
 import { formatShortDate } from '../../utils/format-schedule';
+import { PassengerCard } from '../safety/passenger-card';
 import { Card } from '../shared/card';
 import { DetailLine } from '../shared/detail-line';
 import { FormScreen } from '../shared/form-screen';
@@ -27,6 +28,7 @@ export function SeriesDetails({ series }: { series: RideSeries }) {
       <Card>
         <SeriesSummary {...describeSeries(series, today)} />
       </Card>
+      <PassengerCard passenger={series.passenger} />
       {isSeriesEnded(series, today) ? (
         <EndedSeries series={series} />
       ) : (
@@ -75,7 +77,11 @@ function EndedSeries({ series }: { series: RideSeries }) {
         message={t('ended.message')}
         action={{
           label: t('ended.action'),
-          onPress: () => navigation.navigate('RequestRide', { destination: series.destination }),
+          onPress: () =>
+            navigation.navigate('RequestRide', {
+              destination: series.destination,
+              passenger: series.passenger,
+            }),
         }}
       />
       <ComingRides seriesId={series.id} />

@@ -12,10 +12,9 @@ import { formatMoney } from '../../utils/format-number';
 import { CancelRideButton } from '../rides/cancel-ride-button';
 import { MemberRow } from '../rides/member-row';
 import { RideProgress } from '../rides/ride-progress';
-import { PassengerRow } from '../safety/passenger-row';
+import { PassengerCard } from '../safety/passenger-card';
 import { Card } from '../shared/card';
 import { IconButton } from '../shared/icon-button';
-import { ListGroup } from '../shared/list-row';
 import { Notice } from '../shared/notice';
 import { Row } from '../shared/stack';
 import { StatusBadge } from '../shared/status-badge';
@@ -65,11 +64,7 @@ export function DriverSheet({ ride, phase }: { ride: Ride; phase: TripPhase }) {
         />
       )}
       <RideProgress status={ride.status} />
-      {ride.passenger && (
-        <ListGroup>
-          <PassengerRow passenger={ride.passenger} isAwaitingPickup={phase !== 'toDestination'} />
-        </ListGroup>
-      )}
+      <PassengerCard passenger={ride.passenger} isAwaitingPickup={phase !== 'toDestination'} />
       <Card>
         <MemberRow
           userId={ride.riderId}

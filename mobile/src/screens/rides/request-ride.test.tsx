@@ -257,6 +257,25 @@ describe('Request again', () => {
     });
   });
 
+  test('keeps the passenger', async () => {
+    const passenger = { name: 'Ada', isChild: true, needsChildSeat: false };
+    const { requestRide } = await renderCopy({ status: 'cancelled', passenger });
+
+    await submitForm('€7.65');
+
+    expect(requestRide.mock.calls[0][0].passenger).toEqual(passenger);
+  });
+
+  test('cannot be submitted once the child has no name', async () => {
+    await renderCopy({ passenger: { name: 'Ada', isChild: true, needsChildSeat: false } });
+    await screen.findByText('€7.65');
+
+    await pressButton('For Ada');
+    fireEvent.changeText(screen.getByLabelText('Passenger’s name'), '');
+
+    expect(getSubmitButton()).toBeDisabled();
+  });
+
   test('replaces a time that has passed with now', async () => {
     await renderCopy({ status: 'expired', scheduledAt: NOW_MS - HOUR_MS });
 

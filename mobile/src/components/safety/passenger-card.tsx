@@ -1,0 +1,30 @@
+import type { Passenger } from '@liftgate/domain/passenger';
+import { useTranslation } from 'react-i18next';
+
+import { joinDetails } from '../../utils/format-text';
+import { ListGroup, ListRow } from '../shared/list-row';
+
+interface PassengerCardProps {
+  passenger: Passenger | null;
+  /** Tells the driver to collect the passenger. */
+  isAwaitingPickup?: boolean;
+}
+
+export function PassengerCard({ passenger, isAwaitingPickup = false }: PassengerCardProps) {
+  const { t } = useTranslation('safety');
+  if (!passenger) return null;
+  const { name, isChild, needsChildSeat } = passenger;
+  return (
+    <ListGroup>
+      <ListRow
+        icon={isChild ? 'happy-outline' : 'person-outline'}
+        tone="info"
+        title={isAwaitingPickup ? t('passenger.collect', { passenger: name }) : name}
+        subtitle={joinDetails(
+          isChild ? t('passenger.child') : t('passenger.label'),
+          needsChildSeat && t('passenger.childSeat'),
+        )}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,78 @@
+import { addDriver, addRider } from '../../dev/seed/builders/communities';
+import { createRide } from '../../dev/seed/builders/rides';
+import { getDevServices } from '../../dev/functions/dev-services';
+import { expect, test } from './support/fixtures';
+import { openLink } from './support/phone';
+import { getButton, getShownText, openRequestForm } from './support/rides';
+
+test('a parent books for a child, whose trip starts with the boarding code', async ({
+  community,
+  openPhone,
+}) => {
+  const rider = await addRider(community);
+  const driver = await addDriver(community);
+  const riderPhone = await openPhone(rider);
+  await openRequestForm(riderPhone, 'Albert-Einstein-Gymnasium');
+  await getButton(riderPhone, 'For someone else').click();
+  await riderPhone.getByLabel('Passenger’s name').fill('Ada');
+  await riderPhone.getByRole('switch', { name: 'They’re a child' }).click();
+  await getButton(riderPhone, 'Done').click();
+  await getButton(riderPhone, 'Ask my neighbours').click();
+
+  const driverPhone = await openPhone(driver, { path: 'drive' });
+  await expect(getShownText(driverPhone, 'For a child')).toBeVisible();
+  await expect(driverPhone.getByText(/\bAda\b/)).toHaveCount(0);
+  await getButton(driverPhone, /^Offer/).click();
+  await getButton(riderPhone, /^Accept/).click();
+  const codeLabel = await riderPhone
+    .getByRole('img', { name: /^Boarding code/ })
+    .getAttribute('aria-label');
+
+  const rides = getDevServices().database.collection('rides');
+  const [{ id: rideId }] = (await rides.where('riderId', '==', rider.id).get()).docs;
+  await openLink(riderPhone, `rides/${rideId}/tracking`);
+  await openLink(driverPhone, `rides/${rideId}/tracking`);
+  await expect(getShownText(driverPhone, 'Collect Ada')).toBeVisible();
+  for (const label of ['Start driving', 'Arrived', 'Start trip']) {
+    await getButton(driverPhone, label).click();
+  }
+  await driverPhone.getByLabel('4-digit code').fill(codeLabel);
+  await getButton(driverPhone, 'Check code and start').click();
+  await expect(getButton(driverPhone, 'Complete trip')).toBeVisible();
+  await driver.api.trips.completeTrip({ rideId });
+
+  await expect(getShownText(riderPhone, 'Ada has arrived')).toBeVisible();
+  await openLink(riderPhone, 'notifications');
+  await expect(getShownText(riderPhone, 'Ada has been picked up')).toBeVisible();
+  await expect(getShownText(riderPhone, 'Ada has been dropped off')).toBeVisible();
+});
+
+test('an admin’s safety settings reach a ride, whose rider confirms the pickup', async ({
+  community,
+  openPhone,
+}) => {
+  const rider = await addRider(community);
+  const driver = await addDriver(community);
+  const { id: rideId } = await createRide({ rider, driver, status: 'driverArriving' });
+  await driver.api.trips.markArrived({ rideId });
+  const adminPhone = await openPhone(community.admin, { path: 'admin/safety' });
+  await adminPhone.getByRole('switch', { name: 'Boarding code on every ride' }).click();
+  await adminPhone.getByLabel('Gatehouse phone').fill('0171 3920099');
+  await getButton(adminPhone, 'Save').click();
+  await expect(getShownText(adminPhone, 'Safety settings saved')).toBeVisible();
+
+  const riderPhone = await openPhone(rider, { path: `rides/${rideId}/tracking` });
+  await getButton(riderPhone, 'Confirm without the code').click();
+  await getButton(riderPhone, 'Yes, confirm').click();
+  await expect(getShownText(riderPhone, /^You’ve confirmed the pickup/)).toBeVisible();
+  await driver.api.trips.startTrip({ rideId });
+
+  await getButton(riderPhone, 'Safety').click();
+  await expect(getButton(riderPhone, /^Call 112/)).toBeVisible();
+  await expect(getButton(riderPhone, 'Call the gatehouse, +49 171 3920099')).toBeVisible();
+  const sharedMessage = new Promise((resolve) => {
+    riderPhone.once('dialog', (dialog) => dialog.dismiss().then(() => resolve(dialog.message())));
+  });
+  await getButton(riderPhone, /^Share this trip/).click();
+  expect(await sharedMessage).toMatch(/Jonas Keller.*NB JK 482.*arrive at \d\d:\d\d/);
+});

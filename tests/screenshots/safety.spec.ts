@@ -1,0 +1,76 @@
+import { MAX_WRONG_BOARDING_CODES } from '@liftgate/domain/boarding';
+
+import { addDriver, addRider } from '../../dev/seed/builders/communities';
+import { createRide, getBoardingCode } from '../../dev/seed/builders/rides';
+import { expect, test } from '../e2e/support/fixtures';
+import { openLink } from '../e2e/support/phone';
+import { getButton, getShownText, openRequestForm } from '../e2e/support/rides';
+import { CHILD, listWrongCodes } from '../support/passengers';
+import { capture } from './support/capture';
+
+async function captureOnceShown(page, text, name, options) {
+  await expect(getShownText(page, text)).toBeVisible();
+  await capture(page, `safety-${name}`, options);
+}
+
+test('a child’s ride', async ({ community, openPhone }) => {
+  const rider = await addRider(community);
+  const driver = await addDriver(community);
+  await community.admin.api.admin.updateSafetySettings({ gatehousePhone: '0171 3920099' });
+  const { id: rideId } = await createRide({ rider, passenger: CHILD });
+  const driverPhone = await openPhone(driver, { path: 'drive' });
+  await captureOnceShown(driverPhone, 'For a child', 'open-request');
+
+  await driver.api.offers.offerRide({ rideId });
+  await rider.api.offers.acceptOffer({ rideId, driverId: driver.id });
+  const riderPhone = await openPhone(rider, { path: `rides/${rideId}` });
+  await getButton(riderPhone, 'Share the code').scrollIntoViewIfNeeded();
+  await capture(riderPhone, 'safety-ride-detail');
+
+  await openLink(riderPhone, `rides/${rideId}/tracking`);
+  await openLink(driverPhone, `rides/${rideId}/tracking`);
+  await getButton(driverPhone, 'Start driving').click();
+  await getButton(driverPhone, 'Arrived').click();
+  await captureOnceShown(riderPhone, /^Waiting for Ada/, 'rider-code', { small: true });
+  await captureOnceShown(driverPhone, 'Start trip', 'driver-pickup', { small: true });
+
+  const [firstCode, ...otherCodes] = listWrongCodes(
+    await getBoardingCode(rideId),
+    MAX_WRONG_BOARDING_CODES,
+  );
+  await getButton(driverPhone, 'Start trip').click();
+  await driverPhone.getByLabel('4-digit code').fill(firstCode);
+  await getButton(driverPhone, 'Check code and start').click();
+  await captureOnceShown(driverPhone, '4 tries left', 'wrong-code');
+
+  for (const boardingCode of otherCodes) {
+    await expect(driver.api.trips.startTrip({ rideId, boardingCode })).rejects.toThrow(
+      /boardingCode/,
+    );
+  }
+  await captureOnceShown(driverPhone, 'Too many wrong codes', 'driver-locked');
+  await captureOnceShown(riderPhone, 'Too many wrong codes', 'rider-locked');
+
+  await rider.api.trips.confirmBoarding({ rideId });
+  await getButton(driverPhone, 'Start trip').click();
+  await getButton(riderPhone, 'Safety').click();
+  await captureOnceShown(riderPhone, 'Call the gatehouse', 'sheet');
+});
+
+test('choosing a passenger', async ({ community, openPhone }) => {
+  const page = await openPhone(await addRider(community));
+  await openRequestForm(page, 'Albert-Einstein-Gymnasium');
+  await getButton(page, 'For someone else').click();
+  await page.getByLabel('Passenger’s name').fill('Ada');
+  await page.getByRole('switch', { name: 'They’re a child' }).click();
+  await captureOnceShown(page, 'Needs a child seat', 'passenger');
+  await getButton(page, 'Done').click();
+  await captureOnceShown(page, 'For Ada', 'request');
+});
+
+test('the safety settings', async ({ community, openPhone }) => {
+  const page = await openPhone(community.admin, { path: 'admin?tab=rules' });
+  await captureOnceShown(page, 'Children’s rides', 'admin');
+  await getButton(page, 'Edit safety settings').click();
+  await captureOnceShown(page, 'Who to call', 'settings');
+});
