@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import { execa } from 'execa';
 
+import { RELEASE_ENV } from './release-env';
+
 const MOBILE_DIRECTORY = path.resolve(import.meta.dirname, '../mobile');
 const PLATFORMS = ['ios', 'android'];
 
@@ -34,6 +36,6 @@ async function assertNoDevModules(platform: string): Promise<void> {
 await execa(
   'expo',
   ['export', '--source-maps', ...PLATFORMS.flatMap((platform) => ['--platform', platform])],
-  { cwd: MOBILE_DIRECTORY, stdio: 'inherit', env: { EXPO_OFFLINE: '1' } },
+  { cwd: MOBILE_DIRECTORY, stdio: 'inherit', env: { ...RELEASE_ENV, EXPO_OFFLINE: '1' } },
 );
 for (const platform of PLATFORMS) await assertNoDevModules(platform);

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import sirv from 'sirv';
 
+import { RELEASE_ENV } from '../../scripts/release-env';
 import { startDevBackend } from './backend';
 import { createRunDirectory, LOOPBACK_HOST } from './emulators';
 import { runScript } from './lifecycle';
@@ -11,7 +12,7 @@ import { findFreePorts } from './ports';
 import { findChromium, requireEmulatorPrerequisites } from './prerequisites';
 import { runQuietly, runVisibly } from './processes';
 
-/** Tests the minified build. The default is a development build, in which React warns. */
+/** Tests a minified, tree-shaken build. The default is a development build, in which React warns. */
 const RELEASE_FLAG = '--release';
 const FUNCTION_WORKER_COUNT = 2;
 
@@ -27,7 +28,7 @@ async function servePreview(outputDirectory: string, port: number, isRelease: bo
       ...(isRelease ? [] : ['--dev', '--no-minify']),
     ],
     cwd: resolveFromRoot('dev/preview'),
-    env: { EXPO_OFFLINE: '1' },
+    env: { ...(isRelease && RELEASE_ENV), EXPO_OFFLINE: '1' },
   });
   createServer(sirv(outputDirectory, { single: true })).listen(port, LOOPBACK_HOST);
 }
