@@ -20,5 +20,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'tests/e2e', testMatch: '*.spec.ts', timeout: 120_000 },
     { name: 'screenshots', testDir: 'tests/screenshots', testMatch: '*.spec.ts', timeout: 240_000 },
+    { name: 'cost', testDir: 'tests/cost', testMatch: '*.spec.ts', timeout: 120_000 },
   ],
 });
