@@ -107,6 +107,7 @@ export function createOpenRequest(overrides: Partial<OpenRequest> = {}): OpenReq
     id: 'ride-1',
     communityId: COMMUNITY_ID,
     seriesId: null,
+    recurrence: null,
     riderId: RIDER_ID,
     pickup: { ...PICKUP, address: 'Walter-Karbe-Weg' },
     destination: DESTINATION,

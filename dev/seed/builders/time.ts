@@ -1,4 +1,4 @@
-import type { EpochMs } from '@liftgate/domain/time';
+import { type EpochMs, type LocalDate, toLocalDate } from '@liftgate/domain/time';
 import { DateTime } from 'luxon';
 
 import { devClock } from '../../functions/dev-clock';
@@ -11,6 +11,10 @@ export function getLocalTime(dayOffset: number, timeOfDay: string): EpochMs {
   const zone = SAMPLE_TIME_ZONE;
   const date = DateTime.fromMillis(devClock.getTime(), { zone }).plus({ days: dayOffset });
   return DateTime.fromISO(`${date.toISODate()}T${timeOfDay}`, { zone }).toMillis();
+}
+
+export function getLocalDate(dayOffset: number): LocalDate {
+  return toLocalDate(getLocalTime(dayOffset, '12:00'), SAMPLE_TIME_ZONE);
 }
 
 /** Runs `action` with the server's clock set to `time`, then puts the clock back. */

@@ -1,38 +1,10 @@
-import type { Passenger } from '@liftgate/domain/passenger';
 import { randomUUID } from 'node:crypto';
 
-import type { TripInput } from '@liftgate/domain/ride-inputs';
-import type { NewSeriesInput } from '@liftgate/domain/series-inputs';
-import { toLocalDate } from '@liftgate/domain/time';
-
 import { SAMPLE_WAYPOINTS } from '../../fakes/server/sample-waypoints';
-import { getDevServices } from '../../functions/dev-services';
-import type { Person } from '../builders/people';
-import { getLocalTime, SAMPLE_TIME_ZONE } from '../builders/time';
+import { createWeeklySeries, offerRegularDrive } from '../builders/series';
 import type { Residents } from './residents';
 
 const { gate, home, school, station } = SAMPLE_WAYPOINTS;
-const SERIES_LENGTH_DAYS = 90;
-
-async function createWeeklySeries(
-  { api }: Person,
-  trip: TripInput,
-  options: Pick<NewSeriesInput, 'weekdays' | 'timeOfDay'> & { passenger?: Passenger },
-): Promise<string> {
-  const seriesId = randomUUID();
-  const getDate = (dayOffset: number) =>
-    toLocalDate(getLocalTime(dayOffset, '12:00'), SAMPLE_TIME_ZONE);
-  await api.series.createSeries({
-    ...trip,
-    ...options,
-    seriesId,
-    pattern: 'weekly',
-    startDate: getDate(1),
-    endDate: getDate(SERIES_LENGTH_DAYS),
-    expectedContributionMinor: (await api.rides.getQuote(trip)).contributionMinor,
-  });
-  return seriesId;
-}
 
 /** Jonas commutes past the station, and has offered to be Maya's regular driver from school. */
 export async function seedSeries({ maya, jonas, lena }: Residents): Promise<void> {
@@ -59,8 +31,5 @@ export async function seedSeries({ maya, jonas, lena }: Residents): Promise<void
       passenger: { name: 'Ada', isChild: true, needsChildSeat: true },
     },
   );
-  const rides = getDevServices().database.collection('rides');
-  const [occurrence] = (await rides.where('seriesId', '==', seriesId).limit(1).get()).docs;
-  if (!occurrence) throw new Error(`Series ${seriesId} has no occurrence.`);
-  await jonas.api.seriesOffers.offerSeries({ rideId: occurrence.id, weekdays });
+  await offerRegularDrive(jonas, seriesId, weekdays);
 }

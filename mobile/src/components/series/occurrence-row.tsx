@@ -45,7 +45,7 @@ export function OccurrenceRow({ ride }: { ride: Ride }) {
           icon={STATUS_ICONS[ride.status]}
           tone={isCancelled ? 'neutral' : getRideStatusTone(ride)}
           title={time}
-          subtitle={isCancelled ? t('rides.skipped') : status}
+          subtitle={ride.cancelledBy === ride.riderId ? t('rides.skipped') : status}
           trailing={null}
           onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
         />

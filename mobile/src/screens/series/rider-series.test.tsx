@@ -1,0 +1,275 @@
+import { createDefaultPricing, createQuote } from '@liftgate/domain/fare';
+import { MINUTE_MS } from '@liftgate/domain/time';
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+
+import { renderScreen } from '../../../tests/render-screen';
+import { createRide, DRIVER_ID, NOW_MS } from '../../../tests/sample-documents';
+import {
+  createMatchedOccurrence,
+  createOccurrence,
+  createSeries,
+  createSeriesOffer,
+  SERIES_ID,
+} from '../../../tests/sample-series';
+import { createRefusal } from '../../../tests/test-api';
+import { RequestRideScreen } from '../rides/request-ride-screen';
+import { ChangeSeriesScreen } from './change-series-screen';
+import { PauseSeriesScreen } from './pause-series-screen';
+import { SeriesDetailScreen } from './series-detail-screen';
+
+const ROUTE = { distanceKm: 5, durationMin: 7, polyline: createRide().polyline };
+const ARRANGEMENT = { seriesOffers: [createSeriesOffer({ status: 'accepted' })] };
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const pressTab = (name) => userEvent.press(screen.getByRole('tab', { name }));
+const toggleWeekday = (name) => userEvent.press(screen.getByRole('checkbox', { name }));
+
+async function pickTime(rowName, localTime) {
+  await pressButton(rowName);
+  await fireEventAsync(
+    screen.getByTestId('date-time-picker'),
+    'confirm',
+    Date.parse(`${localTime}+01:00`),
+  );
+}
+
+/** `operation` is the mock that handles the procedure at `path`. */
+async function renderSeries(Screen, path, documents = {}, params = { seriesId: SERIES_ID }) {
+  const operation = jest.fn();
+  const view = await renderScreen(Screen, {
+    params,
+    documents: { rideSeries: [createSeries()], ...documents },
+    api: {
+      'payments.getPaymentMode': () => 'direct',
+      'rides.getQuote': ({ seats }) => createQuote(ROUTE, seats, createDefaultPricing('EUR')),
+      [path]: operation,
+    },
+  });
+  return { ...view, operation };
+}
+
+const renderDetail = (documents, path = 'series.endSeries') =>
+  renderSeries(SeriesDetailScreen, path, documents);
+
+describe('Request ride', () => {
+  async function renderRequest(pattern) {
+    const params = { destination: createSeries().destination };
+    const view = await renderSeries(RequestRideScreen, 'series.createSeries', {}, params);
+    await screen.findByText('€3.10');
+    await pressTab(pattern);
+    return view;
+  }
+
+  test('shows no repeat fields for one ride', async () => {
+    await renderRequest('Once');
+
+    expect(screen.queryByText('Until')).toBeNull();
+  });
+
+  test('previews the first dates of the chosen weekdays', async () => {
+    await renderRequest('Weekly');
+
+    await toggleWeekday('Monday');
+
+    expect(screen.getByText(/^Thu,? 14 Jan · Mon,? 18 Jan · Thu,? 21 Jan …$/)).toBeVisible();
+  });
+
+  test('asks for a weekday when none is chosen', async () => {
+    await renderRequest('Weekly');
+
+    await toggleWeekday('Thursday');
+
+    expect(screen.getByText('Choose at least one day.')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Ask my neighbours' })).toBeDisabled();
+  });
+
+  test('creates a daily series and opens it', async () => {
+    const { operation, navigate } = await renderRequest('Daily');
+    await pickTime(/^Starting/, '2027-01-15T07:40');
+    await pickTime(/^Until/, '2027-03-01T12:00');
+
+    await pressButton('Ask my neighbours');
+
+    const [input] = operation.mock.calls[0];
+    expect(input).toMatchObject({
+      pattern: 'daily',
+      timeOfDay: '07:40',
+      startDate: '2027-01-15',
+      endDate: '2027-03-01',
+    });
+    expect(navigate).toHaveBeenCalledWith('SeriesDetail', { seriesId: input.seriesId });
+  });
+});
+
+describe('the series screen', () => {
+  test('lists each coming ride with its status and driver', async () => {
+    await renderDetail({ rides: [createMatchedOccurrence(15), createOccurrence(18)] });
+
+    expect(await screen.findByText('Confirmed · Jonas · €3.90')).toBeVisible();
+    expect(screen.getByText('No offers yet · €3.90')).toBeVisible();
+  });
+
+  test('skips one date', async () => {
+    const { operation } = await renderDetail({ rides: [createOccurrence(15)] }, 'rides.cancelRide');
+
+    await pressButton('Skip Tomorrow, 07:40');
+    await pressButton('Skip this ride');
+
+    expect(operation).toHaveBeenCalledWith({ rideId: 'ride-15', reason: 'plansChanged' });
+  });
+
+  test('opens the Cancel screen for a skip that would cost a fee', async () => {
+    const ride = createMatchedOccurrence(14, { scheduledAt: NOW_MS + 5 * MINUTE_MS });
+    const { navigate } = await renderDetail({ rides: [ride] });
+
+    await pressButton('Skip Today, 07:05');
+
+    expect(navigate).toHaveBeenCalledWith('CancelRide', { rideId: ride.id });
+  });
+
+  test('accepts the regular offer that it shows', async () => {
+    const offer = createSeriesOffer();
+    const { operation } = await renderDetail(
+      { seriesOffers: [offer] },
+      'seriesOffers.acceptSeriesOffer',
+    );
+
+    await pressButton('Accept Jonas as your regular driver');
+
+    expect(operation).toHaveBeenCalledWith({
+      seriesId: SERIES_ID,
+      driverId: DRIVER_ID,
+      createdAt: offer.createdAt,
+    });
+  });
+
+  test('declines a regular offer', async () => {
+    const { operation } = await renderDetail(
+      { seriesOffers: [createSeriesOffer()] },
+      'seriesOffers.endSeriesOffer',
+    );
+
+    await pressButton('Decline Jonas’s regular offer');
+
+    expect(operation).toHaveBeenCalledWith({ seriesId: SERIES_ID, driverId: DRIVER_ID });
+  });
+
+  test('removes a pause', async () => {
+    const pause = { startDate: '2027-02-01', endDate: '2027-02-05' };
+    const { operation } = await renderDetail(
+      { rideSeries: [createSeries({ pauses: [pause] })] },
+      'series.removePause',
+    );
+
+    await pressButton(/^Remove the pause/);
+
+    expect(operation).toHaveBeenCalledWith({ seriesId: SERIES_ID, ...pause });
+  });
+
+  test.each([
+    [/^End, but keep my confirmed ride/, false],
+    [/^End, and cancel confirmed rides too/, true],
+  ])('ends the series with the choice %s', async (choice, shouldCancelMatchedRides) => {
+    const { operation } = await renderDetail({ rides: [createMatchedOccurrence(15)] });
+
+    await pressButton('End repeating ride');
+    await pressButton(choice);
+
+    expect(operation).toHaveBeenCalledWith({ seriesId: SERIES_ID, shouldCancelMatchedRides });
+  });
+
+  test('explains a series that is on hold', async () => {
+    await renderDetail({ rideSeries: [createSeries({ isOnHold: true })] });
+
+    expect(await screen.findByText('No new rides for now')).toBeVisible();
+  });
+
+  test('offers no changes to an ended series', async () => {
+    await renderDetail({ rideSeries: [createSeries({ active: false })] });
+
+    expect(await screen.findByText('Ended')).toBeVisible();
+    expect(screen.queryByText('Pause for a while')).toBeNull();
+  });
+
+  test('says when the series is unreadable', async () => {
+    await renderDetail({ rideSeries: [] });
+
+    expect(await screen.findByText('This repeating ride isn’t available')).toBeVisible();
+  });
+});
+
+describe('pausing', () => {
+  test('moves the last day when the first day passes it', async () => {
+    const { operation } = await renderSeries(PauseSeriesScreen, 'series.pauseSeries');
+    await pickTime(/^First day off/, '2027-02-05T12:00');
+
+    await pressButton('Pause rides');
+
+    expect(operation).toHaveBeenCalledWith({
+      seriesId: SERIES_ID,
+      startDate: '2027-02-05',
+      endDate: '2027-02-05',
+    });
+  });
+
+  test('names the first ride after the pause', async () => {
+    await renderSeries(PauseSeriesScreen, 'series.pauseSeries');
+
+    await pickTime(/^Last day off/, '2027-01-22T12:00');
+
+    expect(screen.getByText(/start again on Mon,? 25 Jan/)).toBeVisible();
+  });
+});
+
+describe('changing', () => {
+  const renderChange = (documents) =>
+    renderSeries(ChangeSeriesScreen, 'series.changeSeries', documents);
+
+  test('sends the new schedule with the price shown', async () => {
+    const { operation } = await renderChange();
+    await pickTime(/^Pickup time/, '2027-01-14T08:15');
+    await toggleWeekday('Friday');
+    await pressButton('Decrease seats');
+    await screen.findByText('€3.10');
+
+    await pressButton('Save changes');
+
+    expect(operation).toHaveBeenCalledWith({
+      seriesId: SERIES_ID,
+      fromDate: '2027-01-15',
+      pattern: 'weekly',
+      weekdays: [1, 2, 3, 4],
+      timeOfDay: '08:15',
+      seats: 1,
+      expectedContributionMinor: 310,
+    });
+  });
+
+  test('warns that a new time needs the regular driver to agree again', async () => {
+    await renderChange(ARRANGEMENT);
+
+    await pickTime(/^Pickup time/, '2027-01-14T08:15');
+
+    expect(screen.getByText('You’ll both need to agree again')).toBeVisible();
+  });
+
+  test('gives no warning for a change of days alone', async () => {
+    await renderChange(ARRANGEMENT);
+    await screen.findByText('€3.90');
+
+    await toggleWeekday('Tuesday');
+
+    expect(screen.queryByText('You’ll both need to agree again')).toBeNull();
+  });
+
+  test('stays open and shows a refusal', async () => {
+    const { operation, goBack } = await renderChange();
+    operation.mockRejectedValue(createRefusal('seriesEnded'));
+    await screen.findByText('€3.90');
+
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('This repeating ride has ended.')).toBeVisible();
+    expect(goBack).not.toHaveBeenCalled();
+  });
+});
