@@ -94,6 +94,28 @@ service cloud.firestore {
       }
     }
 
+    match /savedAddresses/{addressId} {
+      allow list: if isSelf(resource.data.userId);
+      allow delete: if isSelf(addressId.split('_')[0]);
+      allow create: if isOwnAddress(request.resource.data);
+      allow update: if isOwnAddress(request.resource.data)
+        && changesOnly(['name', 'category', 'waypoint']);
+
+      // The one-digit suffix limits a user to 10 addresses.
+      function isOwnAddress(data) {
+        return hasExactly(data, ['id', 'userId', 'name', 'category', 'waypoint', 'createdAt'])
+          && isOwner(data.userId)
+          && data.id == addressId
+          && addressId.matches(data.userId + '_[0-9]')
+          && isText(data.name, 24)
+          && data.category in ['school', 'work', 'station', 'airport', 'shops', 'sport', 'family', 'other']
+          && hasExactly(data.waypoint, ['address', 'lat', 'lng'])
+          && isText(data.waypoint.address, 200)
+          && hasCoordinates(data.waypoint)
+          && data.createdAt is int;
+      }
+    }
+
     match /karmaEvents/{eventId} {
       allow read: if isSelf(resource.data.userId);
     }

@@ -4,6 +4,7 @@ import { markNotificationsRead } from './features/notifications';
 import { seedPastRides } from './features/past-rides';
 import { type Residents, seedResidents } from './features/residents';
 import { seedSeries } from './features/series';
+import { seedShortcuts } from './features/shortcuts';
 import { seedSuspension } from './features/suspension';
 import { seedUpcomingRides } from './features/upcoming-rides';
 
@@ -18,5 +19,7 @@ export async function seedCommunity(): Promise<Residents> {
   await seedApplicants(residents);
   await seedUpcomingRides(residents);
   await seedSeries(residents);
+  // Last, because a trusted driver's offers on the sample rides would be accepted at once.
+  await seedShortcuts(residents);
   return residents;
 }

@@ -30,6 +30,7 @@ const PERSONAL_VALUES = {
   cardToken: TEST_CARDS.mastercard.token,
   photo: Buffer.from('\xff\xd8\xff\xe0 portrait', 'latin1').toString('base64'),
   documentText: 'passport-number-C01X00T47',
+  savedAddressName: 'Aunt Philippa',
   deviceToken: 'device-token-7788',
   homeAddress: home.address,
   homeLatitude: String(home.lat),
@@ -70,6 +71,14 @@ async function completeProfile({ backend, user }) {
     timeOfDay: '08:00',
   });
   await backend.database.doc(`vehicles/${user.id}`).set(vehicle);
+  await backend.database.doc(`savedAddresses/${user.id}_0`).set({
+    id: `${user.id}_0`,
+    userId: user.id,
+    name: PERSONAL_VALUES.savedAddressName,
+    category: 'family',
+    waypoint: airport,
+    createdAt: backend.clock.getTime(),
+  });
   await backend.database
     .doc(`deviceTokens/${deviceToken}`)
     .set({ token: deviceToken, userId: user.id, platform: 'ios' });

@@ -5,6 +5,7 @@ import type { DriverPreferences } from './commute';
 import type { PaymentAccount, RideTransaction, WalletTotals } from './payment';
 import type { Rating } from './rating';
 import type { BoardingCode, Offer, OpenRequest, Ping, Ride, TrustedDriver } from './ride';
+import type { SavedAddress } from './saved-address';
 import type { RideSeries, SeriesOffer } from './series';
 import type { KarmaEvent, User, UserDetails, Vehicle } from './user';
 
@@ -13,6 +14,7 @@ export interface DocumentsByCollection {
   users: User;
   userDetails: UserDetails;
   vehicles: Vehicle;
+  savedAddresses: SavedAddress;
   karmaEvents: KarmaEvent;
   communities: Community;
   memberships: Membership;

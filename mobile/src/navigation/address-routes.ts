@@ -10,7 +10,6 @@ export type AddressParams = {
   /** Opened by `useAddressPicker`, which receives the result. */
   AddressSearch: { purpose: AddressPurpose; initialQuery?: string };
   AddressMap: { purpose: AddressPurpose; position?: Coordinates; label?: string };
-  SavedAddresses: undefined;
 };
 
 export const addressScreens: ScreenDefinition[] = [

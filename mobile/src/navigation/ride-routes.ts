@@ -13,6 +13,7 @@ export type RideParams = {
   RequestRide:
     | {
         copyRideId?: string;
+        isReturn?: boolean;
         destination?: Waypoint;
         scheduledAt?: number;
         passenger?: Passenger | null;

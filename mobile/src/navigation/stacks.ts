@@ -8,6 +8,7 @@ import { profileScreens } from './profile-routes';
 import { ratingScreens } from './rating-routes';
 import { rideScreens } from './ride-routes';
 import { seriesScreens } from './series-routes';
+import { shortcutScreens } from './shortcut-routes';
 import { signInScreens } from './sign-in-routes';
 import { TabNavigator } from './tab-navigator';
 import { trackingScreens } from './tracking-routes';
@@ -40,6 +41,7 @@ export const stacks = {
       ...ratingScreens,
       ...rideScreens,
       ...seriesScreens,
+      ...shortcutScreens,
       ...trackingScreens,
       ...walletScreens,
       ...signedInScreens,

@@ -15,6 +15,7 @@ import type { ProfileParams } from './profile-routes';
 import type { RatingParams } from './rating-routes';
 import type { RideParams } from './ride-routes';
 import type { SeriesParams } from './series-routes';
+import type { ShortcutParams } from './shortcut-routes';
 import type { SignInParams } from './sign-in-routes';
 import type { TrackingParams } from './tracking-routes';
 import type { WalletParams } from './wallet-routes';
@@ -37,6 +38,7 @@ export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } 
   RatingParams &
   RideParams &
   SeriesParams &
+  ShortcutParams &
   SignInParams &
   TrackingParams &
   WalletParams;

@@ -2,10 +2,13 @@ import type { Ride } from '@liftgate/domain/documents/ride';
 import type { Waypoint } from '@liftgate/domain/geography';
 import type { Passenger } from '@liftgate/domain/passenger';
 import { MIN_RIDE_SEATS } from '@liftgate/domain/ride-rules';
+import { HOUR_MS, MINUTE_MS } from '@liftgate/domain/time';
 
 import type { RideDraft } from '../hooks/rides/use-ride-draft';
 import { toWaypoint } from './to-waypoint';
 
+const RETURN_DELAY_MS = HOUR_MS;
+const RETURN_TIME_STEP_MS = 15 * MINUTE_MS;
 const NO_REPEAT = { pattern: 'once', weekdays: null, endDate: null } as const;
 
 export function createRideDraft(
@@ -38,5 +41,19 @@ export function copyRideToDraft(ride: Ride, nowMs: number): RideDraft {
     note: ride.note,
     passenger: ride.passenger,
     ...NO_REPEAT,
+  };
+}
+
+/** The way back, an hour after arrival, or now if that has passed. The note is for one direction. */
+export function createReturnDraft(ride: Ride, nowMs: number): RideDraft {
+  const draft = copyRideToDraft(ride, nowMs);
+  const earliestMs = ride.scheduledAt + ride.durationMin * MINUTE_MS + RETURN_DELAY_MS;
+  const returnAt = Math.ceil(earliestMs / RETURN_TIME_STEP_MS) * RETURN_TIME_STEP_MS;
+  return {
+    ...draft,
+    pickup: draft.destination,
+    destination: draft.pickup,
+    scheduledAt: returnAt > nowMs ? returnAt : null,
+    note: '',
   };
 }

@@ -10,6 +10,7 @@ export const accountUserData = {
   users: { ...createOwnDocumentPolicy('users'), eraseData: null },
   userDetails: createOwnDocumentPolicy('userDetails'),
   vehicles: createOwnDocumentPolicy('vehicles'),
+  savedAddresses: createOwnedDocumentsPolicy('savedAddresses', 'userId'),
   karmaEvents: createOwnedDocumentsPolicy('karmaEvents', 'userId'),
   accountDeletions: NO_USER_DATA,
   // These two hold only hashes and times, and expire within a day.

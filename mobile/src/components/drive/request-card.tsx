@@ -7,6 +7,7 @@ import { formatDistance, formatDuration, formatMoney } from '../../utils/format-
 import { formatWeekdays } from '../../utils/format-schedule';
 import { joinDetails } from '../../utils/format-text';
 import { formatTime } from '../../utils/format-time';
+import { DetourLine } from '../commutes/detour-line';
 import { MemberRow } from '../rides/member-row';
 import { ChildBadges } from '../safety/child-badges';
 import { Card, Divider } from '../shared/card';
@@ -26,6 +27,8 @@ interface RequestCardProps {
   representsSeries?: boolean;
   /** The time of a drive of the user's that is too close to this one. */
   conflictTime?: number | null;
+  /** The minutes that the request adds to one of the user's commutes. */
+  detourMin?: number | null;
 }
 
 export function RequestCard({
@@ -34,6 +37,7 @@ export function RequestCard({
   canOffer = true,
   representsSeries = false,
   conflictTime = null,
+  detourMin = null,
 }: RequestCardProps) {
   const { t } = useTranslation(['drive', 'common']);
   const { timeZone } = useCommunity();
@@ -84,6 +88,7 @@ export function RequestCard({
           )}
         </Row>
         <ChildBadges request={request} />
+        {detourMin !== null && <DetourLine detourMin={detourMin} />}
       </Stack>
       <Divider />
       <MemberRow userId={request.riderId} trailing={!isClosed && button} />

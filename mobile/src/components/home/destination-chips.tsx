@@ -1,53 +1,75 @@
+import type { Waypoint } from '@liftgate/domain/geography';
 import { useTranslation } from 'react-i18next';
 
-import { useNotableDestinations } from '../../hooks/addresses/use-notable-destinations';
-import { useRecentDestinations } from '../../hooks/addresses/use-recent-destinations';
-import { useHomeWaypoint } from '../../hooks/rides/use-home-waypoint';
+import { useDestinationSuggestions } from '../../hooks/addresses/use-destination-suggestions';
+import { useAddSavedAddress } from '../../hooks/saved-addresses/use-add-saved-address';
+import { useSavedAddresses } from '../../hooks/saved-addresses/use-saved-addresses';
 import { en } from '../../locales/en';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { isSameAddress } from '../../utils/is-same-address';
 import { toWaypoint } from '../../utils/to-waypoint';
 import { ADDRESS_ICONS } from '../addresses/address-icons';
+import { CATEGORY_ICONS } from '../saved-addresses/category-icons';
 import { Chip, ChipRow } from '../shared/chip';
 
-const MAX_CHIP_COUNT = 8;
-const MAX_RECENT_COUNT = 2;
+/** Suggestions fill the row up to this count, which leaves the Add chip in sight. */
+const MIN_CHIP_COUNT = 3;
+const MAX_RECENT_COUNT = 1;
 
 function isLabelledKind(kind: string | undefined): kind is keyof typeof en.home.kinds {
   return kind !== undefined && kind in en.home.kinds;
 }
 
-/** One-tap destinations: the user's latest, then the nearest school, station, airport and shops. */
+/** One-tap destinations: the user's saved ones, then their latest and the nearest notable ones. */
 export function DestinationChips() {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'savedAddresses', 'common']);
   const navigation = useAppNavigation();
-  const home = useHomeWaypoint();
-  const { data: notables = [] } = useNotableDestinations();
-  const recents = useRecentDestinations()
-    .filter((recent) => !isSameAddress(recent, home))
-    .slice(0, MAX_RECENT_COUNT);
-  const destinations = [
-    ...recents,
-    ...notables.filter((notable) => !recents.some((recent) => isSameAddress(recent, notable))),
-  ].slice(0, MAX_CHIP_COUNT);
-  if (destinations.length === 0) return null;
+  const addSavedAddress = useAddSavedAddress();
+  const { data: savedAddresses = [], isFull } = useSavedAddresses();
+  const { recents, notables } = useDestinationSuggestions(MAX_RECENT_COUNT);
+  const suggestions = [...recents, ...(notables.data ?? [])].slice(
+    0,
+    Math.max(0, MIN_CHIP_COUNT - savedAddresses.length),
+  );
+
+  function openRequestForm(destination: Waypoint) {
+    navigation.navigate('RequestRide', { destination: toWaypoint(destination) });
+  }
 
   return (
     <ChipRow>
-      {destinations.map((destination, index) => {
-        const kind = notables.find((notable) => isSameAddress(notable, destination))?.kind;
-        return (
-          <Chip
-            key={index}
-            icon={kind ? ADDRESS_ICONS[kind] : 'time-outline'}
-            label={isLabelledKind(kind) ? t(`kinds.${kind}`) : destination.address}
-            accessibilityLabel={t('rideTo', { address: destination.address })}
-            onPress={() =>
-              navigation.navigate('RequestRide', { destination: toWaypoint(destination) })
-            }
-          />
-        );
-      })}
+      {savedAddresses.map(({ id, name, category, waypoint }) => (
+        <Chip
+          key={id}
+          icon={CATEGORY_ICONS[category]}
+          label={name}
+          accessibilityLabel={t('savedAddresses:rideTo', { name, address: waypoint.address })}
+          onPress={() => openRequestForm(waypoint)}
+        />
+      ))}
+      {suggestions.map(({ kind, ...destination }, index) => (
+        <Chip
+          key={index}
+          icon={kind ? ADDRESS_ICONS[kind] : 'time-outline'}
+          label={isLabelledKind(kind) ? t(`kinds.${kind}`) : destination.address}
+          accessibilityLabel={t('rideTo', { address: destination.address })}
+          onPress={() => openRequestForm(destination)}
+        />
+      ))}
+      {isFull ? (
+        <Chip
+          icon="create-outline"
+          label={t('common:actions.edit')}
+          accessibilityLabel={t('savedAddresses:editPlaces')}
+          onPress={() => navigation.navigate('SavedAddresses')}
+        />
+      ) : (
+        <Chip
+          icon="add"
+          label={t('savedAddresses:add')}
+          accessibilityLabel={t('savedAddresses:addPlace')}
+          onPress={() => void addSavedAddress()}
+        />
+      )}
     </ChipRow>
   );
 }

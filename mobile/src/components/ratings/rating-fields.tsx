@@ -1,7 +1,7 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
 import { MAX_COMMENT_LENGTH } from '@liftgate/domain/rating-rules';
 import { getOtherPartyId } from '@liftgate/domain/ride-rules';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useUserId } from '../../contexts/session-context';
@@ -13,6 +13,7 @@ import { DetailLine } from '../shared/detail-line';
 import { FormTextField } from '../shared/form-text-field';
 import { Stack } from '../shared/stack';
 import { Text } from '../shared/text';
+import { TrustPrompt } from '../trusted-drivers/trust-prompt';
 import { PaymentStatus } from '../wallet/payment-status';
 import { StarInput } from './star-input';
 import { STAR_COUNTS } from './star-row';
@@ -24,6 +25,7 @@ export function RatingFields({ ride, control }: { ride: Ride; control: RatingFor
   const otherPartyId = getOtherPartyId(ride, useUserId());
   const member = useMember(otherPartyId);
   const name = useMemberName(otherPartyId);
+  const stars = useWatch({ control, name: 'stars' });
 
   return (
     <>
@@ -56,6 +58,9 @@ export function RatingFields({ ride, control }: { ride: Ride; control: RatingFor
         characterLimit={MAX_COMMENT_LENGTH}
         multiline
       />
+      {otherPartyId && otherPartyId === ride.driverId && (
+        <TrustPrompt driverId={otherPartyId} stars={stars} />
+      )}
       <PaymentStatus ride={ride} />
       <DetailLine icon="eye-off-outline" text={t('publication')} />
     </>

@@ -9,7 +9,7 @@ import { RouteEndpoints } from '../shared/route-endpoints';
 import { Stack } from '../shared/stack';
 
 interface EndpointsCardProps {
-  draft: RideDraft;
+  draft: Pick<RideDraft, 'pickup' | 'destination'>;
   onPick: (endpoint: 'pickup' | 'destination') => Promise<void>;
   onSwap: () => void;
 }

@@ -11,6 +11,7 @@ import { CancelRideButton } from './cancel-ride-button';
 import { RideOffers } from './ride-offers';
 import { RideOverview } from './ride-overview';
 import { RideParty } from './ride-party';
+import { RiderShortcuts } from './rider-shortcuts';
 
 /** The content of Ride detail's sheet, for either party and every status. */
 export function RideDetails({ ride }: { ride: Ride }) {
@@ -36,6 +37,7 @@ export function RideDetails({ ride }: { ride: Ride }) {
           message={ride.note}
         />
       )}
+      {!isDriver && <RiderShortcuts ride={ride} />}
       <CancelRideButton ride={ride} />
     </>
   );

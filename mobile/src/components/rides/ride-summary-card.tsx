@@ -1,8 +1,10 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
 import type { Waypoint } from '@liftgate/domain/geography';
 import { getOtherPartyId } from '@liftgate/domain/ride-rules';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { spacing } from '../../constants/theme';
 import { useUserDetails, useUserId } from '../../contexts/session-context';
 import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
 import { useMemberName } from '../../hooks/use-member-name';
@@ -10,15 +12,16 @@ import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { formatMoney } from '../../utils/format-number';
 import { formatWeekdays } from '../../utils/format-schedule';
 import { joinDetails } from '../../utils/format-text';
-import { PressableCard } from '../shared/card';
+import { Card, PressableCard } from '../shared/card';
 import { DetailLine } from '../shared/detail-line';
+import { Pressable } from '../shared/pressable';
 import { RouteEndpoints } from '../shared/route-endpoints';
 import { Row, Stack } from '../shared/stack';
 import { Text } from '../shared/text';
 import { getRideStatusLabel, RideStatusBadge } from './ride-status-badge';
 
 /** One of the user's own rides, as rider or driver. It opens Ride detail. */
-export function RideSummaryCard({ ride }: { ride: Ride }) {
+export function RideSummaryCard({ ride, action }: { ride: Ride; action?: ReactNode }) {
   const { t } = useTranslation(['rides', 'common', 'safety']);
   const navigation = useAppNavigation();
   const userId = useUserId();
@@ -41,25 +44,40 @@ export function RideSummaryCard({ ride }: { ride: Ride }) {
     formatMoney(ride.contributionMinor, ride.currency),
   );
 
+  const status = getRideStatusLabel(ride);
+  const link = {
+    label: t('summary.label', { time, status, pickup, destination, details }),
+    onPress: () => navigation.navigate('RideDetail', { rideId: ride.id }),
+  };
+  const summary = (
+    <Stack gap="sm">
+      <Row gap="xs" justify="space-between" wrap>
+        <Text variant="button">{time}</Text>
+        <RideStatusBadge ride={ride} />
+      </Row>
+      <RouteEndpoints pickup={pickup} destination={destination} numberOfLines={1} />
+    </Stack>
+  );
+  const detailLine = (
+    <DetailLine icon={ride.recurrence && !name ? 'repeat' : partyIcon} text={details} />
+  );
+
+  if (!action) {
+    return (
+      <PressableCard {...link} style={{ gap: spacing.sm }}>
+        {summary}
+        {detailLine}
+      </PressableCard>
+    );
+  }
+  // A screen reader cannot reach a control inside another, so the action is the link's sibling.
   return (
-    <PressableCard
-      label={t('summary.label', {
-        time,
-        status: getRideStatusLabel(ride),
-        pickup,
-        destination,
-        details,
-      })}
-      onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
-    >
-      <Stack gap="sm">
-        <Row gap="xs" justify="space-between" wrap>
-          <Text variant="button">{time}</Text>
-          <RideStatusBadge ride={ride} />
-        </Row>
-        <RouteEndpoints pickup={pickup} destination={destination} numberOfLines={1} />
-        <DetailLine icon={ride.recurrence && !name ? 'repeat' : partyIcon} text={details} />
-      </Stack>
-    </PressableCard>
+    <Card style={{ gap: spacing.xs }}>
+      <Pressable {...link}>{summary}</Pressable>
+      <Row gap="sm">
+        <Stack fill>{detailLine}</Stack>
+        {action}
+      </Row>
+    </Card>
   );
 }

@@ -41,7 +41,7 @@ export function useMainRideAction(ride: Ride | null): ButtonProps | null {
   }
   if (ENDED_STATUSES.includes(status)) {
     return {
-      label: t('detail.requestAgain'),
+      label: t('detail.bookAgain'),
       icon: 'refresh-outline',
       onPress: () => navigation.navigate('RequestRide', { copyRideId: rideId }),
     };

@@ -7,6 +7,7 @@ import app from './app.json';
 import chat from './chat.json';
 import common from './common.json';
 import communities from './communities.json';
+import commutes from './commutes.json';
 import drive from './drive.json';
 import { errors } from './errors';
 import history from './history.json';
@@ -16,9 +17,11 @@ import profile from './profile.json';
 import ratings from './ratings.json';
 import rides from './rides.json';
 import safety from './safety.json';
+import savedAddresses from './saved-addresses.json';
 import series from './series.json';
 import signIn from './sign-in.json';
 import tracking from './tracking.json';
+import trustedDrivers from './trusted-drivers.json';
 import validation from './validation.json';
 import wallet from './wallet.json';
 
@@ -30,6 +33,7 @@ export const en = {
   chat,
   common,
   communities,
+  commutes,
   drive,
   errors,
   history,
@@ -40,9 +44,11 @@ export const en = {
   ratings,
   rides,
   safety,
+  savedAddresses,
   series,
   signIn,
   tracking,
+  trustedDrivers,
   validation,
   wallet,
 };

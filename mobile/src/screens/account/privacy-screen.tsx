@@ -16,6 +16,7 @@ const SECTIONS = [
   { name: 'profile', icon: 'person-outline' },
   { name: 'document', icon: 'id-card-outline' },
   { name: 'rides', icon: 'car-outline' },
+  { name: 'shortcuts', icon: 'bookmark-outline' },
   { name: 'location', icon: 'navigate-outline' },
   { name: 'messages', icon: 'chatbubble-outline' },
   { name: 'payments', icon: 'card-outline' },

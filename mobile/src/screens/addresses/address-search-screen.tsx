@@ -9,6 +9,7 @@ import { AddressResults } from '../../components/addresses/address-results';
 import { AddressShortcuts } from '../../components/addresses/address-shortcuts';
 import { DestinationSuggestions } from '../../components/addresses/destination-suggestions';
 import { MapCredit } from '../../components/addresses/map-credit';
+import { SavedAddressSection } from '../../components/saved-addresses/saved-address-section';
 import { PlainScreen } from '../../components/shared/plain-screen';
 import { SearchField } from '../../components/shared/search-field';
 import { spacing } from '../../constants/theme';
@@ -84,6 +85,7 @@ export function AddressSearchScreen({ navigation, route }: ScreenProps<'AddressS
               onSelect={selectAddress}
               onChooseOnMap={openMap}
             />
+            {isRideEndpoint && <SavedAddressSection onSelect={selectAddress} />}
             {hasSuggestions && <DestinationSuggestions onSelect={selectAddress} />}
           </>
         )}

@@ -3,6 +3,7 @@ import type { SeriesOffer } from '@liftgate/domain/documents/series';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RequestOrderBar } from '../../components/commutes/request-order-bar';
 import { RequestCard } from '../../components/drive/request-card';
 import { SentOfferCard } from '../../components/drive/sent-offer-card';
 import { VehicleNotice } from '../../components/drive/vehicle-notice';
@@ -14,6 +15,7 @@ import { QueryState } from '../../components/shared/query-state';
 import { SegmentedControl } from '../../components/shared/segmented-control';
 import { CardSkeletons } from '../../components/shared/skeleton';
 import { PayoutAccountNotice } from '../../components/wallet/readiness-notices';
+import { useRequestOrder } from '../../hooks/commutes/use-request-order';
 import { useDriverOffers, useHasPendingOffer } from '../../hooks/drive/use-driver-offers';
 import { useDriverReadiness } from '../../hooks/drive/use-driver-readiness';
 import { useOpenRequests } from '../../hooks/drive/use-open-requests';
@@ -28,11 +30,12 @@ export function DriveScreen() {
   const navigation = useAppNavigation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('requests');
   const requests = useOpenRequests();
+  const requestOrder = useRequestOrder(requests.data);
   const offers = useDriverOffers(tab === 'offers');
   const hasPendingOffer = useHasPendingOffer();
   const { canOffer, findConflictTime } = useDriverReadiness();
 
-  const list = tab === 'requests' ? requests : offers;
+  const list = tab === 'requests' ? { ...requests, data: requestOrder.requests } : offers;
   const riderCount = new Set(requests.data?.map((request) => request.riderId)).size;
 
   // The keys stop a recycled row from inheriting another request's pending mutation.
@@ -46,6 +49,7 @@ export function DriveScreen() {
         offerStatus={hasPendingOffer(item) ? 'pending' : null}
         canOffer={canOffer}
         representsSeries
+        detourMin={requestOrder.getDetourMin(item)}
         conflictTime={findConflictTime(item)}
       />
     );
@@ -92,6 +96,7 @@ export function DriveScreen() {
       />
       <VehicleNotice />
       <PayoutAccountNotice />
+      {tab === 'requests' && <RequestOrderBar state={requestOrder} />}
     </HeaderListScreen>
   );
 }

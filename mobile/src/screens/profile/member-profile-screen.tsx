@@ -9,6 +9,7 @@ import { HeaderListScreen } from '../../components/shared/header-screen';
 import { QueryState } from '../../components/shared/query-state';
 import { SectionHeading } from '../../components/shared/section-heading';
 import { RowSkeletons } from '../../components/shared/skeleton';
+import { TrustSwitches } from '../../components/trusted-drivers/trust-switches';
 import { useCommunity, useUserId } from '../../contexts/session-context';
 import { useLiveDocument } from '../../hooks/data/use-live-document';
 import { useReviews } from '../../hooks/profile/use-reviews';
@@ -58,6 +59,7 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>) {
         {(user) => (
           <>
             <MemberCard member={user} />
+            {!isOwnProfile && <TrustSwitches driverId={userId} />}
             <SectionHeading title={t('member.reviews')} />
           </>
         )}

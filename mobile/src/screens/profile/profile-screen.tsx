@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AdminRow } from '../../components/admin/admin-links';
 import { NotificationBell } from '../../components/notifications/notification-bell';
 import { MemberCard, MemberCardSkeleton } from '../../components/profile/member-card';
+import { ShortcutRows } from '../../components/profile/shortcut-rows';
 import { VehicleRow } from '../../components/profile/vehicle-row';
 import { HeaderScreen } from '../../components/shared/header-screen';
 import { IconButton } from '../../components/shared/icon-button';
@@ -61,6 +62,7 @@ export function ProfileScreen() {
           onPress={() => navigation.navigate('Account')}
         />
       </ListGroup>
+      <ShortcutRows />
       <ListGroup>
         <ListRow
           icon="star-outline"

@@ -10,7 +10,7 @@ import { useServices } from '../../contexts/services-context';
 import { useLiveDocument } from '../../hooks/data/use-live-document';
 import { useHomeWaypoint } from '../../hooks/rides/use-home-waypoint';
 import type { ScreenProps } from '../../navigation/types';
-import { copyRideToDraft, createRideDraft } from '../../utils/create-ride-draft';
+import { copyRideToDraft, createReturnDraft, createRideDraft } from '../../utils/create-ride-draft';
 
 export function RequestRideScreen({ route: { params } }: ScreenProps<'RequestRide'>) {
   const { t } = useTranslation('rides');
@@ -20,8 +20,10 @@ export function RequestRideScreen({ route: { params } }: ScreenProps<'RequestRid
   const copiedRide = useLiveDocument('rides', params?.copyRideId ?? null);
 
   if (!params?.copyRideId) return <RequestRideForm initialDraft={createRideDraft(home, params)} />;
-  if (copiedRide.data)
-    return <RequestRideForm initialDraft={copyRideToDraft(copiedRide.data, openedAtMs)} />;
+  if (copiedRide.data) {
+    const createDraft = params.isReturn ? createReturnDraft : copyRideToDraft;
+    return <RequestRideForm initialDraft={createDraft(copiedRide.data, openedAtMs)} />;
+  }
   return (
     <FormScreen title={t('request.title')}>
       <QueryState query={copiedRide} skeleton={<CardSkeletons />} empty={<MissingRide />} />

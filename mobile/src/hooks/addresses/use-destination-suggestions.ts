@@ -1,0 +1,33 @@
+import type { Waypoint } from '@liftgate/domain/geography';
+
+import { isSameAddress } from '../../utils/is-same-address';
+import { useHomeWaypoint } from '../rides/use-home-waypoint';
+import { useSavedAddresses } from '../saved-addresses/use-saved-addresses';
+import { useNotableDestinations } from './use-notable-destinations';
+import { useRecentDestinations } from './use-recent-destinations';
+
+function excludeAddresses<Item extends Waypoint>(items: Item[], excluded: Waypoint[]): Item[] {
+  return items.filter((item) => !excluded.some((other) => isSameAddress(item, other)));
+}
+
+/** Recent and notable destinations that the user has not saved. No address appears twice. */
+export function useDestinationSuggestions(maxRecentCount: number) {
+  const home = useHomeWaypoint();
+  const savedWaypoints = (useSavedAddresses().data ?? []).map(({ waypoint }) => waypoint);
+  const { data, error, refetch } = useNotableDestinations();
+  const recents = excludeAddresses(useRecentDestinations(), [home, ...savedWaypoints])
+    .slice(0, maxRecentCount)
+    .map((recent) => ({
+      ...recent,
+      kind: data?.find((notable) => isSameAddress(notable, recent))?.kind,
+    }));
+
+  return {
+    recents,
+    notables: {
+      data: data && excludeAddresses(data, [...savedWaypoints, ...recents]),
+      error,
+      refetch,
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { getTrustedDriverId } from '@liftgate/domain/documents/ride';
+import { useTranslation } from 'react-i18next';
+
+import { useOverlays } from '../../components/shared/overlay-provider';
+import { useServices } from '../../contexts/services-context';
+import { useUserId } from '../../contexts/session-context';
+import { useMemberName } from '../use-member-name';
+
+/** Firestore shows each write at once, and takes it back if the server refuses it. */
+export function useTrustActions(driverId: string) {
+  const { t } = useTranslation('trustedDrivers');
+  const { store } = useServices();
+  const { confirm, showError } = useOverlays();
+  const riderId = useUserId();
+  const name = useMemberName(driverId);
+  const id = getTrustedDriverId(riderId, driverId);
+
+  function writeTrust(isTrustedWithChildren: boolean) {
+    store
+      .setDocument('trustedDrivers', id, { riderId, driverId, isTrustedWithChildren })
+      .catch(showError);
+  }
+
+  function setTrusted(isTrusted: boolean) {
+    if (isTrusted) writeTrust(false);
+    else store.deleteDocument('trustedDrivers', id).catch(showError);
+  }
+
+  function askToConfirm(key: 'childrenConfirm' | 'removeConfirm') {
+    return confirm({
+      title: t(`${key}.title`, { name }),
+      message: t(`${key}.message`, { name }),
+      confirmLabel: t(`${key}.confirm`),
+      isDestructive: key === 'removeConfirm',
+    });
+  }
+
+  async function setTrustedWithChildren(isTrusted: boolean) {
+    if (!isTrusted || (await askToConfirm('childrenConfirm'))) writeTrust(isTrusted);
+  }
+
+  async function confirmRemoval() {
+    if (await askToConfirm('removeConfirm')) setTrusted(false);
+  }
+
+  return { name, setTrusted, setTrustedWithChildren, confirmRemoval };
+}
