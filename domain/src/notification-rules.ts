@@ -45,7 +45,7 @@ export const NOTIFICATION_RULES: Record<NotificationType, NotificationRule> = {
   passengerPickedUp: { topic: 'rides', destination: 'tracking', isImportant: true },
   passengerDroppedOff: { topic: 'rides', destination: 'ride', isImportant: true },
   passengerTripOverdue: { topic: 'rides', destination: 'tracking', isImportant: true },
-  passengerTripTimedOut: { topic: 'rides', destination: 'ride', isImportant: true },
+  passengerTripTimedOut: { topic: 'rides', destination: 'tracking', isImportant: true },
   boardingCodeLocked: { topic: 'rides', destination: 'tracking', isImportant: true },
   boardingConfirmed: { topic: 'rides', destination: 'tracking', isImportant: false },
   rideCancelled: { topic: 'rides', destination: 'ride', isImportant: true },

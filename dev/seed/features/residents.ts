@@ -15,5 +15,6 @@ export async function seedResidents() {
   for (const rider of [helga, maya, jonas, priya, lena]) await prepareToRide(rider);
   for (const driver of [maya, jonas, priya]) await prepareToDrive(driver);
   await maya.api.accounts.updateHome({ home: SAMPLE_WAYPOINTS.home });
+  await helga.api.admin.updateSafetySettings({ gatehousePhone: '0171 3920099' });
   return { community, helga, maya, jonas, priya, lena };
 }

@@ -1,7 +1,6 @@
 import type { Passenger } from '@liftgate/domain/passenger';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '../../utils/format-text';
 import { ListGroup, ListRow } from '../shared/list-row';
 
 interface PassengerCardProps {
@@ -14,16 +13,14 @@ export function PassengerCard({ passenger, isAwaitingPickup = false }: Passenger
   const { t } = useTranslation('safety');
   if (!passenger) return null;
   const { name, isChild, needsChildSeat } = passenger;
+  const role = isChild ? t('passenger.child') : t('passenger.label');
   return (
     <ListGroup>
       <ListRow
         icon={isChild ? 'happy-outline' : 'person-outline'}
         tone="info"
         title={isAwaitingPickup ? t('passenger.collect', { passenger: name }) : name}
-        subtitle={joinDetails(
-          isChild ? t('passenger.child') : t('passenger.label'),
-          needsChildSeat && t('passenger.childSeat'),
-        )}
+        subtitle={needsChildSeat ? t('passenger.childSeat') : role}
       />
     </ListGroup>
   );
