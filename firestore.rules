@@ -71,6 +71,10 @@ service cloud.firestore {
         && changesOnly(['mutedAlertTopics', 'mutedEmailTopics'])
         && isTopicList(request.resource.data.mutedAlertTopics)
         && isTopicList(request.resource.data.mutedEmailTopics);
+      allow update: if isOwner(userId)
+        && changesOnly(['announcementsReadUntil', 'rulesReadUntil'])
+        && request.resource.data.announcementsReadUntil is int
+        && request.resource.data.rulesReadUntil is int;
 
       function isTopicList(value) {
         return value is list
@@ -132,6 +136,14 @@ service cloud.firestore {
 
     match /inviteCodes/{communityId} {
       allow get: if isAdminOf(communityId);
+    }
+
+    match /announcements/{announcementId} {
+      allow read: if isMemberOf(resource.data.communityId);
+    }
+
+    match /monthlyTotals/{totalsId} {
+      allow read: if isAdminOf(resource.data.communityId);
     }
 
     match /auditEntries/{entryId} {

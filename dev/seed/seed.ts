@@ -1,6 +1,8 @@
 import { getLocalTime, runAtTime } from './builders/time';
+import { seedAnnouncements } from './features/announcements';
 import { seedApplicants } from './features/applicants';
 import { markNotificationsRead } from './features/notifications';
+import { seedOverview } from './features/overview';
 import { seedPastRides } from './features/past-rides';
 import { type Residents, seedResidents } from './features/residents';
 import { seedSeries } from './features/series';
@@ -15,7 +17,9 @@ export async function seedCommunity(): Promise<Residents> {
   const residents = await runAtTime(getLocalTime(-COMMUNITY_AGE_DAYS, '19:00'), seedResidents);
   await seedPastRides(residents);
   await seedSuspension(residents);
+  await seedOverview(residents);
   await markNotificationsRead();
+  await seedAnnouncements(residents);
   await seedApplicants(residents);
   await seedUpcomingRides(residents);
   await seedSeries(residents);

@@ -20,7 +20,16 @@ export const NOTIFICATION_TOPICS = [
 export type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];
 
 export type NotificationDestination =
-  'ride' | 'tracking' | 'chat' | 'receipt' | 'series' | 'drive' | 'admin' | 'profile' | 'home';
+  | 'ride'
+  | 'tracking'
+  | 'chat'
+  | 'receipt'
+  | 'series'
+  | 'drive'
+  | 'admin'
+  | 'announcements'
+  | 'profile'
+  | 'home';
 
 interface NotificationRule {
   topic: NotificationTopic;
@@ -75,6 +84,7 @@ export const NOTIFICATION_RULES: Record<NotificationType, NotificationRule> = {
   membershipSuspended: { topic: 'community', destination: 'home', isImportant: true },
   membershipReinstated: { topic: 'community', destination: 'home', isImportant: true },
   communityClosed: { topic: 'community', destination: 'home', isImportant: true },
+  announcementPosted: { topic: 'community', destination: 'announcements', isImportant: false },
   promotedToAdmin: { topic: 'community', destination: 'admin', isImportant: false },
   demotedToMember: { topic: 'community', destination: 'profile', isImportant: false },
   memberRenamed: { topic: 'community', destination: 'admin', isImportant: false },

@@ -44,6 +44,8 @@ export function createUserDetails(overrides: Partial<UserDetails> = {}): UserDet
     language: 'en',
     mutedAlertTopics: [],
     mutedEmailTopics: [],
+    announcementsReadUntil: 0,
+    rulesReadUntil: 0,
     ...overrides,
   };
 }
@@ -57,6 +59,7 @@ export function createCommunity(overrides: Partial<Community> = {}): Community {
     timeZone: 'Europe/Berlin',
     countryCode: 'DE',
     rulesText: 'Be on time.',
+    rulesChangedAt: null,
     pricing: createDefaultPricing('EUR'),
     maxAdvanceDays: 30,
     safety: createDefaultSafetySettings('DE'),
@@ -143,6 +146,7 @@ export function createRide(overrides: Partial<Ride> = {}): Ride {
     vehicle: null,
     phones: null,
     createdAt: NOW_MS - DAY_MS,
+    firstOfferAt: null,
     matchedAt: null,
     arrivedAt: null,
     boardingConfirmedAt: null,
@@ -158,6 +162,7 @@ export function createRide(overrides: Partial<Ride> = {}): Ride {
     unmatchedWarningAt: null,
     completionReminderAt: null,
     contactExpiresAt: null,
+    countDueAt: null,
     ...overrides,
   };
 }

@@ -124,6 +124,12 @@ async function planRides({ backend, user, neighbour }) {
     .set({ riderId: user.id, driverId: neighbour.id, isTrustedWithChildren: true });
 }
 
+async function postAnnouncement({ admin, user }) {
+  await admin.api.admin.promoteMember({ userId: user.id });
+  await user.api.admin.postAnnouncement({ announcementId: randomUUID(), title: NAME, body: NAME });
+  await admin.api.admin.demoteMember({ userId: user.id });
+}
+
 /** Creates a member with data in every collection. A new feature adds its step here. */
 export async function createFullAccount() {
   const backend = createTestBackend();
@@ -136,6 +142,7 @@ export async function createFullAccount() {
 
   await joinCommunity(scenario);
   await completeProfile(scenario);
+  await postAnnouncement(scenario);
   const polyline = await shareRide(backend, user, neighbour, { note: NAME, passenger: PASSENGER });
   // A pending direct payment holds a copy of the driver's bank details.
   backend.payments.mode = 'direct';

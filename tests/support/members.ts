@@ -30,6 +30,7 @@ export async function createCommunity(backend, overrides = {}) {
     timeZone: 'Europe/Berlin',
     countryCode: 'DE',
     rulesText: 'Be on time.',
+    rulesChangedAt: null,
     pricing: createDefaultPricing('EUR'),
     maxAdvanceDays: 30,
     safety: createDefaultSafetySettings('DE'),
@@ -67,6 +68,8 @@ export async function createUser(backend, { name = 'Maya Okafor', communityId = 
       language: 'en',
       mutedAlertTopics: [],
       mutedEmailTopics: [],
+      announcementsReadUntil: 0,
+      rulesReadUntil: 0,
     })
     .commit();
   return { id, name, email, api: backend.createCaller(id) };

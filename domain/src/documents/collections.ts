@@ -1,7 +1,9 @@
+import type { Announcement } from './announcement';
 import type { AuditEntry, Community, InviteCode, Membership } from './community';
 import type { Message } from './message';
 import type { DeviceToken, Notification } from './notification';
 import type { DriverPreferences } from './commute';
+import type { MonthlyTotals } from './overview';
 import type { PaymentAccount, RideTransaction, WalletTotals } from './payment';
 import type { Rating } from './rating';
 import type { BoardingCode, Offer, OpenRequest, Ping, Ride, TrustedDriver } from './ride';
@@ -20,6 +22,8 @@ export interface DocumentsByCollection {
   memberships: Membership;
   inviteCodes: InviteCode;
   auditEntries: AuditEntry;
+  announcements: Announcement;
+  monthlyTotals: MonthlyTotals;
   rides: Ride;
   openRequests: OpenRequest;
   offers: Offer;

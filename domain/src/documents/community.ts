@@ -14,6 +14,8 @@ export interface Community {
   timeZone: string;
   countryCode: string;
   rulesText: string;
+  /** `null` until an admin first changes `rulesText`. */
+  rulesChangedAt: EpochMs | null;
   pricing: Pricing;
   maxAdvanceDays: number;
   safety: SafetySettings;
@@ -73,6 +75,8 @@ export type AuditAction =
   | 'memberSuspended'
   | 'memberReinstated'
   | 'memberRenamed'
+  | 'announcementPosted'
+  | 'announcementRemoved'
   | 'settingsChanged'
   | 'safetySettingsChanged'
   | 'inviteCodeRotated';
@@ -83,9 +87,9 @@ export interface AuditEntry {
   communityId: string;
   action: AuditAction;
   actorId: string;
-  /** The person the action applied to. */
+  /** The person the action applied to, or an announcement's author. */
   subjectId: string | null;
-  /** A reason or a previous name. Removed when the subject deletes their account. */
+  /** A reason, a previous name or a title. Removed when the subject deletes their account. */
   note: string | null;
   changedSettings: CommunitySettingName[];
   at: EpochMs;

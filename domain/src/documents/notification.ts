@@ -44,6 +44,7 @@ export type NotificationType =
   | 'membershipSuspended'
   | 'membershipReinstated'
   | 'communityClosed'
+  | 'announcementPosted'
   | 'promotedToAdmin'
   | 'demotedToMember'
   | 'memberRenamed';

@@ -60,6 +60,8 @@ export interface Ride extends PricedTrip {
   /** Copied on matching, and removed at `contactExpiresAt`. */
   phones: { rider: string; driver: string } | null;
   createdAt: EpochMs;
+  /** When a driver first offered for this one ride. A regular driver's match does not set it. */
+  firstOfferAt: EpochMs | null;
   matchedAt: EpochMs | null;
   arrivedAt: EpochMs | null;
   /** When the rider confirmed the pickup from their own phone, in place of the boarding code. */
@@ -83,6 +85,8 @@ export interface Ride extends PricedTrip {
   completionReminderAt: EpochMs | null;
   /** When the phone numbers, the boarding code and the last ping are deleted. */
   contactExpiresAt: EpochMs | null;
+  /** Set when the ride ends, and cleared when it is added to the community's monthly totals. */
+  countDueAt: EpochMs | null;
 }
 
 /** `openRequests/{rideId}`: exists exactly while the ride is open, and identifies no house. */

@@ -30,6 +30,10 @@ export interface UserDetails {
   language: string;
   mutedAlertTopics: NotificationTopic[];
   mutedEmailTopics: NotificationTopic[];
+  /** The `postedAt` of the newest announcement that the user opened or dismissed, or 0. */
+  announcementsReadUntil: EpochMs;
+  /** The `rulesChangedAt` of the rules that the user last read, or 0. */
+  rulesReadUntil: EpochMs;
 }
 
 /** `vehicles/{userId}` */

@@ -2,6 +2,7 @@ import type { DocumentsByCollection } from '@liftgate/domain/documents/collectio
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
 import type { AccountDeletion } from '../modules/accounts/erase-account';
+import type { AnnouncementTask } from '../modules/announcements/announcement-tasks';
 import type { SignInCode } from '../modules/auth/sign-in-code';
 import type { CommunityClosure } from '../modules/communities/finish-closures';
 import type {
@@ -16,6 +17,7 @@ import type { RateLimitWindow } from '../modules/rate-limits/consume-rate-limit'
 
 /** Adds the collections that only the server can read. */
 export interface ServerDocuments extends DocumentsByCollection {
+  announcementTasks: AnnouncementTask;
   communityClosures: CommunityClosure;
   identityDocumentChunks: IdentityDocumentChunk;
   identityDocuments: IdentityDocument;

@@ -1,6 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 
 import { eraseDeletedAccounts } from '../modules/accounts/erase-account';
+import { runAnnouncementTasks } from '../modules/announcements/announcement-tasks';
 import { deleteExpiredSignInCodes } from '../modules/auth/delete-expired-sign-in-codes';
 import { notifyMissedMessages } from '../modules/chat/notify-message';
 import { finishClosures } from '../modules/communities/finish-closures';
@@ -10,6 +11,7 @@ import { applyPendingSuspensions } from '../modules/memberships/apply-suspension
 import { finishRideReleases } from '../modules/memberships/ride-releases';
 import { deleteOldNotifications } from '../modules/notifications/delete-old-notifications';
 import { emailUnreadNotifications } from '../modules/notifications/email-unread-notifications';
+import { countEndedRides } from '../modules/overview/count-ended-rides';
 import { runDuePaymentTasks } from '../modules/payments/run-due-payment-tasks';
 import { publishDueRatings } from '../modules/ratings/publish-due-ratings';
 import { deleteExpiredRateLimits } from '../modules/rate-limits/delete-expired-rate-limits';
@@ -34,6 +36,8 @@ const JOBS: Record<string, (services: Services) => Promise<void>> = {
   publishDueRatings,
   finishRideReleases,
   applyPendingSuspensions,
+  // Before `finishClosures`, which deletes the totals of a closed community.
+  countEndedRides,
   finishClosures,
   deleteExpiredDocuments,
   eraseDeletedAccounts,
@@ -42,6 +46,7 @@ const JOBS: Record<string, (services: Services) => Promise<void>> = {
   deleteOldNotifications,
   notifyMissedMessages,
   alertDrivers,
+  runAnnouncementTasks,
   // Last, so that a slow mail server delays no other job.
   emailUnreadNotifications,
 };

@@ -1,6 +1,7 @@
 import { accountScreens, publicScreens } from './account-routes';
 import { addressScreens } from './address-routes';
 import { adminScreens } from './admin-routes';
+import { announcementScreens } from './announcement-routes';
 import { chatScreens } from './chat-routes';
 import { notificationScreens } from './notification-routes';
 import { onboardingScreens } from './onboarding-routes';
@@ -35,6 +36,7 @@ export const stacks = {
     screens: [
       { name: 'Tabs', getComponent: () => TabNavigator },
       ...adminScreens,
+      ...announcementScreens,
       ...chatScreens,
       ...notificationScreens,
       ...profileScreens,

@@ -8,6 +8,7 @@ import type { ComponentType } from 'react';
 import type { AccountParams } from './account-routes';
 import type { AddressParams } from './address-routes';
 import type { AdminParams } from './admin-routes';
+import type { AnnouncementParams } from './announcement-routes';
 import type { ChatParams } from './chat-routes';
 import type { NotificationParams } from './notification-routes';
 import type { OnboardingParams } from './onboarding-routes';
@@ -31,6 +32,7 @@ export type TabParams = {
 export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams &
   AddressParams &
   AdminParams &
+  AnnouncementParams &
   ChatParams &
   NotificationParams &
   OnboardingParams &

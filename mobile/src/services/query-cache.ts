@@ -10,7 +10,7 @@ import { isTRPCClientError } from '@trpc/client';
 import type { KeyValueStorage } from './key-value-storage';
 
 /** Raise this when a stored document changes shape: caches of other versions are discarded. */
-const CACHE_FORMAT_VERSION = 2;
+const CACHE_FORMAT_VERSION = 3;
 
 /** Android cannot read an AsyncStorage value over 2 MB. */
 const MAX_CACHE_LENGTH = 900_000;

@@ -39,6 +39,8 @@ function getDestination({ type, rideId, params }: Notification): Destination {
       return { path: 'drive', routeNames: ['Drive'] };
     case 'admin':
       return { path: 'admin', routeNames: ['Admin'] };
+    case 'announcements':
+      return { path: 'announcements', routeNames: ['Announcements'] };
     case 'profile':
       return { path: 'profile', routeNames: ['Profile'] };
     case 'home':

@@ -1,8 +1,10 @@
+import { announcementUserData } from '../announcements/user-data';
 import { chatUserData } from '../chat/user-data';
 import { communityUserData } from '../communities/user-data';
 import { commuteUserData } from '../commutes/user-data';
 import { notificationUserData } from '../notifications/user-data';
 import { offerUserData } from '../offers/user-data';
+import { overviewUserData } from '../overview/user-data';
 import { passkeyUserData } from '../passkeys/user-data';
 import { paymentUserData } from '../payments/user-data';
 import { ratingUserData } from '../ratings/user-data';
@@ -16,6 +18,8 @@ export const USER_DATA_POLICIES: UserDataPolicies = {
   ...accountUserData,
   ...passkeyUserData,
   ...communityUserData,
+  ...announcementUserData,
+  ...overviewUserData,
   ...rideUserData,
   ...offerUserData,
   ...seriesUserData,

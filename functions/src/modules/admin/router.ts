@@ -1,4 +1,8 @@
 import {
+  announcementInputSchema,
+  announcementReferenceSchema,
+} from '@liftgate/domain/announcements';
+import {
   applicationReferenceSchema,
   communitySettingsSchema,
   inviteCodeRotationSchema,
@@ -9,6 +13,8 @@ import {
 import { safetyInputSchema } from '@liftgate/domain/safety-settings';
 
 import { adminProcedure, createRouter } from '../../api/trpc';
+import { postAnnouncement } from '../announcements/post-announcement';
+import { removeAnnouncement } from '../announcements/remove-announcement';
 import { changeRole } from './change-role';
 import { decideApplication } from './decide-application';
 import { reinstateMember } from './reinstate-member';
@@ -40,6 +46,12 @@ export const adminRouter = createRouter({
   reinstateMember: adminProcedure
     .input(memberReferenceSchema)
     .mutation(({ ctx, input }) => reinstateMember(ctx, input.userId)),
+  postAnnouncement: adminProcedure
+    .input(announcementInputSchema)
+    .mutation(({ ctx, input }) => postAnnouncement(ctx, input)),
+  removeAnnouncement: adminProcedure
+    .input(announcementReferenceSchema)
+    .mutation(({ ctx, input }) => removeAnnouncement(ctx, input.announcementId)),
   updateSettings: adminProcedure
     .input(communitySettingsSchema.partial())
     .mutation(({ ctx, input }) => updateSettings(ctx, input)),

@@ -12,7 +12,8 @@ export function updateSettings(
   context: MemberContext,
   changes: Partial<CommunitySettings>,
 ): Promise<void> {
-  const reference = context.services.database.collection('communities').doc(context.communityId);
+  const { database, clock } = context.services;
+  const reference = database.collection('communities').doc(context.communityId);
   return runAdminTransaction(context, async (transaction) => {
     const community = requireData(await transaction.get(reference));
     const current = {
@@ -26,6 +27,13 @@ export function updateSettings(
 
     const { rulesText, maxAdvanceDays, ...pricing } = updated;
     transaction.update(reference, { rulesText, maxAdvanceDays, pricing });
+    if (changedSettings.includes('rulesText')) {
+      const rulesChangedAt = clock.getTime();
+      transaction.update(reference, { rulesChangedAt });
+      transaction.update(database.collection('userDetails').doc(context.userId), {
+        rulesReadUntil: rulesChangedAt,
+      });
+    }
     writeAuditEntry(transaction, context, { action: 'settingsChanged', changedSettings });
   });
 }

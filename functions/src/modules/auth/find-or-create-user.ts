@@ -41,6 +41,8 @@ export function findOrCreateUser(
       language,
       mutedAlertTopics: [],
       mutedEmailTopics: [],
+      announcementsReadUntil: 0,
+      rulesReadUntil: 0,
     });
     return reference.id;
   });

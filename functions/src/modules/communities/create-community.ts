@@ -40,6 +40,7 @@ function buildCommunity(
     timeZone,
     countryCode,
     rulesText,
+    rulesChangedAt: null,
     pricing: createDefaultPricing(currency),
     maxAdvanceDays: MAX_ADVANCE_DAYS,
     safety: createDefaultSafetySettings(countryCode),

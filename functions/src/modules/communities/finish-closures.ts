@@ -4,6 +4,7 @@ import { iteratePages } from '../../database/iterate-pages';
 import { readDocument } from '../../database/read-documents';
 import { processDocuments } from '../../jobs/process-documents';
 import type { Services } from '../../services/services';
+import { deleteAnnouncements } from '../announcements/delete-announcements';
 import { prepareMembershipRemoval } from '../memberships/end-membership';
 import { writeNotification } from '../notifications/write-notification';
 
@@ -29,16 +30,17 @@ async function finishClosure(services: Services, communityId: string): Promise<v
   for await (const page of iteratePages(memberships)) {
     for (const snapshot of page) await dismissUser(services, snapshot.data());
   }
-  for (const name of ['auditEntries', 'suspensions'] as const) {
+  for (const name of ['auditEntries', 'suspensions', 'monthlyTotals'] as const) {
     const records = database.collection(name).where('communityId', '==', communityId);
     for await (const page of iteratePages(records)) {
       await Promise.all(page.map((snapshot) => snapshot.ref.delete()));
     }
   }
+  await deleteAnnouncements(services, 'communityId', communityId);
   await database.collection('communityClosures').doc(communityId).delete();
 }
 
-/** Ends the applications and suspensions of closed communities, and deletes their audit logs. */
+/** Ends the applications and suspensions of closed communities, and deletes their records. */
 export function finishClosures(services: Services): Promise<void> {
   return processDocuments(services.database.collection('communityClosures'), (snapshot) =>
     finishClosure(services, snapshot.id),

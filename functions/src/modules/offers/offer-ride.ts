@@ -60,6 +60,11 @@ export function offerRide(context: MemberContext, rideId: string): Promise<{ isM
         pendingOfferCount: ride.pendingOfferCount + 1,
       });
     }
+    if (ride.firstOfferAt === null) {
+      transaction.update(services.database.collection('rides').doc(rideId), {
+        firstOfferAt: offer.createdAt,
+      });
+    }
     writeRideNotification(transaction, services, ride, {
       userId: ride.riderId,
       type: isTrusted ? 'offerAcceptedAutomatically' : 'offerReceived',

@@ -67,6 +67,7 @@ export function writeOpenRide(
     vehicle: null,
     phones: null,
     createdAt: now,
+    firstOfferAt: null,
     matchedAt: null,
     arrivedAt: null,
     boardingConfirmedAt: null,
@@ -82,6 +83,7 @@ export function writeOpenRide(
     unmatchedWarningAt: getNextUnmatchedWarningTime(newRide, now),
     completionReminderAt: null,
     contactExpiresAt: null,
+    countDueAt: null,
   };
   transaction.create(database.collection('rides').doc(ride.id), ride);
   transaction.create(database.collection('openRequests').doc(ride.id), toOpenRequest(ride));

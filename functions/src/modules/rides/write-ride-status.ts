@@ -15,6 +15,7 @@ function getEndFields(ride: Ride, now: EpochMs): Partial<Ride> {
     completionReminderAt: null,
     chatClosesAt: contactExpiresAt,
     contactExpiresAt,
+    countDueAt: now,
   };
 }
 

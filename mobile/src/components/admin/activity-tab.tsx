@@ -24,6 +24,8 @@ const ICONS: Record<AuditAction, { name: IconName; tone: Tone }> = {
   memberSuspended: { name: 'pause-outline', tone: 'error' },
   memberReinstated: { name: 'play-outline', tone: 'primary' },
   memberRenamed: { name: 'create-outline', tone: 'warning' },
+  announcementPosted: { name: 'megaphone-outline', tone: 'primary' },
+  announcementRemoved: { name: 'trash-outline', tone: 'neutral' },
   settingsChanged: { name: 'options-outline', tone: 'info' },
   safetySettingsChanged: { name: 'shield-checkmark-outline', tone: 'info' },
   inviteCodeRotated: { name: 'key-outline', tone: 'info' },

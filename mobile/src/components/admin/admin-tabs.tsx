@@ -7,8 +7,12 @@ import { useApplicants } from '../../hooks/admin/use-applicants';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { formatInteger } from '../../utils/format-number';
 import { joinDetails } from '../../utils/format-text';
+import { AnnouncementsTab } from '../announcements/announcements-tab';
+import { OverviewTab } from '../overview/overview-tab';
 import { HeroHeader } from '../shared/hero-header';
+import { IconButton } from '../shared/icon-button';
 import { OfflineBanner } from '../shared/offline-banner';
+import { useOverlays } from '../shared/overlay-provider';
 import { ScreenStatusBar } from '../shared/screen-status-bar';
 import { Stack } from '../shared/stack';
 import { ActivityTab } from './activity-tab';
@@ -18,13 +22,15 @@ import { MembersTab } from './members-tab';
 import { RulesTab } from './rules-tab';
 import { TabChips } from './tab-chips';
 
-/** Each tab does its own scrolling, and loads its data only while it is selected. */
+/** Queues come first. Each tab does its own scrolling, and loads its data only while selected. */
 const TABS = [
-  { name: 'applicants', Content: ApplicantsTab },
-  { name: 'members', Content: MembersTab },
-  { name: 'rules', Content: RulesTab },
-  { name: 'invite', Content: InviteTab },
-  { name: 'activity', Content: ActivityTab },
+  { name: 'applicants', icon: 'person-add-outline', Content: ApplicantsTab },
+  { name: 'overview', icon: 'bar-chart-outline', Content: OverviewTab },
+  { name: 'members', icon: 'people-outline', Content: MembersTab },
+  { name: 'announcements', icon: 'megaphone-outline', Content: AnnouncementsTab },
+  { name: 'rules', icon: 'options-outline', Content: RulesTab },
+  { name: 'invite', icon: 'key-outline', Content: InviteTab },
+  { name: 'activity', icon: 'time-outline', Content: ActivityTab },
 ] as const;
 
 interface AdminTabsProps {
@@ -35,16 +41,30 @@ interface AdminTabsProps {
 export function AdminTabs({ tabName, onSelect }: AdminTabsProps) {
   const { t } = useTranslation('admin');
   const styles = useStyles();
+  const { showActionSheet } = useOverlays();
   const { name: communityName, memberCount } = useCommunity();
   const { count, countText } = useApplicants();
   const selected = TABS.find(({ name }) => name === tabName) ?? TABS[0];
-  const tabs = TABS.map(({ name }) => ({
+  const tabs = TABS.map(({ name, icon }) => ({
     name,
+    icon,
     label:
       name === 'applicants' && count > 0
         ? t('tabs.applicantsWithCount', { countText })
         : t(`tabs.${name}`),
   }));
+
+  function showAllSections() {
+    showActionSheet({
+      title: t('allSections'),
+      actions: tabs.map(({ name, icon, label }) => ({
+        icon,
+        label,
+        description: t(`tabHints.${name}`),
+        onPress: () => onSelect(name),
+      })),
+    });
+  }
 
   return (
     <View style={styles.screen}>
@@ -53,6 +73,14 @@ export function AdminTabs({ tabName, onSelect }: AdminTabsProps) {
         variant="solid"
         hasBackButton
         title={t('title')}
+        headerRight={
+          <IconButton
+            variant="onHeader"
+            icon="grid-outline"
+            label={t('allSections')}
+            onPress={showAllSections}
+          />
+        }
         subtitle={joinDetails(
           communityName,
           t('memberCount', { count: memberCount, countText: formatInteger(memberCount) }),

@@ -6,12 +6,13 @@ import { useWalletSummary, type WalletSummary } from '../../hooks/wallet/use-wal
 import { formatMoney } from '../../utils/format-number';
 import { formatDate } from '../../utils/format-time';
 import { Card, Divider } from '../shared/card';
+import { ChartHeadline } from '../shared/chart-headline';
 import { IconTile } from '../shared/icon';
+import { MonthChart } from '../shared/month-chart';
 import { QueryState } from '../shared/query-state';
 import { CardSkeletons } from '../shared/skeleton';
 import { Row, Stack } from '../shared/stack';
 import { Text } from '../shared/text';
-import { EarningsChart } from './earnings-chart';
 
 export function SummaryCard() {
   return (
@@ -38,32 +39,37 @@ function Earnings({ summary }: { summary: WalletSummary }) {
   const currentIndex = months.length - 1;
   const [selectedIndex, setSelectedIndex] = useState(currentIndex);
   const { startMs = 0, earnedMinor = 0 } = months[selectedIndex] ?? {};
+  const formatMonth = (timeMs: number) => formatDate(timeMs, timeZone, { month: 'long' });
 
   return (
     <>
-      <Row justify="space-between" align="flex-end" wrap>
-        <Stack accessible gap="none">
-          <Text variant="caption" color="textSecondary">
-            {selectedIndex === currentIndex
+      <ChartHeadline
+        selected={{
+          label:
+            selectedIndex === currentIndex
               ? t('summary.thisMonth')
-              : t('summary.inMonth', { month: formatDate(startMs, timeZone, { month: 'long' }) })}
-          </Text>
-          <Text variant="title" color="primary" testID="monthly-earnings">
-            {formatMoney(earnedMinor, currency)}
-          </Text>
-        </Stack>
-        <Stack accessible gap="none" align="flex-end">
-          <Text variant="caption" color="textSecondary">
-            {t('summary.allTime')}
-          </Text>
-          <Text variant="subheading" testID="all-time-earnings">
-            {formatMoney(summary.earnedMinor, currency)}
-          </Text>
-        </Stack>
-      </Row>
+              : t('summary.inMonth', { month: formatMonth(startMs) }),
+          value: formatMoney(earnedMinor, currency),
+          testID: 'monthly-earnings',
+        }}
+        total={{
+          label: t('summary.allTime'),
+          value: formatMoney(summary.earnedMinor, currency),
+          testID: 'all-time-earnings',
+        }}
+      />
       {months.some((month) => month.earnedMinor > 0) && (
-        <EarningsChart
-          summary={summary}
+        <MonthChart
+          label={t('summary.chart')}
+          bars={months.map((month) => ({
+            startMs: month.startMs,
+            value: month.earnedMinor,
+            label: t('summary.bar', {
+              month: formatMonth(month.startMs),
+              amount: formatMoney(month.earnedMinor, currency),
+            }),
+          }))}
+          timeZone={timeZone}
           selectedIndex={selectedIndex}
           onSelect={setSelectedIndex}
         />

@@ -5,7 +5,12 @@ import { useUserId } from '../../contexts/session-context';
 import type { CollectionName, QuerySpec } from '../../services/document-store';
 import { useIsAdmin } from './use-is-admin';
 
-const ADMIN_COLLECTIONS: CollectionName[] = ['memberships', 'inviteCodes', 'auditEntries'];
+const ADMIN_COLLECTIONS: CollectionName[] = [
+  'memberships',
+  'inviteCodes',
+  'auditEntries',
+  'monthlyTotals',
+];
 
 function isAdminQuery({ queryKey }: Query, userId: string): boolean {
   const [kind, source, documentId] = queryKey;

@@ -1,11 +1,6 @@
-import { getLocalMonth } from '@liftgate/domain/payment-rules';
-import { DateTime } from 'luxon';
-
 import { useCommunity, useUserId } from '../../contexts/session-context';
 import { useLiveDocument } from '../data/use-live-document';
-import { useNow } from '../use-now';
-
-const CHART_MONTH_COUNT = 6;
+import { useChartMonths } from '../use-chart-months';
 
 export interface MonthlyEarnings {
   startMs: number;
@@ -22,9 +17,9 @@ export interface WalletSummary {
 }
 
 export function useWalletSummary() {
-  const { pricing, timeZone } = useCommunity();
+  const { pricing } = useCommunity();
   const query = useLiveDocument('walletTotals', useUserId());
-  const currentMonth = DateTime.fromMillis(useNow(), { zone: timeZone }).startOf('month');
+  const chartMonths = useChartMonths();
   const totals = query.data?.[pricing.currency];
 
   const summary: WalletSummary = {
@@ -32,11 +27,10 @@ export function useWalletSummary() {
     earnedMinor: totals?.earnedMinor ?? 0,
     spentMinor: totals?.spentMinor ?? 0,
     savedMinor: totals?.savedMinor ?? 0,
-    months: Array.from({ length: CHART_MONTH_COUNT }, (_value, index) => {
-      const startMs = currentMonth.minus({ months: CHART_MONTH_COUNT - 1 - index }).toMillis();
-      const earnedMinor = totals?.earnedMinorByMonth?.[getLocalMonth(startMs, timeZone)] ?? 0;
-      return { startMs, earnedMinor };
-    }),
+    months: chartMonths.map(({ startMs, month }) => ({
+      startMs,
+      earnedMinor: totals?.earnedMinorByMonth?.[month] ?? 0,
+    })),
   };
   return { ...query, data: query.data === undefined ? undefined : summary };
 }

@@ -3,6 +3,7 @@ import { NOTIFICATION_TEXTS } from '@liftgate/domain/notification-texts';
 import account from './account.json';
 import addresses from './addresses.json';
 import admin from './admin.json';
+import announcements from './announcements.json';
 import app from './app.json';
 import chat from './chat.json';
 import common from './common.json';
@@ -13,6 +14,7 @@ import { errors } from './errors';
 import history from './history.json';
 import home from './home.json';
 import notifications from './notifications.json';
+import overview from './overview.json';
 import profile from './profile.json';
 import ratings from './ratings.json';
 import rides from './rides.json';
@@ -29,6 +31,7 @@ export const en = {
   account,
   addresses,
   admin,
+  announcements,
   app,
   chat,
   common,
@@ -40,6 +43,7 @@ export const en = {
   home,
   notifications,
   notificationTexts: NOTIFICATION_TEXTS.en,
+  overview,
   profile,
   ratings,
   rides,

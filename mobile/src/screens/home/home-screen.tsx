@@ -1,4 +1,6 @@
 import { AdminCard } from '../../components/admin/admin-links';
+import { AnnouncementBanner } from '../../components/announcements/announcement-banner';
+import { RulesChangedNotice } from '../../components/announcements/rules-changed-notice';
 import { CommunityPill } from '../../components/home/community-pill';
 import { DestinationBar } from '../../components/home/destination-bar';
 import { DestinationChips } from '../../components/home/destination-chips';
@@ -20,6 +22,8 @@ export function HomeScreen() {
       <DestinationBar />
       <DestinationChips />
       <AdminCard />
+      <AnnouncementBanner />
+      <RulesChangedNotice />
       <RatingPrompt />
       <UpcomingRides />
     </MapScreen>

@@ -38,6 +38,7 @@ describe('every notification type', () => {
     currency: 'EUR',
     passenger: 'Ada',
     detourMin: 3,
+    title: 'Gate closed on Friday',
     seriesId: 'series-1',
   };
   const notifications = Object.keys(NOTIFICATION_RULES).map((type) =>

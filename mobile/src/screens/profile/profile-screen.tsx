@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AdminRow } from '../../components/admin/admin-links';
+import { CommunityLinks } from '../../components/announcements/community-links';
 import { NotificationBell } from '../../components/notifications/notification-bell';
 import { MemberCard, MemberCardSkeleton } from '../../components/profile/member-card';
 import { ShortcutRows } from '../../components/profile/shortcut-rows';
@@ -77,6 +78,7 @@ export function ProfileScreen() {
           onPress={() => navigation.navigate('Karma')}
         />
       </ListGroup>
+      <CommunityLinks />
     </HeaderScreen>
   );
 }

@@ -1,45 +1,39 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useCommunity } from '../../contexts/session-context';
 import { createThemedStyles } from '../../hooks/use-theme';
-import type { WalletSummary } from '../../hooks/wallet/use-wallet-summary';
-import { formatMoney } from '../../utils/format-number';
 import { formatDate } from '../../utils/format-time';
-import { Pressable } from '../shared/pressable';
-import { Text } from '../shared/text';
+import { Pressable } from './pressable';
+import { Text } from './text';
 
 const MAX_BAR_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 4;
 const AXIS_FORMAT = { month: 'short' } as const;
 
-interface EarningsChartProps {
-  summary: WalletSummary;
+interface MonthChartProps {
+  label: string;
+  /** Oldest first. `label` states the month and its value for a screen reader. */
+  bars: { startMs: number; value: number; label: string }[];
+  timeZone: string;
   selectedIndex: number;
   onSelect: (index: number) => void;
 }
 
-export function EarningsChart({ summary, selectedIndex, onSelect }: EarningsChartProps) {
-  const { t } = useTranslation('wallet');
+export function MonthChart({ label, bars, timeZone, selectedIndex, onSelect }: MonthChartProps) {
   const styles = useStyles();
-  const { timeZone } = useCommunity();
-  const maxMinor = Math.max(1, ...summary.months.map((month) => month.earnedMinor));
+  const maxValue = Math.max(1, ...bars.map(({ value }) => value));
 
   return (
-    <View role="radiogroup" aria-label={t('summary.chart')} style={styles.chart}>
-      {summary.months.map(({ startMs, earnedMinor }, index) => {
+    <View role="radiogroup" aria-label={label} style={styles.chart}>
+      {bars.map(({ startMs, value, label: barLabel }, index) => {
         const isSelected = index === selectedIndex;
-        const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * earnedMinor) / maxMinor);
+        const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * value) / maxValue);
         return (
           <Pressable
             key={startMs}
             role="radio"
             aria-checked={isSelected}
-            label={t('summary.bar', {
-              month: formatDate(startMs, timeZone, { month: 'long' }),
-              amount: formatMoney(earnedMinor, summary.currency),
-            })}
+            label={barLabel}
             onPress={() => onSelect(index)}
             style={styles.column}
           >

@@ -1,0 +1,52 @@
+import {
+  MAX_ANNOUNCEMENT_BODY_LENGTH,
+  MAX_ANNOUNCEMENT_TITLE_LENGTH,
+  MAX_ANNOUNCEMENTS_PER_DAY,
+} from '@liftgate/domain/announcements';
+import { useTranslation } from 'react-i18next';
+
+import { useAnnouncementForm } from '../../hooks/announcements/use-announcement-form';
+import { Button } from '../shared/button';
+import { FormScreen } from '../shared/form-screen';
+import { FormTextField } from '../shared/form-text-field';
+import { ErrorNotice, Notice } from '../shared/notice';
+
+export function AnnouncementForm() {
+  const { t } = useTranslation('announcements');
+  const { control, submit, isSubmitting, error } = useAnnouncementForm();
+
+  return (
+    <FormScreen
+      title={t('form.open')}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button
+            label={t('form.submit')}
+            isLoading={isSubmitting}
+            requiresNetwork
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('form.title')}
+        characterLimit={MAX_ANNOUNCEMENT_TITLE_LENGTH}
+      />
+      <FormTextField
+        control={control}
+        name="body"
+        label={t('form.body')}
+        multiline
+        characterLimit={MAX_ANNOUNCEMENT_BODY_LENGTH}
+      />
+      <Notice
+        icon="people-outline"
+        message={t('form.audience', { limit: MAX_ANNOUNCEMENTS_PER_DAY })}
+      />
+    </FormScreen>
+  );
+}
