@@ -41,6 +41,7 @@ export function confirmPayment(
     if (!(await isConfirmer(transaction, context, payment))) {
       throw new ApiError('paymentActionForbidden');
     }
-    if (payment.status === 'pending') recordPayment(transaction, context.services, payment, null);
+    if (payment.status !== 'pending') return;
+    await recordPayment(transaction, context.services, payment, null);
   });
 }

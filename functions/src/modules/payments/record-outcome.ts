@@ -6,36 +6,58 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { Services } from '../../services/services';
 import { writePaymentNotification } from './write-payment-notification';
 
+interface ActiveParties {
+  isRiderActive: boolean;
+  isDriverActive: boolean;
+}
+
+/** A payment can settle after a party's deletion, and must not create data about them again. */
+async function readActiveParties(
+  transaction: Transaction,
+  { database }: Services,
+  { riderId, driverId }: RideTransaction,
+): Promise<ActiveParties> {
+  const users = database.collection('users');
+  const [rider, driver] = await transaction.getAll(users.doc(riderId), users.doc(driverId));
+  return {
+    isRiderActive: rider?.data()?.deletedAt === null,
+    isDriverActive: driver?.data()?.deletedAt === null,
+  };
+}
+
 function updateWalletTotals(
   transaction: Transaction,
   { database }: Services,
   payment: RideTransaction,
+  { isRiderActive, isDriverActive }: ActiveParties,
   sign: 1 | -1,
 ): void {
   const totals = database.collection('walletTotals');
   const amount = FieldValue.increment(sign * payment.amountMinor);
-  const saved = FieldValue.increment(sign * payment.savedMinor);
-  transaction.set(
-    totals.doc(payment.driverId),
-    {
-      [payment.currency]: { earnedMinor: amount, earnedMinorByMonth: { [payment.month]: amount } },
-    },
-    { merge: true },
-  );
-  transaction.set(
-    totals.doc(payment.riderId),
-    { [payment.currency]: { spentMinor: amount, savedMinor: saved } },
-    { merge: true },
-  );
+  if (isDriverActive) {
+    const earnings = { earnedMinor: amount, earnedMinorByMonth: { [payment.month]: amount } };
+    transaction.set(
+      totals.doc(payment.driverId),
+      { [payment.currency]: earnings },
+      { merge: true },
+    );
+  }
+  if (isRiderActive) {
+    const savedMinor = FieldValue.increment(sign * payment.savedMinor);
+    const spending = { spentMinor: amount, savedMinor };
+    transaction.set(totals.doc(payment.riderId), { [payment.currency]: spending }, { merge: true });
+  }
 }
 
-export function recordPayment(
+/** Reads, then writes, as `recordRefund` and `recordDecline` do. */
+export async function recordPayment(
   transaction: Transaction,
   services: Services,
   payment: RideTransaction,
   providerRef: string | null,
-): void {
+): Promise<void> {
   const { database, clock } = services;
+  const parties = await readActiveParties(transaction, services, payment);
   transaction.update(database.collection('transactions').doc(payment.id), {
     status: 'succeeded',
     providerRef,
@@ -45,25 +67,32 @@ export function recordPayment(
     paidAt: clock.getTime(),
   });
   transaction.delete(database.collection('paymentTasks').doc(payment.id));
-  updateWalletTotals(transaction, services, payment, 1);
-  writePaymentNotification(transaction, services, payment, 'paymentSucceeded');
-  writePaymentNotification(transaction, services, payment, 'paymentReceived');
+  updateWalletTotals(transaction, services, payment, parties, 1);
+  if (parties.isRiderActive) {
+    writePaymentNotification(transaction, services, payment, 'paymentSucceeded');
+  }
+  if (parties.isDriverActive) {
+    writePaymentNotification(transaction, services, payment, 'paymentReceived');
+  }
 }
 
-export function recordRefund(
+export async function recordRefund(
   transaction: Transaction,
   services: Services,
   payment: RideTransaction,
-): void {
+): Promise<void> {
   const { database, clock } = services;
+  const parties = await readActiveParties(transaction, services, payment);
   transaction.update(database.collection('transactions').doc(payment.id), {
     status: 'refunded',
     isProcessing: false,
     refundedAt: clock.getTime(),
   });
   transaction.delete(database.collection('paymentTasks').doc(payment.id));
-  updateWalletTotals(transaction, services, payment, -1);
-  writePaymentNotification(transaction, services, payment, 'paymentRefunded');
+  updateWalletTotals(transaction, services, payment, parties, -1);
+  if (parties.isRiderActive) {
+    writePaymentNotification(transaction, services, payment, 'paymentRefunded');
+  }
 }
 
 /** The first decline schedules the one automatic retry. A declined "Pay now" leaves it as it is. */
@@ -72,12 +101,13 @@ function getRetryTime({ declineCount, retryAt }: RideTransaction, now: EpochMs):
   return retryAt !== null && retryAt > now ? retryAt : null;
 }
 
-export function recordDecline(
+export async function recordDecline(
   transaction: Transaction,
   services: Services,
   payment: RideTransaction,
-): void {
+): Promise<void> {
   const { database, clock } = services;
+  const parties = await readActiveParties(transaction, services, payment);
   const retryAt = getRetryTime(payment, clock.getTime());
   transaction.update(database.collection('transactions').doc(payment.id), {
     status: 'failed',
@@ -91,5 +121,7 @@ export function recordDecline(
   else transaction.set(taskReference, { operation: 'charge', request: null, dueAt: retryAt });
 
   const isAutomaticAttempt = retryAt !== payment.retryAt;
-  if (isAutomaticAttempt) writePaymentNotification(transaction, services, payment, 'paymentFailed');
+  if (isAutomaticAttempt && parties.isRiderActive) {
+    writePaymentNotification(transaction, services, payment, 'paymentFailed');
+  }
 }

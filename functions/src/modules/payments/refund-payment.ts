@@ -19,7 +19,7 @@ export async function refundPayment(
     if (payment.isProcessing) return;
 
     if (payment.providerRef === null) {
-      recordRefund(transaction, services, payment);
+      await recordRefund(transaction, services, payment);
       return;
     }
     transaction.update(database.collection('transactions').doc(rideId), { isProcessing: true });

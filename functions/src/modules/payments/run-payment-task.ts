@@ -21,7 +21,7 @@ function claimTask(services: Services, transactionId: string): Promise<PaymentTa
       const payment = await readPayment(transaction, services, transactionId);
       claimedTask.request = await createChargeRequest(transaction, services, payment);
       if (claimedTask.request === null) {
-        recordDecline(transaction, services, payment);
+        await recordDecline(transaction, services, payment);
         return null;
       }
       transaction.update(database.collection('transactions').doc(transactionId), {
@@ -38,22 +38,23 @@ function recordOnce(
   services: Services,
   transactionId: string,
   request: ChargeRequest | RefundRequest,
-  writeOutcome: (transaction: Transaction, payment: RideTransaction) => void,
+  writeOutcome: (transaction: Transaction, payment: RideTransaction) => Promise<void>,
 ): Promise<void> {
   const taskReference = services.database.collection('paymentTasks').doc(transactionId);
   return services.database.runTransaction(async (transaction) => {
     const task = await readDocument(transaction, taskReference);
     if (task?.request?.idempotencyKey !== request.idempotencyKey) return;
-    writeOutcome(transaction, await readPayment(transaction, services, transactionId));
+    await writeOutcome(transaction, await readPayment(transaction, services, transactionId));
   });
 }
 
 async function sendCharge(services: Services, transactionId: string, request: ChargeRequest) {
   const result = await services.payments.chargeCard(request);
-  await recordOnce(services, transactionId, request, (transaction, payment) => {
-    if (result.status === 'declined') recordDecline(transaction, services, payment);
-    else recordPayment(transaction, services, payment, result.providerRef);
-  });
+  await recordOnce(services, transactionId, request, (transaction, payment) =>
+    result.status === 'declined'
+      ? recordDecline(transaction, services, payment)
+      : recordPayment(transaction, services, payment, result.providerRef),
+  );
 }
 
 async function sendRefund(services: Services, transactionId: string, request: RefundRequest) {
