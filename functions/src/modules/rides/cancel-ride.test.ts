@@ -163,3 +163,12 @@ describe('releaseMemberRides', () => {
     expect((await getRide()).status).toBe('inProgress');
   });
 });
+
+test('posts no replacement for a rider whose suspension has yet to release their rides', async () => {
+  const { backend, rider, driver, rideId } = await createMatchedRide();
+  await backend.database.doc(`memberships/${rider.id}`).update({ status: 'suspended' });
+
+  await driver.api.rides.cancelRide({ rideId, reason: 'other' });
+
+  expect(await backend.listDocuments('openRequests')).toEqual([]);
+});

@@ -3,7 +3,9 @@ import { getOtherPartyId } from '@liftgate/domain/ride-rules';
 import { canTransition } from '@liftgate/domain/ride-status';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { readDocument } from '../../database/read-documents';
 import type { Services } from '../../services/services';
+import { isActiveMember } from '../memberships/require-membership';
 import { declineOffers, readPendingOffers } from '../offers/pending-offers';
 import { createRideTransaction } from '../payments/create-ride-transaction';
 import { readRide } from './read-rides';
@@ -20,6 +22,13 @@ export interface Cancellation {
   shouldReplace?: boolean;
 }
 
+/** The release of a suspended rider's rides would miss a replacement that appears meanwhile. */
+async function canReplaceRide(transaction: Transaction, { database, clock }: Services, ride: Ride) {
+  if (clock.getTime() >= ride.scheduledAt) return false;
+  const reference = database.collection('memberships').doc(ride.riderId);
+  return isActiveMember(await readDocument(transaction, reference), ride.communityId);
+}
+
 /** Reads, then writes: call it after the transaction's other reads and before its other writes. */
 export async function writeCancellation(
   transaction: Transaction,
@@ -29,8 +38,8 @@ export async function writeCancellation(
 ): Promise<void> {
   const { cancelledBy, reason, feeMinor = 0 } = cancellation;
   const { shouldReplace = cancelledBy !== null && cancelledBy === ride.driverId } = cancellation;
-  const isBeforePickup = services.clock.getTime() < ride.scheduledAt;
-  const replacedByRideId = shouldReplace && isBeforePickup ? getReplacementRideId(ride.id) : null;
+  const isReplaced = shouldReplace && (await canReplaceRide(transaction, services, ride));
+  const replacedByRideId = isReplaced ? getReplacementRideId(ride.id) : null;
 
   const pendingOffers = await readPendingOffers(transaction, services, ride);
   if (feeMinor > 0) {
