@@ -20,17 +20,32 @@ export const weekdaysSchema = z
   .max(7)
   .overwrite((weekdays) => [...new Set(weekdays)].sort());
 
+/** Half of an emoji, which a length limit can cut off. It has no UTF-8 form. */
+const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/gu;
+/** Control characters, and the direction controls that would reorder the text around a value. */
+const CONTROL_PATTERN = /[\0-\x08\x0e-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]/g;
+/** Joiners and direction marks belong in emoji and some scripts, but show nothing on their own. */
+const INVISIBLE_TEXT_PATTERN = /^[\s\u00ad\u200b-\u200f\u2060\u2800\u3164]*$/;
+
+function cleanText(text: string): string {
+  const cleanedText = text
+    .replace(LONE_SURROGATE_PATTERN, '')
+    .replace(CONTROL_PATTERN, '')
+    .normalize('NFC')
+    .trim();
+  return INVISIBLE_TEXT_PATTERN.test(cleanedText) ? '' : cleanedText;
+}
+
 /** Text that may be empty or span lines. Schema messages are keys that the app translates. */
 export function createTextSchema(maxLength: number) {
-  return z.string().normalize('NFC').trim().max(maxLength, 'tooLong');
+  return z.string().overwrite(cleanText).max(maxLength, 'tooLong');
 }
 
 /** One required line of text, with each run of white space reduced to one space. */
 export function createLineSchema(maxLength: number) {
   return z
     .string()
-    .normalize('NFC')
-    .overwrite((text) => text.replace(/\s+/g, ' ').trim())
+    .overwrite((text) => cleanText(text).replace(/\s+/g, ' '))
     .min(1, 'required')
     .max(maxLength, 'tooLong');
 }

@@ -24,10 +24,20 @@ export const emailSchema = z
 
 export const signInCodeSchema = createDigitCodeSchema(SIGN_IN_CODE_LENGTH, 'invalidSignInCode');
 
+/** `Intl` throws for a tag such as `en-12`, which would fail each of the user's emails. */
+function isWellFormedLanguageTag(tag: string): boolean {
+  try {
+    return Intl.getCanonicalLocales(tag).length === 1;
+  } catch {
+    return false;
+  }
+}
+
 /** A BCP 47 language tag, which selects the language of the user's mail. */
 export const languageSchema = z
   .string()
   .regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,3}$/, 'invalid')
+  .refine(isWellFormedLanguageTag, 'invalid')
   .default(DEFAULT_LANGUAGE);
 
 export const signInCodeRequestSchema = z.strictObject({
