@@ -1,43 +1,32 @@
 import { createExpressMiddleware } from '@trpc/server/adapters/express';
-import express, { type Express, type Request } from 'express';
-import { FirebaseAuthError } from 'firebase-admin/auth';
+import express, { type ErrorRequestHandler, type Express } from 'express';
 import * as logger from 'firebase-functions/logger';
 
 import { createDocumentRoutes } from '../modules/identity-documents/document-routes';
 import { createAssociationFileRouter } from '../modules/passkeys/association-files';
 import { describeError } from '../services/describe-error';
 import type { Services } from '../services/services';
+import { createContext } from './create-context';
 import { apiRouter } from './router';
 import { toApiError } from './trpc';
 
 const SERVER_TIME_HEADER = 'x-server-time';
-const REJECTED_TOKEN_CODES = [
-  'auth/argument-error',
-  'auth/id-token-expired',
-  'auth/id-token-revoked',
-  'auth/user-disabled',
-  'auth/user-not-found',
-];
 
-/** Returns the uid of the request's ID token, or `null` when it has no valid one. */
-export async function getRequestUserId(
-  { auth }: Services,
-  request: Request,
-): Promise<string | null> {
-  const idToken = request.headers.authorization?.match(/^Bearer (.+)$/)?.[1];
-  if (!idToken) return null;
-  try {
-    return (await auth.verifyIdToken(idToken)).uid;
-  } catch (error) {
-    if (error instanceof FirebaseAuthError && REJECTED_TOKEN_CODES.includes(error.code))
-      return null;
-    throw error;
+/** Express would log the error's message, which can quote personal data. */
+const handleRouteError: ErrorRequestHandler = (error: unknown, _request, response, _next) => {
+  if (error instanceof URIError) {
+    response.sendStatus(400);
+    return;
   }
-}
+  logger.error('Route failed', { error: describeError(error) });
+  response.sendStatus(500);
+};
 
 export function createHttpApp(services: Services): Express {
   const app = express();
   app.disable('x-powered-by');
+  // Google's front end appends the caller's address to X-Forwarded-For; the rest can be forged.
+  app.set('trust proxy', 1);
   app.use((_request, response, next) => {
     response.set({
       [SERVER_TIME_HEADER]: String(services.clock.getTime()),
@@ -54,10 +43,7 @@ export function createHttpApp(services: Services): Express {
       allowBatching: false,
       // The app sends queries by POST, which keeps addresses out of the platform's request log.
       allowMethodOverride: true,
-      createContext: async ({ req }) => ({
-        services,
-        userId: await getRequestUserId(services, req),
-      }),
+      createContext: ({ req }) => createContext(services, req),
       onError({ error, path }) {
         const { reason } = toApiError(error);
         if (reason !== 'internal') return logger.info('Procedure refused', { path, reason });
@@ -66,5 +52,6 @@ export function createHttpApp(services: Services): Express {
     }),
   );
   app.use('/.well-known', createAssociationFileRouter(services.config));
+  app.use(handleRouteError);
   return app;
 }

@@ -5,10 +5,14 @@ import { requireApproved } from '../modules/memberships/require-membership';
 import type { Services } from '../services/services';
 import { ApiError } from './api-error';
 
+const MAX_REPORTED_FIELDS = 20;
+
 export interface ApiContext {
   services: Services;
   /** The uid of the verified ID token, or `null` without one. */
   userId: string | null;
+  /** The caller's IP address. Absent for a call made in the same process. */
+  networkAddress?: string;
 }
 
 export interface UserContext extends ApiContext {
@@ -22,11 +26,14 @@ export interface MemberContext extends UserContext {
 /** Replaces any other error, whose message could describe the server's internals. */
 export function toApiError(error: TRPCError): ApiError {
   if (error instanceof ApiError) return error;
-  if (error.cause instanceof ZodError) {
-    const fields = error.cause.issues.map((issue) => issue.path.join('.')).join(', ');
-    return new ApiError('invalidInput', { fields });
-  }
-  return new ApiError(error.code === 'INTERNAL_SERVER_ERROR' ? 'internal' : 'invalidInput');
+  // Checked first, because a schema also throws when a service's response is not as expected.
+  if (error.code === 'INTERNAL_SERVER_ERROR') return new ApiError('internal');
+  if (!(error.cause instanceof ZodError)) return new ApiError('invalidInput');
+
+  const issues = error.cause.issues.slice(0, MAX_REPORTED_FIELDS);
+  return new ApiError('invalidInput', {
+    fields: issues.map(({ path }) => path.join('.')).join(', '),
+  });
 }
 
 const trpc = initTRPC.context<ApiContext>().create({

@@ -1,3 +1,4 @@
+import { API_VERSION, API_VERSION_HEADER } from '@liftgate/domain/api-version';
 import type { ApiRouter } from '@liftgate/functions/src/api/router';
 import { createTRPCClient, httpLink, type TRPCClient } from '@trpc/client';
 
@@ -41,7 +42,10 @@ export function createApiClient({ apiUrl, auth, clock }: ApiClientOptions): ApiC
         methodOverride: 'POST',
         async headers() {
           const idToken = await auth.getIdToken();
-          return idToken ? { authorization: `Bearer ${idToken}` } : {};
+          return {
+            [API_VERSION_HEADER]: String(API_VERSION),
+            ...(idToken && { authorization: `Bearer ${idToken}` }),
+          };
         },
       }),
     ],

@@ -1,12 +1,15 @@
+import { API_VERSION } from '@liftgate/domain/api-version';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
+import { z } from 'zod';
 
 import { createMemoryStorage } from '../../tests/test-services';
 import { API_TIMEOUT_MS, createApiClient } from './api-client';
 import { createServerClock } from './clock';
 import { createPersistOptions, createQueryClient, PERSISTED_QUERY } from './query-cache';
+import { createStoredFormat } from './stored-format';
 
 beforeEach(() => jest.useFakeTimers({ now: 1_000_000 }));
 afterEach(() => jest.useRealTimers());
@@ -48,6 +51,12 @@ describe('the API client', () => {
     ]);
   });
 
+  test('states the app’s API version', async () => {
+    await callApi(respondWithTime).result;
+
+    expect(fetch.mock.lastCall[1].headers).toMatchObject({ 'x-api-version': String(API_VERSION) });
+  });
+
   test('sets the clock from the response', async () => {
     const { clock, result } = callApi(respondWithTime);
 
@@ -68,6 +77,27 @@ describe('the API client', () => {
     await jest.advanceTimersByTimeAsync(API_TIMEOUT_MS);
 
     await assertion;
+  });
+});
+
+describe('a stored format', () => {
+  const firstFormat = createStoredFormat(z.string(), []);
+  const secondFormat = createStoredFormat(z.array(z.string()), [(text) => [text]]);
+  const thirdFormat = createStoredFormat(z.object({ texts: z.array(z.string()) }), [
+    (text) => [text],
+    (texts) => ({ texts }),
+  ]);
+
+  test.each([
+    ['first', firstFormat.serializeValue('Hello')],
+    ['second', secondFormat.serializeValue(['Hello'])],
+    ['latest', thirdFormat.serializeValue({ texts: ['Hello'] })],
+  ])('reads a value of the %s version', (_name, text) => {
+    expect(thirdFormat.parseValue(text)).toEqual({ texts: ['Hello'] });
+  });
+
+  test('refuses a value that a newer app wrote', () => {
+    expect(() => firstFormat.parseValue(secondFormat.serializeValue([]))).toThrow(RangeError);
   });
 });
 

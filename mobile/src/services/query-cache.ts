@@ -1,3 +1,4 @@
+import { API_VERSION } from '@liftgate/domain/api-version';
 import { DAY_MS } from '@liftgate/domain/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type Query } from '@tanstack/react-query';
@@ -78,7 +79,7 @@ export function createPersistOptions(
       key: 'queryCache',
       serialize: (cache) => serializeCache(queryClient, cache),
     }),
-    buster: String(CACHE_FORMAT_VERSION),
+    buster: `${API_VERSION}.${CACHE_FORMAT_VERSION}`,
     maxAge: CACHE_MAX_AGE_MS,
     dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
   };

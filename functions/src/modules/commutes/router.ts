@@ -4,11 +4,12 @@ import { idSchema } from '@liftgate/domain/schemas';
 import { z } from 'zod';
 
 import { createRouter, memberProcedure } from '../../api/trpc';
+import { detourProcedure, routingProcedure } from '../rate-limits/routing-procedures';
 import { listDetours } from './list-detours';
 import { removeCommute, saveCommute, setRequestAlerts } from './update-preferences';
 
 export const commutesRouter = createRouter({
-  saveCommute: memberProcedure
+  saveCommute: routingProcedure
     .input(commuteSchema)
     .mutation(({ ctx, input }) => saveCommute(ctx, input)),
   removeCommute: memberProcedure
@@ -17,7 +18,7 @@ export const commutesRouter = createRouter({
   setRequestAlerts: memberProcedure
     .input(z.strictObject({ requestAlerts: z.enum(REQUEST_ALERT_MODES) }))
     .mutation(({ ctx, input }) => setRequestAlerts(ctx, input.requestAlerts)),
-  listDetours: memberProcedure
+  listDetours: detourProcedure
     .input(z.strictObject({ rideIds: z.array(idSchema).max(MAX_DETOUR_LOOKUPS) }))
     .query(({ ctx, input }) => listDetours(ctx, input.rideIds)),
 });

@@ -18,27 +18,39 @@ export interface RateLimitWindow {
 }
 
 /**
- * Throws `rateLimited` when `subject` has used up `limit` in the sliding window. Otherwise returns
- * the function that records one use, to call among the transaction's writes.
- * `subject` is a user id or a hash, never an email address.
+ * `retryAfterMs` is 0 unless `subject` has used up `limit` in the sliding window. Call `recordUse`
+ * among the transaction's writes. `subject` is a user id or a hash, never an email address.
  */
-export async function checkRateLimit(
+export async function readRateLimit(
   transaction: Transaction,
   { database, clock }: Services,
   limit: RateLimit,
   subject: string,
-): Promise<() => void> {
+): Promise<{ retryAfterMs: number; recordUse: () => void }> {
   const now = clock.getTime();
   const reference = database.collection('rateLimits').doc(`${limit.name}_${subject}`);
   const stored = await readDocument(transaction, reference);
   const usedAt = stored?.usedAt.filter((time) => time > now - limit.windowMs) ?? [];
-  if (usedAt.length >= limit.maxCount) {
-    const retryAfterMs = Math.min(...usedAt) + limit.windowMs - now;
+  return {
+    retryAfterMs: usedAt.length < limit.maxCount ? 0 : Math.min(...usedAt) + limit.windowMs - now,
+    recordUse() {
+      transaction.set(reference, { usedAt: [...usedAt, now], expiresAt: now + limit.windowMs });
+    },
+  };
+}
+
+/** Throws `rateLimited` when `subject` has used up `limit`, and otherwise returns `recordUse`. */
+export async function checkRateLimit(
+  transaction: Transaction,
+  services: Services,
+  limit: RateLimit,
+  subject: string,
+): Promise<() => void> {
+  const { retryAfterMs, recordUse } = await readRateLimit(transaction, services, limit, subject);
+  if (retryAfterMs > 0) {
     throw new ApiError('rateLimited', { retryAfterMin: Math.ceil(retryAfterMs / MINUTE_MS) });
   }
-  return () => {
-    transaction.set(reference, { usedAt: [...usedAt, now], expiresAt: now + limit.windowMs });
-  };
+  return recordUse;
 }
 
 export function consumeRateLimit(

@@ -5,13 +5,14 @@ import {
 } from '@liftgate/domain/ride-inputs';
 
 import { createRouter, memberProcedure } from '../../api/trpc';
+import { routingProcedure } from '../rate-limits/routing-procedures';
 import { cancelRide } from './cancel-ride';
 import { getQuote } from './get-quote';
 import { requestRide } from './request-ride';
 
 export const ridesRouter = createRouter({
-  getQuote: memberProcedure.input(tripSchema).query(({ ctx, input }) => getQuote(ctx, input)),
-  requestRide: memberProcedure
+  getQuote: routingProcedure.input(tripSchema).query(({ ctx, input }) => getQuote(ctx, input)),
+  requestRide: routingProcedure
     .input(rideRequestSchema)
     .mutation(({ ctx, input }) => requestRide(ctx, input)),
   cancelRide: memberProcedure

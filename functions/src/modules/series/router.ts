@@ -6,16 +6,17 @@ import {
 } from '@liftgate/domain/series-inputs';
 
 import { createRouter, memberProcedure } from '../../api/trpc';
+import { routingProcedure } from '../rate-limits/routing-procedures';
 import { changeSeries } from './change-series';
 import { createSeries } from './create-series';
 import { endSeries } from './end-series';
 import { pauseSeries, removePause } from './pause-series';
 
 export const seriesRouter = createRouter({
-  createSeries: memberProcedure
+  createSeries: routingProcedure
     .input(newSeriesSchema)
     .mutation(({ ctx, input }) => createSeries(ctx, input)),
-  changeSeries: memberProcedure
+  changeSeries: routingProcedure
     .input(seriesChangeSchema)
     .mutation(({ ctx, input }) => changeSeries(ctx, input)),
   pauseSeries: memberProcedure

@@ -3,6 +3,7 @@ import { coordinatesSchema } from '@liftgate/domain/geography';
 import { rideReferenceSchema } from '@liftgate/domain/ride-inputs';
 
 import { createRouter, memberProcedure } from '../../api/trpc';
+import { routingProcedure } from '../rate-limits/routing-procedures';
 import { completeTrip } from './complete-trip';
 import { confirmBoarding } from './confirm-boarding';
 import { getDatabaseTime } from './get-database-time';
@@ -22,7 +23,7 @@ export const tripsRouter = createRouter({
     .mutation(({ ctx, input }) => startTrip(ctx, input)),
   completeTrip: rideProcedure.mutation(({ ctx, input }) => completeTrip(ctx, input.rideId)),
   getDatabaseTime: memberProcedure.query(({ ctx }) => getDatabaseTime(ctx)),
-  getRemainingRoute: memberProcedure
+  getRemainingRoute: routingProcedure
     .input(rideReferenceSchema.extend({ from: coordinatesSchema }))
     .query(({ ctx, input }) => getRemainingRoute(ctx, input)),
 });

@@ -2,6 +2,7 @@ import type { EpochMs } from '@liftgate/domain/time';
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '../key-value-storage';
+import { createStoredFormat, type StorageMigration } from '../stored-format';
 
 const STORAGE_KEY = 'chatOutbox';
 
@@ -22,6 +23,10 @@ const storedMessagesSchema = z.array(
     hasFailed: z.boolean(),
   }),
 );
+
+const OUTBOX_MIGRATIONS: StorageMigration[] = [];
+
+const outboxFormat = createStoredFormat(storedMessagesSchema, OUTBOX_MIGRATIONS);
 
 export interface ChatOutbox {
   /** Oldest first. The array is replaced on each change. */
@@ -58,7 +63,7 @@ export function createChatOutbox(
     if (!isRestored) return;
 
     storage
-      .setItem(STORAGE_KEY, JSON.stringify(messages))
+      .setItem(STORAGE_KEY, outboxFormat.serializeValue(messages))
       .catch((error: unknown) => console.error('Saving the chat outbox failed.', error));
     void sendNextMessage();
   }
@@ -85,9 +90,8 @@ export function createChatOutbox(
   async function restoreMessages() {
     let storedMessages: QueuedMessage[] = [];
     try {
-      storedMessages = storedMessagesSchema.parse(
-        JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '[]'),
-      );
+      const text = await storage.getItem(STORAGE_KEY);
+      if (text !== null) storedMessages = outboxFormat.parseValue(text);
     } catch (error) {
       console.error('Reading the chat outbox failed.', error);
     }

@@ -1,0 +1,29 @@
+import { type EpochMs, MINUTE_MS } from '@liftgate/domain/time';
+
+import { ApiError } from '../../api/api-error';
+import type { RateLimit } from './consume-rate-limit';
+
+/**
+ * Returns the function that records one use by `subject`, or throws `rateLimited`. It counts in
+ * memory, in fixed windows: the limit protects this instance, and a Firestore transaction for
+ * every keystroke would cost more than the work that it guards.
+ */
+export function createInstanceRateLimit({ maxCount, windowMs }: Omit<RateLimit, 'name'>) {
+  const useCounts = new Map<string, number>();
+  let currentWindowEnd = 0;
+
+  return function recordUse(subject: string, now: EpochMs): void {
+    const windowEnd = (Math.floor(now / windowMs) + 1) * windowMs;
+    if (windowEnd !== currentWindowEnd) {
+      currentWindowEnd = windowEnd;
+      useCounts.clear();
+    }
+    const useCount = useCounts.get(subject) ?? 0;
+    if (useCount >= maxCount) {
+      throw new ApiError('rateLimited', {
+        retryAfterMin: Math.ceil((windowEnd - now) / MINUTE_MS),
+      });
+    }
+    useCounts.set(subject, useCount + 1);
+  };
+}
