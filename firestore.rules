@@ -238,6 +238,27 @@ service cloud.firestore {
         && (isSelf(resource.data.fromId) || resource.data.isPublished == true);
     }
 
+    // Moderation
+
+    // An admin's query must exclude their own id from `subjectId`, or all of it is denied.
+    match /reports/{reportId} {
+      allow read: if isMemberOf(resource.data.communityId) && isSelf(resource.data.reporterId);
+      allow read: if isAdminOf(resource.data.communityId)
+        && resource.data.subjectId != request.auth.uid;
+    }
+
+    match /blocks/{blockId} {
+      allow list: if isSelf(resource.data.blockerId);
+    }
+
+    match /hiddenMembers/{userId} {
+      allow get: if isSelf(userId) && isApproved();
+    }
+
+    match /driverLicences/{userId} {
+      allow read: if isSelf(userId) || isAdminOf(resource.data.communityId);
+    }
+
     // Chat and notifications
 
     match /messages/{messageId} {

@@ -49,6 +49,7 @@ function createDevServices(): Services {
       from: 'Liftgate <hello@example.com>',
     }),
     config: {
+      supportEmail: 'support@liftgate.example',
       signingSecret: 'development-only-signing-secret-0000',
       passkeys: {
         relyingPartyId: 'localhost',

@@ -19,7 +19,7 @@ async function prepareProductionFunctions(outputDirectory: string, smtpPort: num
   await buildFunctions(outputDirectory);
   await writeFile(
     path.join(outputDirectory, '.env'),
-    'CLOUD_REGION=us-central1\nMAIL_FROM=hello@example.com\n',
+    'CLOUD_REGION=us-central1\nMAIL_FROM=hello@example.com\nSUPPORT_EMAIL=support@example.com\n',
   );
   // Production requires TLS, and the local inbox's certificate is self-signed.
   const smtpUrl = `smtp://127.0.0.1:${smtpPort}?tls.rejectUnauthorized=false`;

@@ -4,6 +4,7 @@ import { seedApplicants } from './features/applicants';
 import { markNotificationsRead } from './features/notifications';
 import { seedOverview } from './features/overview';
 import { seedPastRides } from './features/past-rides';
+import { seedReports } from './features/reports';
 import { type Residents, seedResidents } from './features/residents';
 import { seedSeries } from './features/series';
 import { seedShortcuts } from './features/shortcuts';
@@ -21,6 +22,7 @@ export async function seedCommunity(): Promise<Residents> {
   await markNotificationsRead();
   await seedAnnouncements(residents);
   await seedApplicants(residents);
+  await seedReports(residents);
   await seedUpcomingRides(residents);
   await seedSeries(residents);
   // Last, because a trusted driver's offers on the sample rides would be accepted at once.

@@ -28,6 +28,10 @@ export type NotificationDestination =
   | 'drive'
   | 'admin'
   | 'announcements'
+  | 'adminReports'
+  | 'adminLicences'
+  | 'reports'
+  | 'licence'
   | 'profile'
   | 'home';
 
@@ -81,6 +85,12 @@ export const NOTIFICATION_RULES: Record<NotificationType, NotificationRule> = {
   applicationReceived: { topic: 'community', destination: 'admin', isImportant: true },
   applicationApproved: { topic: 'community', destination: 'home', isImportant: true },
   applicationRejected: { topic: 'community', destination: 'home', isImportant: true },
+  reportReceived: { topic: 'community', destination: 'adminReports', isImportant: true },
+  reportResolved: { topic: 'community', destination: 'reports', isImportant: true },
+  licenceReceived: { topic: 'community', destination: 'adminLicences', isImportant: true },
+  licenceApproved: { topic: 'community', destination: 'licence', isImportant: true },
+  licenceRejected: { topic: 'community', destination: 'licence', isImportant: true },
+  licenceExpiring: { topic: 'community', destination: 'licence', isImportant: true },
   membershipSuspended: { topic: 'community', destination: 'home', isImportant: true },
   membershipReinstated: { topic: 'community', destination: 'home', isImportant: true },
   communityClosed: { topic: 'community', destination: 'home', isImportant: true },

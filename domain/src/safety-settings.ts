@@ -28,6 +28,8 @@ const SHORT_NUMBER_PATTERN = /^\d{2,6}$/;
 export interface SafetySettings {
   /** A child's ride needs a boarding code whatever this says. */
   isBoardingCodeRequired: boolean;
+  /** A member needs an admin-checked, unexpired driving licence to offer. */
+  isLicenceCheckRequired: boolean;
   /** A short number or E.164. */
   emergencyNumber: string;
   /** E.164. */
@@ -40,6 +42,7 @@ export function createDefaultSafetySettings(countryCode: string): SafetySettings
   );
   return {
     isBoardingCodeRequired: false,
+    isLicenceCheckRequired: false,
     emergencyNumber: entry?.[0] ?? FALLBACK_EMERGENCY_NUMBER,
     gatehousePhone: null,
   };
@@ -55,6 +58,7 @@ const phoneTextSchema = z.string().trim().max(MAX_PHONE_INPUT_LENGTH, 'tooLong')
 /** The numbers are as typed: parsing them needs the community's country. */
 export const safetyInputSchema = z.strictObject({
   isBoardingCodeRequired: z.boolean(),
+  isLicenceCheckRequired: z.boolean(),
   emergencyNumber: phoneTextSchema,
   /** Empty when there is no gatehouse. */
   gatehousePhone: phoneTextSchema,

@@ -6,6 +6,7 @@ const REQUIRED_VARIABLES = {
   SIGNING_SECRET: 'a'.repeat(32),
   SMTP_URL: 'smtps://user:password@mail.example.com:465',
   MAIL_FROM: 'Liftgate <hello@example.com>',
+  SUPPORT_EMAIL: 'support@example.com',
 };
 
 test.each(Object.keys(REQUIRED_VARIABLES))('names %s when it is blank', (name) => {

@@ -13,6 +13,7 @@ const environmentSchema = z.object({
     .string('is required')
     .pipe(z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' })),
   MAIL_FROM: z.string('is required').includes('@', { error: 'must hold an email address' }),
+  SUPPORT_EMAIL: z.string('is required').pipe(z.email('must be an email address')),
   PASSKEY_DOMAIN: z.hostname('must be a host name, without a scheme or path').optional(),
   APPLE_APP_ID: z.string().optional(),
   ANDROID_PACKAGE_NAME: z.string().optional(),
@@ -54,6 +55,10 @@ export function readConfiguration(variables: NodeJS.ProcessEnv) {
   }
   return {
     smtp: { url: data.SMTP_URL, from: data.MAIL_FROM },
-    server: { signingSecret: data.SIGNING_SECRET, passkeys: getPasskeyConfig(data) },
+    server: {
+      signingSecret: data.SIGNING_SECRET,
+      supportEmail: data.SUPPORT_EMAIL,
+      passkeys: getPasskeyConfig(data),
+    },
   };
 }

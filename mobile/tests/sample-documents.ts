@@ -191,6 +191,7 @@ export function createOffer(overrides: Partial<Offer> = {}): Offer {
     request: createOpenRequest({ id: rideId }),
     vehicle: { make: 'Škoda', model: 'Octavia', colour: 'Blue' },
     sharedRideCount: 0,
+    isLicenceChecked: false,
     createdAt: NOW_MS - 5 * MINUTE_MS,
     ...overrides,
   };

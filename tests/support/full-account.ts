@@ -6,6 +6,7 @@ import { HOUR_MS } from '@liftgate/domain/time';
 import { SAMPLE_WAYPOINTS } from '../../dev/fakes/server/sample-waypoints';
 import { TEST_CARDS } from '../../dev/fakes/server/test-cards';
 import { createFounder, submitApplication, uploadDocument } from './applications';
+import { requireLicenceChecks, submitLicence } from './licences';
 import { createDriver, createUser, PAYOUT_ACCOUNT } from './members';
 import { sendMessage } from './messages';
 import { driveRide, matchRide, requestRide } from './rides';
@@ -31,6 +32,8 @@ const PERSONAL_VALUES = {
   photo: Buffer.from('\xff\xd8\xff\xe0 portrait', 'latin1').toString('base64'),
   documentText: 'passport-number-C01X00T47',
   savedAddressName: 'Aunt Philippa',
+  licenceText: 'licence-number-B072RRE2I55',
+  licenceExpiryDate: '2041-07-19',
   deviceToken: 'device-token-7788',
   homeAddress: home.address,
   homeLatitude: String(home.lat),
@@ -130,6 +133,28 @@ async function postAnnouncement({ admin, user }) {
   await admin.api.admin.demoteMember({ userId: user.id });
 }
 
+async function addModerationData({ backend, admin, user, neighbour }) {
+  const { licenceText, licenceExpiryDate: expiryDate } = PERSONAL_VALUES;
+  for (const [reporter, subject] of [
+    [user, neighbour],
+    [neighbour, user],
+  ]) {
+    const reportId = randomUUID();
+    const report = { reportId, kind: 'member', targetId: subject.id, category: 'other' };
+    await reporter.api.reports.submitReport({
+      ...report,
+      details: NAME,
+      hasSeenSupportEmail: false,
+    });
+    await admin.api.admin.resolveReport({ reportId, outcome: 'noAction', reply: NAME });
+  }
+  await user.api.blocks.blockMember({ userId: admin.id });
+  await requireLicenceChecks(backend, admin.communityId);
+  const bytes = Buffer.from(`%PDF-1.7\n${licenceText}`);
+  const licence = await submitLicence(backend, user, { expiryDate, bytes });
+  await admin.api.admin.rejectLicence({ ...licence, reason: `It does not say ${NAME}` });
+}
+
 /** Creates a member with data in every collection. A new feature adds its step here. */
 export async function createFullAccount() {
   const backend = createTestBackend();
@@ -148,6 +173,7 @@ export async function createFullAccount() {
   backend.payments.mode = 'direct';
   await shareRide(backend, neighbour, user, NEIGHBOUR_TRIP);
   await planRides(scenario);
+  await addModerationData(scenario);
 
   return { ...scenario, personalValues: { ...PERSONAL_VALUES, email: user.email, polyline } };
 }

@@ -30,7 +30,11 @@ export function createTestBackend(serviceOverrides = {}) {
     routing: createFakeRoutingService(),
     mail: createFakeMailService(),
     payments: createFakePaymentService(),
-    config: { signingSecret: 'test-signing-secret-of-32-characters', passkeys: null },
+    config: {
+      signingSecret: 'test-signing-secret-of-32-characters',
+      supportEmail: 'support@example.com',
+      passkeys: null,
+    },
     ...serviceOverrides,
   };
 

@@ -37,16 +37,13 @@ export async function createCommunity(founder: Profile = PROFILES.helga) {
   return { id: communityId, inviteCode, admin };
 }
 
-/** Uploads a sample ID document and applies with it. A `null` code resubmits after a rejection. */
-export async function submitApplication(
-  { api, name, unit, phone }: Person,
-  inviteCode: string | null,
-): Promise<ApplicationReference> {
+/** Returns the id of the uploaded document. */
+export async function uploadSamplePdf(api: Api, fileName: string, lines: string[]) {
   const documentId = randomUUID();
-  const pdf = createSamplePdf(['SPECIMEN IDENTITY CARD', name, `Unit ${unit}`]);
+  const pdf = createSamplePdf(lines);
   await api.identityDocuments.startUpload({
     documentId,
-    fileName: 'id-card.pdf',
+    fileName,
     sizeBytes: pdf.length,
   });
   await api.identityDocuments.uploadChunk({
@@ -55,6 +52,16 @@ export async function submitApplication(
     base64: pdf.toString('base64'),
   });
   await api.identityDocuments.completeUpload({ documentId });
+  return documentId;
+}
+
+/** Uploads a sample ID document and applies with it. A `null` code resubmits after a rejection. */
+export async function submitApplication(
+  { api, name, unit, phone }: Person,
+  inviteCode: string | null,
+): Promise<ApplicationReference> {
+  const lines = ['SPECIMEN IDENTITY CARD', name, `Unit ${unit}`];
+  const documentId = await uploadSamplePdf(api, 'id-card.pdf', lines);
   return api.communities.submitApplication({
     name,
     unit,

@@ -1,6 +1,7 @@
 import type { Announcement } from './announcement';
 import type { AuditEntry, Community, InviteCode, Membership } from './community';
 import type { Message } from './message';
+import type { Block, DriverLicence, HiddenMembers, Report } from './moderation';
 import type { DeviceToken, Notification } from './notification';
 import type { DriverPreferences } from './commute';
 import type { MonthlyTotals } from './overview';
@@ -40,4 +41,8 @@ export interface DocumentsByCollection {
   messages: Message;
   notifications: Notification;
   deviceTokens: DeviceToken;
+  reports: Report;
+  blocks: Block;
+  hiddenMembers: HiddenMembers;
+  driverLicences: DriverLicence;
 }

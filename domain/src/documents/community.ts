@@ -69,6 +69,8 @@ export type AuditAction =
   | 'communityCreated'
   | 'applicationApproved'
   | 'applicationRejected'
+  | 'licenceApproved'
+  | 'licenceRejected'
   | 'documentViewed'
   | 'memberPromoted'
   | 'memberDemoted'

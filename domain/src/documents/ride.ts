@@ -73,7 +73,7 @@ export interface Ride extends PricedTrip {
   cancelledBy: string | null;
   cancellationReason: CancellationReason | null;
   cancellationFeeMinor: number;
-  /** Set when the ride ends. Until then, a matched ride's chat is open. */
+  /** Set when the ride ends or a party blocks the other. Until then, a matched ride's chat is open. */
   chatClosesAt: EpochMs | null;
   /** When the ride ends by itself if it is still in this status. */
   deadlineAt: EpochMs | null;
@@ -122,6 +122,8 @@ export interface Offer {
   vehicle: Pick<Vehicle, 'make' | 'model' | 'colour'>;
   /** How many rides this driver had completed for this rider when they offered. */
   sharedRideCount: number;
+  /** An admin had checked the driver's licence, as the community required when they offered. */
+  isLicenceChecked: boolean;
   createdAt: EpochMs;
 }
 

@@ -1,6 +1,7 @@
 import { ACCOUNT_ERROR_CODES } from './accounts';
 import { COMMON_ERROR_CODES } from './common';
 import { COMMUNITY_ERROR_CODES } from './communities';
+import { MODERATION_ERROR_CODES } from './moderation';
 import { PAYMENT_ERROR_CODES } from './payments';
 import { RIDE_ERROR_CODES } from './rides';
 import { ROUTING_ERROR_CODES } from './routing';
@@ -11,6 +12,7 @@ export const ERROR_CODES = {
   ...COMMON_ERROR_CODES,
   ...ACCOUNT_ERROR_CODES,
   ...COMMUNITY_ERROR_CODES,
+  ...MODERATION_ERROR_CODES,
   ...ROUTING_ERROR_CODES,
   ...RIDE_ERROR_CODES,
   ...SERIES_ERROR_CODES,

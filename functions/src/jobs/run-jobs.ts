@@ -3,10 +3,12 @@ import * as logger from 'firebase-functions/logger';
 import { eraseDeletedAccounts } from '../modules/accounts/erase-account';
 import { runAnnouncementTasks } from '../modules/announcements/announcement-tasks';
 import { deleteExpiredSignInCodes } from '../modules/auth/delete-expired-sign-in-codes';
+import { releaseBlockedPairs } from '../modules/blocks/release-blocked-pair';
 import { notifyMissedMessages } from '../modules/chat/notify-message';
 import { finishClosures } from '../modules/communities/finish-closures';
 import { alertDrivers } from '../modules/commutes/alert-drivers';
 import { deleteExpiredDocuments } from '../modules/identity-documents/delete-documents';
+import { remindLicenceHolders } from '../modules/licences/remind-licence-holders';
 import { applyPendingSuspensions } from '../modules/memberships/apply-suspension';
 import { finishRideReleases } from '../modules/memberships/ride-releases';
 import { deleteOldNotifications } from '../modules/notifications/delete-old-notifications';
@@ -15,6 +17,7 @@ import { countEndedRides } from '../modules/overview/count-ended-rides';
 import { runDuePaymentTasks } from '../modules/payments/run-due-payment-tasks';
 import { publishDueRatings } from '../modules/ratings/publish-due-ratings';
 import { deleteExpiredRateLimits } from '../modules/rate-limits/delete-expired-rate-limits';
+import { deleteOldReports } from '../modules/reports/delete-old-reports';
 import { applyRideDeadlines } from '../modules/rides/apply-ride-deadlines';
 import {
   deleteExpiredContactData,
@@ -35,6 +38,8 @@ const JOBS: Record<string, (services: Services) => Promise<void>> = {
   runDuePaymentTasks,
   publishDueRatings,
   finishRideReleases,
+  releaseBlockedPairs,
+  remindLicenceHolders,
   applyPendingSuspensions,
   // Before `finishClosures`, which deletes the totals of a closed community.
   countEndedRides,
@@ -44,6 +49,7 @@ const JOBS: Record<string, (services: Services) => Promise<void>> = {
   deleteExpiredRateLimits,
   deleteExpiredSignInCodes,
   deleteOldNotifications,
+  deleteOldReports,
   notifyMissedMessages,
   alertDrivers,
   runAnnouncementTasks,

@@ -9,6 +9,8 @@ import type { RoutingService } from './routing/routing-service';
 export interface ServerConfig {
   /** Keys the HMAC of sign-in codes and signs document URLs. */
   signingSecret: string;
+  /** The operator's address, for a report about a community's only admin. */
+  supportEmail: string;
   /** `null` when no relying-party domain is configured. */
   passkeys: {
     relyingPartyId: string;

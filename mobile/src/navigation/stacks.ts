@@ -3,6 +3,7 @@ import { addressScreens } from './address-routes';
 import { adminScreens } from './admin-routes';
 import { announcementScreens } from './announcement-routes';
 import { chatScreens } from './chat-routes';
+import { moderationScreens } from './moderation-routes';
 import { notificationScreens } from './notification-routes';
 import { onboardingScreens } from './onboarding-routes';
 import { profileScreens } from './profile-routes';
@@ -38,6 +39,7 @@ export const stacks = {
       ...adminScreens,
       ...announcementScreens,
       ...chatScreens,
+      ...moderationScreens,
       ...notificationScreens,
       ...profileScreens,
       ...ratingScreens,

@@ -10,6 +10,7 @@ import type { AddressParams } from './address-routes';
 import type { AdminParams } from './admin-routes';
 import type { AnnouncementParams } from './announcement-routes';
 import type { ChatParams } from './chat-routes';
+import type { ModerationParams } from './moderation-routes';
 import type { NotificationParams } from './notification-routes';
 import type { OnboardingParams } from './onboarding-routes';
 import type { ProfileParams } from './profile-routes';
@@ -34,6 +35,7 @@ export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } 
   AdminParams &
   AnnouncementParams &
   ChatParams &
+  ModerationParams &
   NotificationParams &
   OnboardingParams &
   ProfileParams &

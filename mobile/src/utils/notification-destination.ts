@@ -41,6 +41,14 @@ function getDestination({ type, rideId, params }: Notification): Destination {
       return { path: 'admin', routeNames: ['Admin'] };
     case 'announcements':
       return { path: 'announcements', routeNames: ['Announcements'] };
+    case 'adminReports':
+      return { path: 'admin?tab=reports', routeNames: ['Admin'], params: { tab: 'reports' } };
+    case 'adminLicences':
+      return { path: 'admin?tab=licences', routeNames: ['Admin'], params: { tab: 'licences' } };
+    case 'reports':
+      return { path: 'reports', routeNames: ['SentReports'] };
+    case 'licence':
+      return { path: 'licence', routeNames: ['DrivingLicence'] };
     case 'profile':
       return { path: 'profile', routeNames: ['Profile'] };
     case 'home':

@@ -10,7 +10,7 @@ import { writeNotification } from '../notifications/write-notification';
 import { readCommunityMembership, runAdminTransaction } from './admin-transaction';
 import { writeAuditEntry } from './write-audit-entry';
 
-type Decision =
+export type Decision =
   { status: 'approved'; rejectReason: null } | { status: 'rejected'; rejectReason: string };
 
 /** The first decision stands. Another admin's is refused with `applicationChanged`. */

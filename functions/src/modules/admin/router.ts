@@ -10,11 +10,14 @@ import {
   rejectionSchema,
   suspensionSchema,
 } from '@liftgate/domain/community-inputs';
+import { reportResolutionSchema } from '@liftgate/domain/reports';
 import { safetyInputSchema } from '@liftgate/domain/safety-settings';
 
 import { adminProcedure, createRouter } from '../../api/trpc';
 import { postAnnouncement } from '../announcements/post-announcement';
 import { removeAnnouncement } from '../announcements/remove-announcement';
+import { decideLicence } from '../licences/decide-licence';
+import { resolveReport } from '../reports/resolve-report';
 import { changeRole } from './change-role';
 import { decideApplication } from './decide-application';
 import { reinstateMember } from './reinstate-member';
@@ -34,6 +37,19 @@ export const adminRouter = createRouter({
     .mutation(({ ctx, input }) =>
       decideApplication(ctx, input, { status: 'rejected', rejectReason: input.reason }),
     ),
+  approveLicence: adminProcedure
+    .input(applicationReferenceSchema)
+    .mutation(({ ctx, input }) =>
+      decideLicence(ctx, input, { status: 'approved', rejectReason: null }),
+    ),
+  rejectLicence: adminProcedure
+    .input(rejectionSchema)
+    .mutation(({ ctx, input }) =>
+      decideLicence(ctx, input, { status: 'rejected', rejectReason: input.reason }),
+    ),
+  resolveReport: adminProcedure
+    .input(reportResolutionSchema)
+    .mutation(({ ctx, input }) => resolveReport(ctx, input)),
   promoteMember: adminProcedure
     .input(memberReferenceSchema)
     .mutation(({ ctx, input }) => changeRole(ctx, input.userId, 'admin')),

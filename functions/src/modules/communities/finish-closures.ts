@@ -30,7 +30,7 @@ async function finishClosure(services: Services, communityId: string): Promise<v
   for await (const page of iteratePages(memberships)) {
     for (const snapshot of page) await dismissUser(services, snapshot.data());
   }
-  for (const name of ['auditEntries', 'suspensions', 'monthlyTotals'] as const) {
+  for (const name of ['auditEntries', 'reports', 'suspensions', 'monthlyTotals'] as const) {
     const records = database.collection(name).where('communityId', '==', communityId);
     for await (const page of iteratePages(records)) {
       await Promise.all(page.map((snapshot) => snapshot.ref.delete()));

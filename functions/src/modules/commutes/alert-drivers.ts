@@ -6,6 +6,7 @@ import { getFreeSeatCount } from '@liftgate/domain/ride-rules';
 import { iteratePages } from '../../database/iterate-pages';
 import { processDocuments } from '../../jobs/process-documents';
 import type { Services } from '../../services/services';
+import { listHiddenUserIds } from '../blocks/hidden-members';
 import { isActiveMember } from '../memberships/require-membership';
 import { writeNotification } from '../notifications/write-notification';
 import { readRide } from '../rides/read-rides';
@@ -42,10 +43,13 @@ async function listAlerts(services: Services, ride: Ride): Promise<DriverAlert[]
     .collection('driverPreferences')
     .where('communityId', '==', ride.communityId)
     .where('requestAlerts', 'in', ['onMyWay', 'all']);
+  const hiddenUserIds = await listHiddenUserIds(services, ride.riderId);
   const alerts = [];
   for await (const page of iteratePages(subscribers)) {
     const results = await Promise.all(
-      page.map((snapshot) => findAlert(services, ride, snapshot.data())),
+      page
+        .filter(({ id }) => !hiddenUserIds.includes(id))
+        .map((snapshot) => findAlert(services, ride, snapshot.data())),
     );
     alerts.push(...results.filter((alert) => alert !== null));
   }

@@ -1,5 +1,6 @@
 import type { MemberContext } from '../../api/trpc';
 import { requireData } from '../../database/read-documents';
+import { listHiddenUserIds } from '../blocks/hidden-members';
 import { calculateDetourMin } from './calculate-detour';
 
 /** Lists the extra minutes for those of `rideIds` that are open and near a commute's time. */
@@ -14,9 +15,11 @@ export async function listDetours(
   const snapshots = await Promise.all(
     rideIds.map((rideId) => database.collection('rides').doc(rideId).get()),
   );
+  const hiddenUserIds = await listHiddenUserIds(services, userId);
   const detours = [];
   for (const ride of snapshots.filter(({ exists }) => exists).map(requireData)) {
     if (ride.communityId !== communityId || ride.status !== 'open') continue;
+    if (hiddenUserIds.includes(ride.riderId)) continue;
     const detourMin = await calculateDetourMin(services, preferences.commutes, ride);
     if (detourMin !== null) detours.push({ rideId: ride.id, detourMin });
   }

@@ -5,6 +5,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { readDocument, readDocuments } from '../../database/read-documents';
 import type { Services } from '../../services/services';
 import { prepareDocumentExpiry } from '../identity-documents/document-lifecycle';
+import { prepareLicenceRemoval } from '../licences/prepare-licence-removal';
 import { requireAnotherAdmin } from './active-admins';
 
 export async function isSoleMember(
@@ -37,8 +38,10 @@ export async function prepareMembershipRemoval(
     { ownerId: userId, summary: idDocument },
     clock.getTime(),
   );
+  const removeLicence = await prepareLicenceRemoval(transaction, services, userId);
   return () => {
     expireDocument();
+    removeLicence();
     transaction.update(database.collection('users').doc(userId), { communityId: null });
     transaction.update(database.collection('memberships').doc(userId), {
       status: 'left',

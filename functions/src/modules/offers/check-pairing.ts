@@ -7,6 +7,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { readDocument } from '../../database/read-documents';
 import type { Services } from '../../services/services';
+import { isBlockedPair } from '../blocks/hidden-members';
+import { checkLicence } from '../licences/read-licence';
 import { isActiveMember } from '../memberships/require-membership';
 import { hasPayoutAccount } from '../payments/payment-readiness';
 import { readDriverRides } from '../rides/read-rides';
@@ -16,13 +18,14 @@ export interface Pairing {
   driverId: string;
   vehicle: Vehicle;
   phones: NonNullable<Ride['phones']>;
+  isLicenceChecked: boolean;
 }
 
 export interface PairingRefusal {
   refusal: ErrorReason;
 }
 
-/** Applies the limits that do not depend on the ride's date or status. */
+/** Applies the limits that depend on neither the ride's status nor the driver's other rides. */
 export async function checkParties(
   transaction: Transaction,
   services: Services,
@@ -32,19 +35,24 @@ export async function checkParties(
   const { database } = services;
   if (driverId === ride.riderId) return { refusal: 'ownRequest' };
 
-  const [rider, driver, vehicle, isPayable] = await Promise.all([
+  const [rider, driver, vehicle, isPayable, isBlocked, licence] = await Promise.all([
     readDocument(transaction, database.collection('memberships').doc(ride.riderId)),
     readDocument(transaction, database.collection('memberships').doc(driverId)),
     readDocument(transaction, database.collection('vehicles').doc(driverId)),
     hasPayoutAccount(transaction, services, driverId),
+    isBlockedPair(transaction, services, driverId, ride.riderId),
+    checkLicence(transaction, services, ride, driverId),
   ]);
   if (driver?.isSuspensionPending) return { refusal: 'suspensionPending' };
   if (!isActiveMember(driver, ride.communityId)) return { refusal: 'notMember' };
   if (!isActiveMember(rider, ride.communityId)) return { refusal: 'requestUnavailable' };
+  // The same refusal as for a request that has gone, so that a blocked driver is not told.
+  if (isBlocked) return { refusal: 'requestUnavailable' };
   if (!vehicle) return { refusal: 'vehicleRequired' };
   if (ride.seats > getFreeSeatCount(vehicle)) return { refusal: 'notEnoughSeats' };
   if (!isPayable) return { refusal: 'payoutAccountRequired' };
-  return { driverId, vehicle, phones: { rider: rider.phone, driver: driver.phone } };
+  if ('refusal' in licence) return licence;
+  return { driverId, vehicle, phones: { rider: rider.phone, driver: driver.phone }, ...licence };
 }
 
 /** Applies every driver limit. Offering and each way of matching go through it. */

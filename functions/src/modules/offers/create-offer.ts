@@ -9,7 +9,7 @@ const MAX_SHARED_RIDE_COUNT = 999;
 export async function createOffer(
   { database, clock }: Services,
   ride: Ride,
-  { driverId, vehicle }: Pick<Offer, 'driverId' | 'vehicle'>,
+  { driverId, vehicle, isLicenceChecked }: Pick<Offer, 'driverId' | 'vehicle' | 'isLicenceChecked'>,
 ): Promise<Offer> {
   const sharedRides = await database
     .collection('rides')
@@ -29,6 +29,7 @@ export async function createOffer(
     request: toOpenRequest(ride),
     vehicle: { make: vehicle.make, model: vehicle.model, colour: vehicle.colour },
     sharedRideCount: sharedRides.data().count,
+    isLicenceChecked,
     createdAt: clock.getTime(),
   };
 }

@@ -13,7 +13,8 @@ function getEndFields(ride: Ride, now: EpochMs): Partial<Ride> {
     endedAt: now,
     deadlineAt: null,
     completionReminderAt: null,
-    chatClosesAt: contactExpiresAt,
+    // A block closes the chat before the ride ends.
+    chatClosesAt: ride.chatClosesAt ?? contactExpiresAt,
     contactExpiresAt,
     countDueAt: now,
   };

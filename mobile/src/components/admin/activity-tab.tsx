@@ -18,6 +18,8 @@ const ICONS: Record<AuditAction, { name: IconName; tone: Tone }> = {
   communityCreated: { name: 'home-outline', tone: 'primary' },
   applicationApproved: { name: 'checkmark', tone: 'primary' },
   applicationRejected: { name: 'close', tone: 'error' },
+  licenceApproved: { name: 'card-outline', tone: 'primary' },
+  licenceRejected: { name: 'card-outline', tone: 'error' },
   documentViewed: { name: 'eye-outline', tone: 'neutral' },
   memberPromoted: { name: 'shield-checkmark-outline', tone: 'info' },
   memberDemoted: { name: 'shield-outline', tone: 'neutral' },

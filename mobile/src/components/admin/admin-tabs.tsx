@@ -4,11 +4,16 @@ import { View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useCommunity } from '../../contexts/session-context';
 import { useApplicants } from '../../hooks/admin/use-applicants';
+import { useLicenceQueue } from '../../hooks/licences/use-licence-review';
+import { useReportQueue } from '../../hooks/moderation/use-reports';
 import { createThemedStyles } from '../../hooks/use-theme';
+import { countQueue } from '../../utils/count-queue';
 import { formatInteger } from '../../utils/format-number';
 import { joinDetails } from '../../utils/format-text';
 import { AnnouncementsTab } from '../announcements/announcements-tab';
 import { OverviewTab } from '../overview/overview-tab';
+import { LicencesTab } from '../licences/licences-tab';
+import { ReportsTab } from '../moderation/reports-tab';
 import { HeroHeader } from '../shared/hero-header';
 import { IconButton } from '../shared/icon-button';
 import { OfflineBanner } from '../shared/offline-banner';
@@ -25,6 +30,8 @@ import { TabChips } from './tab-chips';
 /** Queues come first. Each tab does its own scrolling, and loads its data only while selected. */
 const TABS = [
   { name: 'applicants', icon: 'person-add-outline', Content: ApplicantsTab },
+  { name: 'reports', icon: 'flag-outline', Content: ReportsTab },
+  { name: 'licences', icon: 'id-card-outline', Content: LicencesTab },
   { name: 'overview', icon: 'bar-chart-outline', Content: OverviewTab },
   { name: 'members', icon: 'people-outline', Content: MembersTab },
   { name: 'announcements', icon: 'megaphone-outline', Content: AnnouncementsTab },
@@ -42,16 +49,21 @@ export function AdminTabs({ tabName, onSelect }: AdminTabsProps) {
   const { t } = useTranslation('admin');
   const styles = useStyles();
   const { showActionSheet } = useOverlays();
-  const { name: communityName, memberCount } = useCommunity();
-  const { count, countText } = useApplicants();
-  const selected = TABS.find(({ name }) => name === tabName) ?? TABS[0];
-  const tabs = TABS.map(({ name, icon }) => ({
+  const { name: communityName, memberCount, safety } = useCommunity();
+  const queues: Record<string, ReturnType<typeof countQueue>> = {
+    applicants: useApplicants(),
+    reports: countQueue(useReportQueue('open')),
+    licences: countQueue(useLicenceQueue()),
+  };
+  const hasLicences = safety.isLicenceCheckRequired || Boolean(queues.licences?.count);
+  const shownTabs = TABS.filter(({ name }) => name !== 'licences' || hasLicences);
+  const selected = shownTabs.find(({ name }) => name === tabName) ?? TABS[0];
+  const tabs = shownTabs.map(({ name, icon }) => ({
     name,
     icon,
-    label:
-      name === 'applicants' && count > 0
-        ? t('tabs.applicantsWithCount', { countText })
-        : t(`tabs.${name}`),
+    label: queues[name]?.count
+      ? t('tabs.withCount', { label: t(`tabs.${name}`), countText: queues[name].countText })
+      : t(`tabs.${name}`),
   }));
 
   function showAllSections() {

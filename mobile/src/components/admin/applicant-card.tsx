@@ -2,25 +2,21 @@ import type { Membership } from '@liftgate/domain/documents/community';
 import { formatPhoneNumber } from '@liftgate/domain/phone-number';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
 
-import { radii, spacing } from '../../constants/theme';
 import { useApplicationDecision } from '../../hooks/admin/use-application-decision';
 import { useUnitMembers } from '../../hooks/admin/use-members';
 import { useNow } from '../../hooks/use-now';
-import { createThemedStyles } from '../../hooks/use-theme';
 import { joinDetails } from '../../utils/format-text';
 import { formatDayAndTime } from '../../utils/format-time';
-import { DocumentRow } from '../documents/document-row';
-import { Button } from '../shared/button';
 import { Card, PressableCard } from '../shared/card';
 import { DetailLine } from '../shared/detail-line';
 import { Icon } from '../shared/icon';
 import { Notice } from '../shared/notice';
-import { Row } from '../shared/stack';
 import { StatusBadge } from '../shared/status-badge';
+import { DecisionButtons } from './decision-buttons';
 import { PersonSummary } from './person-summary';
 import { ReasonSheet } from './reason-sheet';
+import { ReviewedDocument } from './reviewed-document';
 
 const SUGGESTED_REASONS = ['unitNotFound', 'unreadable', 'nameMismatch'] as const;
 
@@ -71,7 +67,6 @@ export function CollapsedApplicantCard(props: { applicant: Membership; onPress: 
 
 export function ApplicantCard({ applicant }: { applicant: Membership }) {
   const { t } = useTranslation('admin');
-  const styles = useStyles();
   const [isRejecting, setIsRejecting] = useState(false);
   const { approve, isApproving, reject } = useApplicationDecision(applicant);
   const { name, phone, idDocument } = applicant;
@@ -80,32 +75,13 @@ export function ApplicantCard({ applicant }: { applicant: Membership }) {
     <Card>
       <ApplicantSummary applicant={applicant} isOpen />
       <DetailLine icon="call-outline" text={formatPhoneNumber(phone)} />
-      {idDocument && (
-        <View style={styles.document}>
-          <DocumentRow document={idDocument} ownerName={name} />
-        </View>
-      )}
-      {Platform.OS === 'android' && idDocument?.contentType === 'application/pdf' && (
-        <DetailLine icon="download-outline" text={t('applicants.downloadWarning')} />
-      )}
+      {idDocument && <ReviewedDocument document={idDocument} ownerName={name} />}
       <UnitHint applicant={applicant} />
-      <Row gap="sm" wrap>
-        <Button
-          label={t('applicants.reject')}
-          variant="secondary"
-          isDisabled={isApproving}
-          requiresNetwork
-          onPress={() => setIsRejecting(true)}
-          style={styles.button}
-        />
-        <Button
-          label={t('applicants.approve')}
-          isLoading={isApproving}
-          requiresNetwork
-          onPress={approve}
-          style={styles.button}
-        />
-      </Row>
+      <DecisionButtons
+        isApproving={isApproving}
+        onApprove={approve}
+        onReject={() => setIsRejecting(true)}
+      />
       <ReasonSheet
         isVisible={isRejecting}
         title={t('applicants.rejectTitle', { name })}
@@ -118,12 +94,3 @@ export function ApplicantCard({ applicant }: { applicant: Membership }) {
     </Card>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  document: {
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.input,
-    backgroundColor: colors.background,
-  },
-  button: { flexGrow: 1, flexBasis: '40%' },
-}));

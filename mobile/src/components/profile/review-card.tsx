@@ -1,19 +1,23 @@
 import type { Rating } from '@liftgate/domain/documents/rating';
 import { useTranslation } from 'react-i18next';
 
-import { useCommunity } from '../../contexts/session-context';
+import { useCommunity, useUserId } from '../../contexts/session-context';
 import { useMember } from '../../hooks/use-member';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { joinDetails } from '../../utils/format-text';
 import { formatDate } from '../../utils/format-time';
 import { StarRow } from '../ratings/star-row';
 import { Avatar } from '../shared/avatar';
 import { Card } from '../shared/card';
+import { IconButton } from '../shared/icon-button';
 import { Skeleton } from '../shared/skeleton';
 import { Row, Stack } from '../shared/stack';
 import { Text } from '../shared/text';
 
-export function ReviewCard({ rating }: { rating: Rating }) {
-  const { t } = useTranslation(['profile', 'common']);
+export function ReviewCard({ rating, canReport = true }: { rating: Rating; canReport?: boolean }) {
+  const { t } = useTranslation(['profile', 'common', 'moderation']);
+  const navigation = useAppNavigation();
+  const isOwnReview = useUserId() === rating.fromId;
   const { timeZone } = useCommunity();
   const author = useMember(rating.fromId);
   // The month only: exact dates would show every neighbour when the two people travel.
@@ -36,7 +40,21 @@ export function ReviewCard({ rating }: { rating: Rating }) {
         </Stack>
         <StarRow stars={rating.stars} />
       </Row>
-      {rating.comment ? <Text>{rating.comment}</Text> : null}
+      {rating.comment ? (
+        <Row gap="xs">
+          <Stack fill>
+            <Text>{rating.comment}</Text>
+          </Stack>
+          {canReport && !isOwnReview && (
+            <IconButton
+              icon="flag-outline"
+              variant="ghost"
+              label={t('moderation:report.reviewLabel')}
+              onPress={() => navigation.navigate('Report', { kind: 'review', targetId: rating.id })}
+            />
+          )}
+        </Row>
+      ) : null}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import type { Ride } from '@liftgate/domain/documents/ride';
 import { useTranslation } from 'react-i18next';
 
 import { useUserId } from '../../contexts/session-context';
+import { ReportRideButton } from '../moderation/report-ride-button';
 import { PassengerCard } from '../safety/passenger-card';
 import { RiderBoarding } from '../safety/rider-boarding';
 import { SeriesLink } from '../series/series-link';
@@ -39,6 +40,7 @@ export function RideDetails({ ride }: { ride: Ride }) {
       )}
       {!isDriver && <RiderShortcuts ride={ride} />}
       <CancelRideButton ride={ride} />
+      <ReportRideButton ride={ride} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { useMemberName } from '../../hooks/use-member-name';
 import { joinDetails } from '../../utils/format-text';
 import { formatTime } from '../../utils/format-time';
 import { formatVehicle } from '../../utils/format-vehicle';
+import { LicenceBadge } from '../licences/licence-badge';
 import { Button } from '../shared/button';
 import { Card } from '../shared/card';
 import { DetailLine } from '../shared/detail-line';
@@ -89,6 +90,7 @@ function OfferCard({ offer, acceptingDriverId, onAccept }: OfferCardProps) {
           hasDrivenRider && t('offers.sharedRides', { count: offer.sharedRideCount }),
         )}
       />
+      <LicenceBadge offer={offer} />
     </Card>
   );
 }

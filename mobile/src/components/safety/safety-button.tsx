@@ -43,6 +43,12 @@ export function SafetyButton({ ride }: { ride: Ride }) {
         onPress: shareTrip,
       },
       {
+        label: t('sheet.report'),
+        description: t('sheet.reportDescription'),
+        icon: 'flag-outline',
+        onPress: () => navigation.navigate('Report', { kind: 'ride', targetId: ride.id }),
+      },
+      {
         label: t('tracking:rideDetails'),
         description: t('sheet.detailsDescription'),
         icon: 'document-text-outline',

@@ -12,7 +12,10 @@ import { Stack } from '../shared/stack';
 import { SwitchRow } from '../shared/switch-row';
 import { Text } from '../shared/text';
 
-const SWITCHES = [{ name: 'isBoardingCodeRequired', icon: 'keypad-outline' }] as const;
+const SWITCHES = [
+  { name: 'isBoardingCodeRequired', icon: 'keypad-outline' },
+  { name: 'isLicenceCheckRequired', icon: 'id-card-outline' },
+] as const;
 const PHONE_FIELD_NAMES = ['emergencyNumber', 'gatehousePhone'] as const;
 
 export function SafetySettingsForm() {

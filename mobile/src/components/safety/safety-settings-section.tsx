@@ -28,6 +28,10 @@ export function SafetySettingsSection() {
           value={safety.isBoardingCodeRequired ? t('safety.everyRide') : t('safety.childRides')}
         />
         <ValueRow
+          label={t('safety.licences')}
+          value={safety.isLicenceCheckRequired ? t('safety.checked') : t('safety.notChecked')}
+        />
+        <ValueRow
           label={t('settings.emergencyNumber')}
           value={formatPhoneNumber(safety.emergencyNumber)}
         />

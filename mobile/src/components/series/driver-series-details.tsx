@@ -9,6 +9,7 @@ import { describeTerms, formatTerms } from '../../utils/describe-series';
 import { formatSchedule } from '../../utils/format-schedule';
 import { joinDetails } from '../../utils/format-text';
 import { VehicleNotice } from '../drive/vehicle-notice';
+import { LicenceNotice } from '../licences/licence-notice';
 import { MemberRow } from '../rides/member-row';
 import { ChildBadges } from '../safety/child-badges';
 import { Button } from '../shared/button';
@@ -43,6 +44,7 @@ export function DriverSeriesDetails({ series }: { series: DriverSeries }) {
       </Card>
       <VehicleNotice />
       <PayoutAccountNotice />
+      <LicenceNotice />
       {hasLapsed && <ChangedTermsNotice offer={offer} />}
       {offer?.status === 'pending' && <PendingOffer offer={offer} />}
       {canOfferRegularly && <RegularOfferForm series={series} />}

@@ -10,6 +10,7 @@ import { formatTerms } from '../../utils/describe-series';
 import { formatSchedule } from '../../utils/format-schedule';
 import { joinDetails } from '../../utils/format-text';
 import { formatVehicle } from '../../utils/format-vehicle';
+import { LicenceBadge } from '../licences/licence-badge';
 import { MemberRow } from '../rides/member-row';
 import { Button } from '../shared/button';
 import { Card, Divider } from '../shared/card';
@@ -66,6 +67,7 @@ function RegularDriverCard({ offer }: { offer: SeriesOffer }) {
         <DetailLine icon="repeat" text={terms} />
         <DetailLine icon="car-outline" text={formatVehicle(offer.vehicle)} />
       </Stack>
+      <LicenceBadge offer={offer} />
       {offer.status === 'termsChanged' && (
         <Notice tone="warning" message={t('drivers.waiting', { name })} />
       )}

@@ -43,22 +43,31 @@ function PickerRow({ icon, subtitle, onConfirm, ...pickerProps }: PickerRowProps
 }
 
 interface DateRowProps extends Pick<ListRowProps, 'title' | 'icon'> {
-  value: LocalDate;
+  value: LocalDate | null;
+  /** Shown while `value` is `null`. The picker then opens at `minimum`. */
+  placeholder?: string;
   minimum: LocalDate;
   maximum: LocalDate;
   onChange: (date: LocalDate) => void;
 }
 
 /** A row that picks a date in the community's time zone. Both bounds are inclusive. */
-export function DateRow({ value, minimum, maximum, onChange, ...rowProps }: DateRowProps) {
+export function DateRow({
+  value,
+  placeholder,
+  minimum,
+  maximum,
+  onChange,
+  ...rowProps
+}: DateRowProps) {
   const { timeZone } = useCommunity();
   return (
     <PickerRow
       {...rowProps}
       mode="date"
-      subtitle={formatFullDate(value)}
+      subtitle={value === null ? placeholder : formatFullDate(value)}
       timeZone={timeZone}
-      valueMs={resolveLocalTime(value, '12:00', timeZone).getTime()}
+      valueMs={resolveLocalTime(value ?? minimum, '12:00', timeZone).getTime()}
       minimumMs={resolveLocalTime(minimum, '00:00', timeZone).getTime()}
       maximumMs={resolveLocalTime(maximum, '23:59', timeZone).getTime()}
       onConfirm={(valueMs) => onChange(toLocalDate(valueMs, timeZone))}

@@ -10,12 +10,16 @@ const ADMIN_COLLECTIONS: CollectionName[] = [
   'inviteCodes',
   'auditEntries',
   'monthlyTotals',
+  'reports',
+  'driverLicences',
 ];
 
 function isAdminQuery({ queryKey }: Query, userId: string): boolean {
   const [kind, source, documentId] = queryKey;
-  const collection = kind === 'query' ? (source as QuerySpec | null)?.collection : source;
-  return documentId !== userId && ADMIN_COLLECTIONS.some((name) => name === collection);
+  const spec = kind === 'query' ? (source as QuerySpec | null) : null;
+  const collection = spec?.collection ?? source;
+  const isOwnData = documentId === userId || spec?.where.some(([field]) => field === 'reporterId');
+  return !isOwnData && ADMIN_COLLECTIONS.some((name) => name === collection);
 }
 
 /** Removes other members' details from the phone when the user stops being an admin. */

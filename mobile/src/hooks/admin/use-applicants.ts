@@ -1,4 +1,5 @@
 import { useCommunity } from '../../contexts/session-context';
+import { countQueue } from '../../utils/count-queue';
 import { usePagedQuery } from '../data/use-paged-query';
 import { useIsAdmin } from './use-is-admin';
 
@@ -21,6 +22,5 @@ export function useApplicants() {
         }
       : null,
   );
-  const count = query.data?.length ?? 0;
-  return { ...query, count, countText: query.hasMore ? `${count}+` : String(count) };
+  return { ...query, ...countQueue(query) };
 }

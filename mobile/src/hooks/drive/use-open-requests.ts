@@ -19,6 +19,7 @@ export function useOpenRequests() {
   const community = useCommunity();
   const nowMs = useNow();
   const vehicle = useLiveDocument('vehicles', userId);
+  const hiddenMembers = useLiveDocument('hiddenMembers', userId);
   const result = usePagedQuery({
     collection: 'openRequests',
     where: [['communityId', '==', community.id]],
@@ -29,9 +30,11 @@ export function useOpenRequests() {
   const freeSeatCount = vehicle.data ? getFreeSeatCount(vehicle.data) : MAX_RIDE_SEATS;
   const canDrive = (request: OpenRequest) =>
     request.riderId !== userId &&
+    !hiddenMembers.data?.userIds.includes(request.riderId) &&
     request.seats <= freeSeatCount &&
     nowMs < request.scheduledAt + REQUEST_EXPIRY_MS;
-  const requests = vehicle.isPending ? undefined : result.data?.filter(canDrive);
+  const requests =
+    vehicle.isPending || hiddenMembers.isPending ? undefined : result.data?.filter(canDrive);
 
   return useFilteredPages(result, requests && collapseSeries(requests));
 }

@@ -13,6 +13,8 @@ import drive from './drive.json';
 import { errors } from './errors';
 import history from './history.json';
 import home from './home.json';
+import licence from './licence.json';
+import moderation from './moderation.json';
 import notifications from './notifications.json';
 import overview from './overview.json';
 import profile from './profile.json';
@@ -41,6 +43,8 @@ export const en = {
   errors,
   history,
   home,
+  licence,
+  moderation,
   notifications,
   notificationTexts: NOTIFICATION_TEXTS.en,
   overview,

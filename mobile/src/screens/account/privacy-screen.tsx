@@ -20,6 +20,8 @@ const SECTIONS = [
   { name: 'location', icon: 'navigate-outline' },
   { name: 'messages', icon: 'chatbubble-outline' },
   { name: 'payments', icon: 'card-outline' },
+  { name: 'reports', icon: 'flag-outline' },
+  { name: 'licence', icon: 'shield-checkmark-outline' },
   { name: 'choices', icon: 'options-outline' },
 ] as const;
 

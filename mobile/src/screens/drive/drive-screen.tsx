@@ -7,6 +7,7 @@ import { RequestOrderBar } from '../../components/commutes/request-order-bar';
 import { RequestCard } from '../../components/drive/request-card';
 import { SentOfferCard } from '../../components/drive/sent-offer-card';
 import { VehicleNotice } from '../../components/drive/vehicle-notice';
+import { LicenceNotice } from '../../components/licences/licence-notice';
 import { NotificationBell } from '../../components/notifications/notification-bell';
 import { ArrangementCard } from '../../components/series/series-cards';
 import { EmptyState } from '../../components/shared/empty-state';
@@ -96,6 +97,7 @@ export function DriveScreen() {
       />
       <VehicleNotice />
       <PayoutAccountNotice />
+      <LicenceNotice />
       {tab === 'requests' && <RequestOrderBar state={requestOrder} />}
     </HeaderListScreen>
   );

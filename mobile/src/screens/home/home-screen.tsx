@@ -6,6 +6,7 @@ import { DestinationBar } from '../../components/home/destination-bar';
 import { DestinationChips } from '../../components/home/destination-chips';
 import { HomeMap } from '../../components/home/home-map';
 import { UpcomingRides } from '../../components/home/upcoming-rides';
+import { ReviewQueuesCard } from '../../components/moderation/review-queues-card';
 import { NotificationBell } from '../../components/notifications/notification-bell';
 import { RatingPrompt } from '../../components/ratings/rating-prompt';
 import { MapScreen } from '../../components/shared/map-screen';
@@ -22,6 +23,7 @@ export function HomeScreen() {
       <DestinationBar />
       <DestinationChips />
       <AdminCard />
+      <ReviewQueuesCard />
       <AnnouncementBanner />
       <RulesChangedNotice />
       <RatingPrompt />

@@ -2,6 +2,7 @@ import { RATING_WINDOW_MS } from '@liftgate/domain/rating-rules';
 import { DAY_MS } from '@liftgate/domain/time';
 import { useTranslation } from 'react-i18next';
 
+import { BlockedNotice, MemberMenu } from '../../components/moderation/member-menu';
 import { MemberCard, MemberCardSkeleton } from '../../components/profile/member-card';
 import { ReviewCard } from '../../components/profile/review-card';
 import { EmptyState } from '../../components/shared/empty-state';
@@ -37,6 +38,7 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>) {
       title={t(isOwnProfile ? 'title' : 'member.title')}
       subtitle={community.name}
       hasBackButton
+      headerRight={member.data && !isOwnProfile && <MemberMenu userId={userId} />}
       data={member.data ? reviews.data : []}
       keyExtractor={(rating) => rating.id}
       renderItem={(rating) => <ReviewCard rating={rating} />}
@@ -59,6 +61,7 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>) {
         {(user) => (
           <>
             <MemberCard member={user} />
+            <BlockedNotice userId={userId} />
             {!isOwnProfile && <TrustSwitches driverId={userId} />}
             <SectionHeading title={t('member.reviews')} />
           </>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AdminRow } from '../../components/admin/admin-links';
 import { CommunityLinks } from '../../components/announcements/community-links';
+import { ModerationRows } from '../../components/moderation/moderation-rows';
 import { NotificationBell } from '../../components/notifications/notification-bell';
 import { MemberCard, MemberCardSkeleton } from '../../components/profile/member-card';
 import { ShortcutRows } from '../../components/profile/shortcut-rows';
@@ -79,6 +80,7 @@ export function ProfileScreen() {
         />
       </ListGroup>
       <CommunityLinks />
+      <ModerationRows />
     </HeaderScreen>
   );
 }

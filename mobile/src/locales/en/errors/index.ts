@@ -4,6 +4,7 @@ import accounts from './accounts.json';
 import common from './common.json';
 import communities from './communities.json';
 import device from './device.json';
+import moderation from './moderation.json';
 import payments from './payments.json';
 import rides from './rides.json';
 import routing from './routing.json';
@@ -13,6 +14,7 @@ const messages = {
   ...common,
   ...accounts,
   ...communities,
+  ...moderation,
   ...routing,
   ...rides,
   ...series,

@@ -1,0 +1,95 @@
+import { type Block, getBlockId } from '@liftgate/domain/documents/moderation';
+import { COMMITTED_STATUSES } from '@liftgate/domain/ride-status';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { readDocuments } from '../../database/read-documents';
+import { processDocuments } from '../../jobs/process-documents';
+import type { Services } from '../../services/services';
+import { listAll, updateAll } from '../accounts/user-data-policy';
+import { cancelRideIf } from '../rides/write-cancellation';
+import { writeSeriesOfferClosure } from '../series-offers/close-series-offers';
+import { queryLiveSeriesOffers } from '../series-offers/read-series-offers';
+
+interface Parties {
+  riderId: string;
+  driverId: string;
+}
+
+function closeOffers(services: Services, { riderId, driverId }: Parties, blockerId: string) {
+  const { database } = services;
+  return database.runTransaction(async (transaction) => {
+    const offers = await readDocuments(
+      transaction,
+      database
+        .collection('offers')
+        .where('riderId', '==', riderId)
+        .where('driverId', '==', driverId)
+        .where('status', '==', 'pending'),
+    );
+    const seriesOffers = await readDocuments(
+      transaction,
+      queryLiveSeriesOffers(services, 'driverId', driverId).where('riderId', '==', riderId),
+    );
+
+    const status = blockerId === driverId ? 'withdrawn' : 'declined';
+    for (const { id, rideId } of offers) {
+      transaction.update(database.collection('offers').doc(id), { status });
+      transaction.update(database.collection('rides').doc(rideId), {
+        pendingOfferCount: FieldValue.increment(-1),
+      });
+    }
+    for (const offer of seriesOffers) {
+      writeSeriesOfferClosure(transaction, services, offer, blockerId);
+    }
+  });
+}
+
+async function closeRides(services: Services, { riderId, driverId }: Parties, blockerId: string) {
+  const rides = services.database.collection('rides');
+  const sharedRides = rides.where('riderId', '==', riderId).where('driverId', '==', driverId);
+  const now = services.clock.getTime();
+
+  for (const { id } of await listAll(sharedRides.where('status', 'in', COMMITTED_STATUSES))) {
+    await rides.doc(id).update({ chatClosesAt: now });
+    await cancelRideIf(services, id, () => true, {
+      cancelledBy: blockerId,
+      reason: 'other',
+      shouldReplace: true,
+    });
+  }
+  await updateAll(sharedRides.where('contactExpiresAt', '>', now), {
+    chatClosesAt: now,
+    contactExpiresAt: now,
+    phones: null,
+  });
+}
+
+/**
+ * Ends everything between the pair except a trip in progress, which loses only its chat. The
+ * blocked person sees ordinary declines and cancellations. Idempotent.
+ */
+export async function releaseBlockedPair(
+  services: Services,
+  { blockerId, blockedId }: Pick<Block, 'blockerId' | 'blockedId'>,
+): Promise<void> {
+  for (const parties of [
+    { riderId: blockerId, driverId: blockedId },
+    { riderId: blockedId, driverId: blockerId },
+  ]) {
+    await closeOffers(services, parties, blockerId);
+    await closeRides(services, parties, blockerId);
+  }
+  const reference = services.database.collection('blocks').doc(getBlockId(blockerId, blockedId));
+  await services.database.runTransaction(async (transaction) => {
+    const isStillBlocked = (await transaction.get(reference)).exists;
+    if (isStillBlocked) transaction.update(reference, { isReleasePending: false });
+  });
+}
+
+/** Finishes the releases that a crash interrupted. */
+export function releaseBlockedPairs(services: Services): Promise<void> {
+  return processDocuments(
+    services.database.collection('blocks').where('isReleasePending', '==', true),
+    (snapshot) => releaseBlockedPair(services, snapshot.data()),
+  );
+}

@@ -1,0 +1,5 @@
+import { createOwnDocumentPolicy, type UserDataPolicies } from '../accounts/user-data-policy';
+
+export const licenceUserData = {
+  driverLicences: createOwnDocumentPolicy('driverLicences'),
+} satisfies Partial<UserDataPolicies>;

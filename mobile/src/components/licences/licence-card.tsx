@@ -1,0 +1,64 @@
+import type { DriverLicence } from '@liftgate/domain/documents/moderation';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCommunity } from '../../contexts/session-context';
+import { useResidentName } from '../../hooks/admin/use-audit-log';
+import { useLicenceDecision, useNeedsOtherReviewer } from '../../hooks/licences/use-licence-review';
+import { useNow } from '../../hooks/use-now';
+import { formatFullDate } from '../../utils/format-schedule';
+import { formatDayAndTime } from '../../utils/format-time';
+import { DecisionButtons } from '../admin/decision-buttons';
+import { PersonSummary } from '../admin/person-summary';
+import { ReasonSheet } from '../admin/reason-sheet';
+import { ReviewedDocument } from '../admin/reviewed-document';
+import { Card } from '../shared/card';
+import { DetailLine } from '../shared/detail-line';
+import { Notice } from '../shared/notice';
+import { StatusBadge } from '../shared/status-badge';
+
+const SUGGESTED_REASONS = ['unreadable', 'dateMismatch', 'nameMismatch'] as const;
+
+export function LicenceCard({ licence }: { licence: DriverLicence }) {
+  const { t } = useTranslation('licence');
+  const [isRejecting, setIsRejecting] = useState(false);
+  const name = useResidentName(licence.userId);
+  const { approve, isApproving, reject } = useLicenceDecision(licence, name);
+  const needsOtherReviewer = useNeedsOtherReviewer(licence);
+  const submitted = formatDayAndTime(licence.submittedAt, useCommunity().timeZone, useNow());
+  const badge =
+    licence.approvedExpiryDate === null ? (
+      <StatusBadge tone="warning" label={t('review.new')} />
+    ) : (
+      <StatusBadge tone="info" label={t('review.renewal')} />
+    );
+
+  return (
+    <Card>
+      <PersonSummary name={name} detail={submitted} trailing={badge} />
+      <DetailLine
+        icon="calendar-outline"
+        text={t('review.expires', { date: formatFullDate(licence.expiryDate) })}
+      />
+      <ReviewedDocument document={licence.document} ownerName={name} />
+      {needsOtherReviewer ? (
+        <Notice tone="info" icon="people-outline" message={t('review.ownLicence')} />
+      ) : (
+        <DecisionButtons
+          isApproving={isApproving}
+          onApprove={approve}
+          onReject={() => setIsRejecting(true)}
+        />
+      )}
+      <ReasonSheet
+        isVisible={isRejecting}
+        title={t('review.rejectTitle', { name })}
+        message={t('review.rejectMessage')}
+        confirmLabel={t('review.rejectConfirm')}
+        suggestions={SUGGESTED_REASONS.map((reason) => t(`review.reasons.${reason}`))}
+        onSubmit={reject}
+        onClose={() => setIsRejecting(false)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import { addDriver, addRider } from '../../dev/seed/builders/communities';
+import { createRide } from '../../dev/seed/builders/rides';
+import { chooseFile, getField, SAMPLE_PDF } from './support/communities';
+import { expect, test } from './support/fixtures';
+import { openLink } from './support/phone';
+import { getButton, getShownText } from './support/rides';
+
+test('a report reaches the admin, and the outcome reaches the reporter', async ({
+  community,
+  openPhone,
+}) => {
+  const [rider, driver] = await Promise.all([addRider(community), addDriver(community)]);
+  const ride = await createRide({ rider, driver, status: 'matched' });
+  const riderPage = await openPhone(rider, { path: `rides/${ride.id}` });
+  const adminPage = await openPhone(community.admin, { path: 'home' });
+
+  await getButton(riderPage, 'Report a problem').click();
+  await riderPage.getByRole('radio', { name: 'Unsafe driving' }).click();
+  await getField(riderPage, 'Tell us more').fill('He was on his phone.');
+  await getButton(riderPage, 'Send report').click();
+
+  await getButton(adminPage, /^1 report to review/).click();
+  await getButton(adminPage, /^Unsafe driving, Ride with Jonas/).click();
+  await adminPage.getByRole('radio', { name: /^Action taken/ }).click();
+  await getField(adminPage, 'Reply to the reporter (optional)').fill('I have spoken to him.');
+  await getButton(adminPage, 'Close report').click();
+  await expect(getShownText(adminPage, 'Nothing to review')).toBeVisible();
+
+  await openLink(riderPage, 'notifications');
+  await getButton(riderPage, /An admin has reviewed your report/).click();
+  await expect(getShownText(riderPage, 'Action taken')).toBeVisible();
+  await expect(getShownText(riderPage, 'I have spoken to him.')).toBeVisible();
+});
+
+test("a block takes a request off the other person's list until it is undone", async ({
+  community,
+  openPhone,
+}) => {
+  const [rider, driver] = await Promise.all([addRider(community), addDriver(community)]);
+  await createRide({ rider });
+  const driverPage = await openPhone(driver, { path: 'drive' });
+  const riderPage = await openPhone(rider, { path: `members/${driver.id}` });
+  await expect(getShownText(driverPage, rider.name)).toBeVisible();
+
+  await getButton(riderPage, 'More options').click();
+  await getButton(riderPage, /^Block Jonas/).click();
+  await getButton(riderPage, 'Block').click();
+  await expect(getShownText(driverPage, rider.name)).toBeHidden();
+
+  await openLink(riderPage, 'blocked');
+  await getButton(riderPage, 'Unblock Jonas').click();
+  await expect(getShownText(driverPage, rider.name)).toBeVisible();
+});
+
+test('a driver offers with a badge once an admin has checked their licence', async ({
+  community,
+  openPhone,
+}) => {
+  const [rider, driver] = await Promise.all([addRider(community), addDriver(community)]);
+  await community.admin.api.admin.updateSafetySettings({ isLicenceCheckRequired: true });
+  const ride = await createRide({ rider });
+  const driverPage = await openPhone(driver, { path: 'drive' });
+  const offerButton = getButton(driverPage, /^Offer to drive/);
+  await expect(offerButton).toBeDisabled();
+
+  await getButton(driverPage, /Send your licence/).click();
+  await chooseFile(driverPage, 'PDF file', SAMPLE_PDF);
+  await getButton(driverPage, /^Expiry date/).click();
+  await driverPage.getByTestId('date-time-input').fill('2060-05-31');
+  await getButton(driverPage, 'Done').click();
+  await getButton(driverPage, 'Send for checking').click();
+  await expect(getShownText(driverPage, 'Waiting for an admin')).toBeVisible();
+
+  const adminPage = await openPhone(community.admin, { path: 'admin?tab=licences' });
+  await getButton(adminPage, 'Approve').click();
+  await getButton(adminPage, 'Approve licence').click();
+  await offerButton.click();
+
+  const riderPage = await openPhone(rider, { path: `rides/${ride.id}` });
+  await expect(getShownText(riderPage, 'Licence checked')).toBeVisible();
+});
