@@ -32,7 +32,7 @@ export function CommuteList({ commutes }: { commutes: Commute[] }) {
   if (commutes.length === 0) {
     return (
       <EmptyState
-        icon="git-merge-outline"
+        icon="trail-sign-outline"
         title={t('empty.title')}
         message={t('empty.message')}
         action={addAction}

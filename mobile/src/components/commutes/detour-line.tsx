@@ -12,12 +12,12 @@ export function DetourLine({ detourMin }: { detourMin: number }) {
   return (
     <Row gap="sm" wrap>
       <StatusBadge
-        icon="git-merge-outline"
+        icon="trail-sign-outline"
         tone={isOnTheWay ? 'info' : 'neutral'}
         label={t('drive.detour', { duration: formatDuration(detourMin) })}
       />
       <Text variant="caption" color="textSecondary">
-        {t(isOnTheWay ? 'drive.onYourWay' : 'drive.onYourCommute')}
+        {t(isOnTheWay ? 'drive.onYourWay' : 'drive.outOfYourWay')}
       </Text>
     </Row>
   );

@@ -17,7 +17,7 @@ export function RequestOrderBar({ state }: { state: RequestOrder }) {
   if (!state.hasCommutes) {
     return (
       <Row>
-        <Chip icon="git-merge-outline" label={t('drive.prompt')} onPress={openCommutes} />
+        <Chip icon="trail-sign-outline" label={t('drive.prompt')} onPress={openCommutes} />
       </Row>
     );
   }

@@ -26,10 +26,14 @@ export function DestinationChips() {
   const addSavedAddress = useAddSavedAddress();
   const { data: savedAddresses = [], isFull } = useSavedAddresses();
   const { recents, notables } = useDestinationSuggestions(MAX_RECENT_COUNT);
-  const suggestions = [...recents, ...(notables.data ?? [])].slice(
-    0,
-    Math.max(0, MIN_CHIP_COUNT - savedAddresses.length),
-  );
+  // The nearest school must not pass for the one that the user saved as "School".
+  const suggestions = [...recents, ...(notables.data ?? [])]
+    .map((suggestion) => ({
+      ...suggestion,
+      label: isLabelledKind(suggestion.kind) ? t(`kinds.${suggestion.kind}`) : suggestion.address,
+    }))
+    .filter(({ label }) => !savedAddresses.some(({ name }) => name === label))
+    .slice(0, Math.max(0, MIN_CHIP_COUNT - savedAddresses.length));
 
   function openRequestForm(destination: Waypoint) {
     navigation.navigate('RequestRide', { destination: toWaypoint(destination) });
@@ -46,11 +50,11 @@ export function DestinationChips() {
           onPress={() => openRequestForm(waypoint)}
         />
       ))}
-      {suggestions.map(({ kind, ...destination }, index) => (
+      {suggestions.map(({ kind, label, ...destination }, index) => (
         <Chip
           key={index}
           icon={kind ? ADDRESS_ICONS[kind] : 'time-outline'}
-          label={isLabelledKind(kind) ? t(`kinds.${kind}`) : destination.address}
+          label={label}
           accessibilityLabel={t('rideTo', { address: destination.address })}
           onPress={() => openRequestForm(destination)}
         />

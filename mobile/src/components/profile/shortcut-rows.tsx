@@ -6,7 +6,7 @@ import { ListGroup, ListRow } from '../shared/list-row';
 const SHORTCUTS = [
   { routeName: 'SavedAddresses', ns: 'savedAddresses', icon: 'bookmark-outline' },
   { routeName: 'TrustedDrivers', ns: 'trustedDrivers', icon: 'shield-checkmark-outline' },
-  { routeName: 'Commutes', ns: 'commutes', icon: 'git-merge-outline' },
+  { routeName: 'Commutes', ns: 'commutes', icon: 'trail-sign-outline' },
 ] as const;
 
 export function ShortcutRows() {

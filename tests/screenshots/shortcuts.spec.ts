@@ -1,0 +1,116 @@
+import { SAMPLE_WAYPOINTS } from '../../dev/fakes/server/sample-waypoints';
+import { addDriver, addRider } from '../../dev/seed/builders/communities';
+import { createPastRide, createRide } from '../../dev/seed/builders/rides';
+import { saveAddresses, trustDriver } from '../../dev/seed/builders/shortcuts';
+import { getLocalTime } from '../../dev/seed/builders/time';
+import { PROFILES } from '../../dev/seed/profiles';
+import { expect, test } from '../e2e/support/fixtures';
+import { openLink } from '../e2e/support/phone';
+import { getButton, getShownText } from '../e2e/support/rides';
+import { capture } from './support/capture';
+
+const SMALL = { small: true };
+
+async function captureAt(page, text, name, options?) {
+  await getShownText(page, text).scrollIntoViewIfNeeded();
+  await capture(page, name, options);
+}
+
+async function pickAddress(page, address) {
+  await page.getByLabel('Search for an address').fill(address);
+  await getButton(page, new RegExp(`^${address}`))
+    .first()
+    .click();
+}
+
+test('saved addresses', async ({ community, openPhone }) => {
+  const rider = await addRider(community);
+  const page = await openPhone(rider, { path: 'saved-places' });
+  await captureAt(page, 'No saved places yet', 'saved-addresses-empty');
+
+  await saveAddresses(rider);
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /^Ride to School, /)).toBeVisible();
+  await capture(page, 'home-saved-addresses');
+  await getButton(page, 'Add a place').click();
+  await pickAddress(page, 'Lindetalcenter');
+  await page.getByRole('radio', { name: 'Shops' }).click();
+  await captureAt(page, 'Save this place', 'saved-address-new', SMALL);
+  await getButton(page, 'Save place').click();
+  await getButton(page, 'Where to?').click();
+  await captureAt(page, 'Saved', 'address-search-saved');
+  await getButton(page, 'Back').click();
+
+  await openLink(page, 'saved-places');
+  await captureAt(page, /^These appear on Home/, 'saved-addresses');
+  await getButton(page, /^Shops, /).click();
+  await page.context().setOffline(true);
+  await captureAt(page, /^You’re offline/, 'saved-address-edit-offline');
+  await page.context().setOffline(false);
+});
+
+test('trusted drivers', async ({ community, openPhone }) => {
+  const rider = await addRider(community);
+  const driver = await addDriver(community);
+  const ride = await createPastRide({ rider, driver, scheduledAt: getLocalTime(-1, '07:40') });
+  const page = await openPhone(rider, { path: 'trusted-drivers' });
+  await captureAt(page, 'No trusted drivers yet', 'trusted-drivers-empty');
+
+  await openLink(page, `rides/${ride.id}`);
+  await captureAt(page, 'Add return trip', 'ride-rebooking');
+  await getButton(page, 'Rate this ride').click();
+  await page.getByRole('radio', { name: /^5/ }).click();
+  await captureAt(page, 'Trust Jonas as a driver', 'rate-trust');
+  await page.getByRole('switch', { name: 'Trust Jonas as a driver' }).click();
+
+  await openLink(page, `members/${driver.id}`);
+  await captureAt(page, 'Trust Jonas with children', 'member-trusted', SMALL);
+  await trustDriver(rider, await addDriver(community, PROFILES.longName), true);
+  await openLink(page, 'trusted-drivers');
+  await captureAt(page, PROFILES.longName.name, 'trusted-drivers', SMALL);
+  await openLink(page, 'profile');
+  await captureAt(page, 'Going my way', 'profile-shortcuts');
+});
+
+test('rebooking', async ({ community, openPhone }) => {
+  const rider = await addRider(community);
+  const driver = await addDriver(community);
+  await createPastRide({ rider, driver, scheduledAt: getLocalTime(-1, '07:40') });
+  const ride = await createRide({ rider, status: 'cancelled' });
+  const page = await openPhone(rider, { path: `rides/${ride.id}` });
+  await captureAt(page, 'Request again', 'ride-request-again');
+
+  await openLink(page, 'history');
+  await captureAt(page, 'Book again', 'history-book-again', SMALL);
+});
+
+test('commutes', async ({ community, openPhone }) => {
+  const rider = await addRider(community);
+  const daysToMonday = 8 - new Date(getLocalTime(0, '12:00')).getUTCDay();
+  await createRide({ rider, scheduledAt: getLocalTime(daysToMonday, '08:10') });
+  await createRide({
+    rider,
+    destination: SAMPLE_WAYPOINTS.airport,
+    scheduledAt: getLocalTime(daysToMonday, '07:30'),
+  });
+  const page = await openPhone(await addDriver(community), { path: 'drive' });
+  await captureAt(page, 'See who’s going your way', 'drive-no-commute');
+  await getButton(page, 'See who’s going your way').click();
+  await captureAt(page, 'Where do you drive anyway?', 'commutes-empty');
+
+  await getButton(page, 'Add a commute').click();
+  await getButton(page, 'Save commute').click();
+  await captureAt(page, /^Choose where you start/, 'commute-invalid', SMALL);
+  await getButton(page, 'Destination: Where to?').click();
+  await pickAddress(page, 'Lindetalcenter');
+  await getButton(page, 'Save commute').click();
+  await captureAt(page, 'Add the way back', 'commutes', SMALL);
+  await getButton(page, /^Edit your commute, /).click();
+  await captureAt(page, 'Remove commute', 'commute-edit');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Least detour' }).click();
+  await expect(getShownText(page, 'On your way')).toBeVisible();
+  await capture(page, 'drive-detours', SMALL);
+});
