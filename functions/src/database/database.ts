@@ -1,6 +1,7 @@
 import type { DocumentsByCollection } from '@liftgate/domain/documents/collections';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
+import type { DataFormat } from '../migrations/migrate-data';
 import type { AccountDeletion } from '../modules/accounts/erase-account';
 import type { AnnouncementTask } from '../modules/announcements/announcement-tasks';
 import type { SignInCode } from '../modules/auth/sign-in-code';
@@ -19,6 +20,7 @@ import type { RateLimitWindow } from '../modules/rate-limits/consume-rate-limit'
 export interface ServerDocuments extends DocumentsByCollection {
   announcementTasks: AnnouncementTask;
   communityClosures: CommunityClosure;
+  dataFormats: DataFormat;
   identityDocumentChunks: IdentityDocumentChunk;
   identityDocuments: IdentityDocument;
   rideReleases: RideRelease;

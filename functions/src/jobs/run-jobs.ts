@@ -1,5 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
+import { migrateData } from '../migrations/migrate-data';
 import { eraseDeletedAccounts } from '../modules/accounts/erase-account';
 import { runAnnouncementTasks } from '../modules/announcements/announcement-tasks';
 import { deleteExpiredSignInCodes } from '../modules/auth/delete-expired-sign-in-codes';
@@ -53,6 +54,7 @@ const JOBS: Record<string, (services: Services) => Promise<void>> = {
   notifyMissedMessages,
   alertDrivers,
   runAnnouncementTasks,
+  migrateData,
   // Last, so that a slow mail server delays no other job.
   emailUnreadNotifications,
 };

@@ -13,6 +13,7 @@ export const accountUserData = {
   savedAddresses: createOwnedDocumentsPolicy('savedAddresses', 'userId'),
   karmaEvents: createOwnedDocumentsPolicy('karmaEvents', 'userId'),
   accountDeletions: NO_USER_DATA,
+  dataFormats: NO_USER_DATA,
   // These two hold only hashes and times, and expire within a day.
   signInCodes: NO_USER_DATA,
   rateLimits: NO_USER_DATA,
