@@ -1,14 +1,25 @@
+import { MINUTE_MS } from '@liftgate/domain/time';
+
 import type { MemberContext } from '../../api/trpc';
 import { requireData } from '../../database/read-documents';
 import { listHiddenUserIds } from '../blocks/hidden-members';
+import { createInstanceRateLimit } from '../rate-limits/instance-rate-limit';
 import { calculateDetourMin } from './calculate-detour';
+
+export const MAX_DETOUR_RIDES_PER_MINUTE = 500;
+
+const limitDetourRate = createInstanceRateLimit({
+  maxCount: MAX_DETOUR_RIDES_PER_MINUTE,
+  windowMs: MINUTE_MS,
+});
 
 /** Lists the extra minutes for those of `rideIds` that are open and near a commute's time. */
 export async function listDetours(
   { services, userId, communityId }: MemberContext,
   rideIds: string[],
 ): Promise<{ rideId: string; detourMin: number }[]> {
-  const { database } = services;
+  const { database, clock } = services;
+  limitDetourRate(userId, clock.getTime(), rideIds.length);
   const preferences = (await database.collection('driverPreferences').doc(userId).get()).data();
   if (!preferences?.commutes.length) return [];
 

@@ -4,7 +4,7 @@ import { idSchema } from '@liftgate/domain/schemas';
 import { z } from 'zod';
 
 import { createRouter, memberProcedure } from '../../api/trpc';
-import { detourProcedure, routingProcedure } from '../rate-limits/routing-procedures';
+import { routingProcedure } from '../rate-limits/routing-procedure';
 import { listDetours } from './list-detours';
 import { removeCommute, saveCommute, setRequestAlerts } from './update-preferences';
 
@@ -18,7 +18,7 @@ export const commutesRouter = createRouter({
   setRequestAlerts: memberProcedure
     .input(z.strictObject({ requestAlerts: z.enum(REQUEST_ALERT_MODES) }))
     .mutation(({ ctx, input }) => setRequestAlerts(ctx, input.requestAlerts)),
-  listDetours: detourProcedure
+  listDetours: memberProcedure
     .input(z.strictObject({ rideIds: z.array(idSchema).max(MAX_DETOUR_LOOKUPS) }))
     .query(({ ctx, input }) => listDetours(ctx, input.rideIds)),
 });

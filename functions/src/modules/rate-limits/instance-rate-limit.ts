@@ -4,7 +4,7 @@ import { ApiError } from '../../api/api-error';
 import type { RateLimit } from './consume-rate-limit';
 
 /**
- * Returns the function that records one use by `subject`, or throws `rateLimited`. It counts in
+ * Returns the function that records uses by `subject`, or throws `rateLimited`. It counts in
  * memory, in fixed windows: the limit protects this instance, and a Firestore transaction for
  * every keystroke would cost more than the work that it guards.
  */
@@ -12,18 +12,18 @@ export function createInstanceRateLimit({ maxCount, windowMs }: Omit<RateLimit, 
   const useCounts = new Map<string, number>();
   let currentWindowEnd = 0;
 
-  return function recordUse(subject: string, now: EpochMs): void {
+  return function recordUse(subject: string, now: EpochMs, addedCount = 1): void {
     const windowEnd = (Math.floor(now / windowMs) + 1) * windowMs;
     if (windowEnd !== currentWindowEnd) {
       currentWindowEnd = windowEnd;
       useCounts.clear();
     }
-    const useCount = useCounts.get(subject) ?? 0;
-    if (useCount >= maxCount) {
+    const useCount = (useCounts.get(subject) ?? 0) + addedCount;
+    if (useCount > maxCount) {
       throw new ApiError('rateLimited', {
         retryAfterMin: Math.ceil((windowEnd - now) / MINUTE_MS),
       });
     }
-    useCounts.set(subject, useCount + 1);
+    useCounts.set(subject, useCount);
   };
 }

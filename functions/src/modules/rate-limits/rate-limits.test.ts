@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MAX_DETOUR_LOOKUPS } from '@liftgate/domain/commutes';
 import { NOTIFICATION_EMAIL_DELAY_MS } from '@liftgate/domain/notification-rules';
 import { HOUR_MS, MINUTE_MS } from '@liftgate/domain/time';
 import { describe, expect, test } from 'vitest';
@@ -8,9 +9,10 @@ import { expectRefusal } from '../../../../tests/support/applications';
 import { createRideScenario, TRIP } from '../../../../tests/support/rides';
 import { apiRouter } from '../../api/router';
 import { MAX_CODES_PER_NETWORK_ADDRESS_PER_HOUR } from '../auth/router';
+import { MAX_DETOUR_RIDES_PER_MINUTE } from '../commutes/list-detours';
 import { EMAIL_LIMIT, emailUnreadNotifications } from '../notifications/email-unread-notifications';
 import { writeNotification } from '../notifications/write-notification';
-import { MAX_DETOUR_CALLS_PER_MINUTE, MAX_ROUTING_CALLS_PER_MINUTE } from './routing-procedures';
+import { MAX_ROUTING_CALLS_PER_MINUTE } from './routing-procedure';
 
 function repeatCall(callCount, call) {
   return Promise.all(Array.from({ length: callCount }, call));
@@ -46,12 +48,13 @@ describe('routing', () => {
     expect(await rider.api.rides.getQuote(TRIP)).toMatchObject({ contributionMinor: 615 });
   });
 
-  test('limits lists of detours', async () => {
+  test('limits the rides whose detours a driver asks for', async () => {
     const { driver } = await createRideScenario();
-    const listDetours = () => driver.api.commutes.listDetours({ rideIds: [] });
-    await repeatCall(MAX_DETOUR_CALLS_PER_MINUTE, listDetours);
+    const { listDetours } = driver.api.commutes;
+    const rideIds = Array(MAX_DETOUR_LOOKUPS).fill('ride-1');
+    await repeatCall(MAX_DETOUR_RIDES_PER_MINUTE / rideIds.length, () => listDetours({ rideIds }));
 
-    await expectRefusal(listDetours(), 'rateLimited');
+    await expectRefusal(listDetours({ rideIds: ['ride-1'] }), 'rateLimited');
   });
 });
 

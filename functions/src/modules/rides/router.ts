@@ -5,7 +5,7 @@ import {
 } from '@liftgate/domain/ride-inputs';
 
 import { createRouter, memberProcedure } from '../../api/trpc';
-import { routingProcedure } from '../rate-limits/routing-procedures';
+import { routingProcedure } from '../rate-limits/routing-procedure';
 import { cancelRide } from './cancel-ride';
 import { getQuote } from './get-quote';
 import { requestRide } from './request-ride';

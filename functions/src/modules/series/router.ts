@@ -6,7 +6,7 @@ import {
 } from '@liftgate/domain/series-inputs';
 
 import { createRouter, memberProcedure } from '../../api/trpc';
-import { routingProcedure } from '../rate-limits/routing-procedures';
+import { routingProcedure } from '../rate-limits/routing-procedure';
 import { changeSeries } from './change-series';
 import { createSeries } from './create-series';
 import { endSeries } from './end-series';

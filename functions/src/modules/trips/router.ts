@@ -3,7 +3,7 @@ import { coordinatesSchema } from '@liftgate/domain/geography';
 import { rideReferenceSchema } from '@liftgate/domain/ride-inputs';
 
 import { createRouter, memberProcedure } from '../../api/trpc';
-import { routingProcedure } from '../rate-limits/routing-procedures';
+import { routingProcedure } from '../rate-limits/routing-procedure';
 import { completeTrip } from './complete-trip';
 import { confirmBoarding } from './confirm-boarding';
 import { getDatabaseTime } from './get-database-time';
