@@ -6,12 +6,14 @@ export default defineConfig({
       'domain/**/*.test.ts',
       'functions/src/**/*.test.ts',
       'dev/{fakes/server,functions,scripts,seed}/**/*.test.ts',
-      'tests/{deployment,indexes,native-config,rules}/**/*.test.ts',
+      'tests/{deployment,faults,indexes,native-config,rules}/**/*.test.ts',
     ],
     setupFiles: ['tests/indexes/vitest-setup.ts'],
     // Each test has its own Firebase project, and loading the SDKs once saves seconds a file.
     isolate: false,
     env: { METADATA_SERVER_DETECTION: 'none' },
+    // The jobs log each failure that a test inserts.
+    silent: 'passed-only',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
