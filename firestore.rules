@@ -55,6 +55,10 @@ service cloud.firestore {
       return value is number && value >= minimum && value <= maximum;
     }
 
+    function isEpochMs(value) {
+      return value is int && isBetween(value, 0, timestamp.date(2200, 1, 1).toMillis());
+    }
+
     function hasCoordinates(data) {
       return isBetween(data.lat, -90, 90) && isBetween(data.lng, -180, 180);
     }
@@ -73,8 +77,8 @@ service cloud.firestore {
         && isTopicList(request.resource.data.mutedEmailTopics);
       allow update: if isOwner(userId)
         && changesOnly(['announcementsReadUntil', 'rulesReadUntil'])
-        && request.resource.data.announcementsReadUntil is int
-        && request.resource.data.rulesReadUntil is int;
+        && isEpochMs(request.resource.data.announcementsReadUntil)
+        && isEpochMs(request.resource.data.rulesReadUntil);
 
       function isTopicList(value) {
         return value is list
@@ -116,7 +120,7 @@ service cloud.firestore {
           && hasExactly(data.waypoint, ['address', 'lat', 'lng'])
           && isText(data.waypoint.address, 200)
           && hasCoordinates(data.waypoint)
-          && data.createdAt is int;
+          && isEpochMs(data.createdAt);
       }
     }
 

@@ -41,6 +41,18 @@ test('delivers a message as plain text', async () => {
   ]);
 });
 
+test('keeps emoji, right-to-left text and markup in the subject', async () => {
+  const { received, url } = await startServer();
+  const subject = '👩‍👧 مريم <b>offered</b> to drive';
+
+  await createSmtpMailService({ url, from: FROM, requireTls: false }).sendMail({
+    ...MESSAGE,
+    subject,
+  });
+
+  expect(received[0].mail.subject).toBe(subject);
+});
+
 test('a line break in the subject adds no header', async () => {
   const { received, url } = await startServer();
 
