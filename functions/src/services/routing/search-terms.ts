@@ -65,6 +65,26 @@ const STREET_WORDS = [
   'переулок пер',
 ].map((row) => row.split(' '));
 
+/** A map writes a numbered street either way, and so do its residents. */
+const ORDINALS = [
+  '1st first',
+  '2nd second',
+  '3rd third',
+  '4th fourth',
+  '5th fifth',
+  '6th sixth',
+  '7th seventh',
+  '8th eighth',
+  '9th ninth',
+  '10th tenth',
+  '11th eleventh',
+  '12th twelfth',
+].map((row) => row.split(' '));
+
+const ORDINAL_SPELLINGS = new Map(
+  ORDINALS.flatMap((row) => row.map((word) => [word, row] as const)),
+);
+
 const FULL_FORMS = new Map<string, string[]>();
 for (const [fullForm = '', ...abbreviations] of STREET_WORDS) {
   for (const word of [fullForm, ...abbreviations]) {
@@ -103,7 +123,8 @@ export function listWordVariants(word: string): string[] {
     return [...word].map((_, index, characters) => characters.slice(index).join(''));
   }
   const ordinalNumber = /^(\d+)(?:st|nd|rd|th)$/.exec(word)?.[1];
-  return ordinalNumber ? [ordinalNumber] : listFullForms(word);
+  const ordinalSpellings = ORDINAL_SPELLINGS.get(word) ?? [];
+  return [...(ordinalNumber ? [ordinalNumber] : listFullForms(word)), ...ordinalSpellings];
 }
 
 /** Gives "12 B", "12-b" and "12b" one key, as it does "88" and "88号", while "1-2" and "12" stay distinct. */
