@@ -3,6 +3,7 @@ import { UNDER_WAY_STATUSES } from '@liftgate/domain/ride-status';
 
 import { ApiError } from '../../api/api-error';
 import type { MemberContext } from '../../api/trpc';
+import { readDocument } from '../../database/read-documents';
 import { requireActiveMember } from '../memberships/require-membership';
 import { readDriverRides, readOwnRide } from '../rides/read-rides';
 import { writeRideNotification } from '../rides/write-ride-notification';
@@ -25,7 +26,10 @@ export function startDriving(context: MemberContext, rideId: string): Promise<vo
       throw new ApiError('anotherTripUnderWay');
     }
 
-    writeRideStatus(transaction, services, ride, { status: 'driverArriving' });
+    // The driver may have changed cars since the match, and the rider checks the plate.
+    const vehicleReference = services.database.collection('vehicles').doc(userId);
+    const vehicle = (await readDocument(transaction, vehicleReference)) ?? ride.vehicle;
+    writeRideStatus(transaction, services, ride, { status: 'driverArriving', vehicle });
     writeRideNotification(transaction, services, ride, {
       userId: ride.riderId,
       type: 'driverOnTheWay',

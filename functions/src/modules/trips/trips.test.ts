@@ -34,6 +34,15 @@ test('the driver cannot start driving after the deadline, although the job has n
   });
 });
 
+test('the rider sees the car that the driver has when they set off', async () => {
+  const { backend, driver, rideId, getRide } = await createMatchedRide({ minutesUntilPickup: 20 });
+  await backend.database.doc(`vehicles/${driver.id}`).update({ plate: 'NB-XY 99' });
+
+  await driver.api.trips.startDriving({ rideId });
+
+  expect((await getRide()).vehicle.plate).toBe('NB-XY 99');
+});
+
 test('a driver has one trip under way at a time', async () => {
   const { backend, rider, driver } = await createRideInProgress({ minutesUntilPickup: 0 });
   const rideId = await matchRide(backend, rider, driver, { minutesUntilPickup: 70 });
