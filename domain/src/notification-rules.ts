@@ -75,6 +75,8 @@ export const NOTIFICATION_RULES: Record<NotificationType, NotificationRule> = {
   regularDriverUnavailable: { topic: 'rides', destination: 'series', isImportant: true },
   regularRideSkipped: { topic: 'rides', destination: 'series', isImportant: true },
   arrangementEnded: { topic: 'rides', destination: 'series', isImportant: true },
+  arrangementPaused: { topic: 'rides', destination: 'series', isImportant: true },
+  arrangementResumed: { topic: 'rides', destination: 'series', isImportant: true },
   arrangementTermsChanged: { topic: 'rides', destination: 'series', isImportant: true },
   messageReceived: { topic: 'messages', destination: 'chat', isImportant: true },
   paymentSucceeded: { topic: 'payments', destination: 'receipt', isImportant: false },

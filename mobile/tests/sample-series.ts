@@ -78,6 +78,7 @@ export function createSeriesOffer(overrides: Partial<SeriesOffer> = {}): SeriesO
     seriesId: SERIES_ID,
     weekdays: [1, 5],
     timeOfDay: '07:40',
+    pauses: [],
     ...overrides,
   };
 }

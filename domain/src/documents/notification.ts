@@ -31,6 +31,8 @@ export type NotificationType =
   | 'regularDriverUnavailable'
   | 'regularRideSkipped'
   | 'arrangementEnded'
+  | 'arrangementPaused'
+  | 'arrangementResumed'
   | 'arrangementTermsChanged'
   | 'messageReceived'
   | 'paymentSucceeded'

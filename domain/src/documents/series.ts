@@ -64,6 +64,8 @@ export interface SeriesOffer extends Omit<Offer, 'status'> {
   status: SeriesOfferStatus;
   weekdays: number[];
   timeOfDay: string;
+  /** The series' pauses, which the driver cannot read there. Empty until the offer is accepted. */
+  pauses: SeriesPause[];
 }
 
 export function getSeriesOfferId(seriesId: string, driverId: string): string {

@@ -7,5 +7,6 @@ export const SERIES_ERROR_CODES = {
   dateOutsideSeries: 'BAD_REQUEST',
   seriesOfferExists: 'CONFLICT',
   weekdaysTaken: 'CONFLICT',
+  arrangementTimeConflict: 'CONFLICT',
   tooManyCommutes: 'PRECONDITION_FAILED',
 } as const;

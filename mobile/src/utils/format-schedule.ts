@@ -1,3 +1,4 @@
+import type { SeriesPause } from '@liftgate/domain/documents/series';
 import { ALL_WEEKDAYS } from '@liftgate/domain/series-schedule';
 import { DAY_MS, type LocalDate } from '@liftgate/domain/time';
 
@@ -39,6 +40,13 @@ export function formatSchedule(weekdays: readonly number[], timeOfDay: string): 
 /** "Thu 14 Jan". */
 export function formatShortDate(date: LocalDate): string {
   return formatDate(Date.parse(date), 'UTC', { weekday: 'short', day: 'numeric', month: 'short' });
+}
+
+/** "Mon 15 Feb – Fri 19 Feb", or the one date of a one-day pause. */
+export function formatPause(pause: SeriesPause): string {
+  const startDate = formatShortDate(pause.startDate);
+  if (pause.startDate === pause.endDate) return startDate;
+  return i18n.t('dateRange', { ns: 'series', startDate, endDate: formatShortDate(pause.endDate) });
 }
 
 /** "14 Jan 2027". */

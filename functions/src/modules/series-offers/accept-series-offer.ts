@@ -7,6 +7,7 @@ import { checkParties } from '../offers/check-pairing';
 import { readOwnRide } from '../rides/read-rides';
 import { readSeries, requireOwnSeries } from '../series/read-series';
 import { syncSeries } from '../series/sync-series';
+import { hasConflictingArrangement } from './has-conflicting-arrangement';
 import { readOverlappingOffers, readSeriesOffer } from './read-series-offers';
 import { writeArrangement, writeSeriesOffer } from './write-series-offer';
 
@@ -25,11 +26,12 @@ export async function acceptSeriesOffer(
     if (offer.status !== 'pending') return offer.status === 'accepted';
 
     const ride = await readOwnRide(transaction, context, offer.rideId, 'rider');
-    const [pairing, overlappingOffers] = await Promise.all([
+    const [pairing, hasConflict, overlappingOffers] = await Promise.all([
       checkParties(transaction, services, ride, driverId),
+      hasConflictingArrangement(transaction, services, offer, series.timeZone),
       readOverlappingOffers(transaction, services, offer),
     ]);
-    if ('refusal' in pairing) {
+    if ('refusal' in pairing || hasConflict) {
       writeSeriesOffer(transaction, services, offer, 'withdrawn');
       return false;
     }

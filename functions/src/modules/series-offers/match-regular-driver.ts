@@ -10,6 +10,7 @@ import { createOffer } from '../offers/create-offer';
 import { readOffer } from '../offers/read-offer';
 import { writeMatch } from '../offers/write-match';
 import { readRide } from '../rides/read-rides';
+import { writeRideNotification } from '../rides/write-ride-notification';
 import { readSeriesOffer } from './read-series-offers';
 import { writeSeriesOffer, writeSeriesOfferNotification } from './write-series-offer';
 
@@ -43,7 +44,18 @@ async function writeRegularMatch(
 
   const pairing = await checkPairing(transaction, services, ride, driverId);
   const offer = await createOffer(services, ride, arrangement);
-  if (!('refusal' in pairing)) return writeMatch(transaction, services, ride, offer, pairing);
+  if (!('refusal' in pairing)) {
+    await writeMatch(transaction, services, ride, offer, pairing);
+    // The driver was told that this date was cancelled, or left it to another driver.
+    if (ride.replacesRideId !== null && ride.createdAt > arrangement.createdAt) {
+      writeRideNotification(transaction, services, ride, {
+        userId: driverId,
+        type: 'offerAccepted',
+        actorId: ride.riderId,
+      });
+    }
+    return;
+  }
 
   // The declined offer records the attempt, so that the parties are told once.
   const { database } = services;
@@ -93,8 +105,15 @@ export async function matchRegularDriver(
       return;
     }
     // A ride from before the agreement can have older terms, which is no change to the agreed ones.
+    // Nor is a replacement that keeps that ride's time and seats.
     const predatesAgreement =
-      ride.createdAt <= arrangement.createdAt && ride.scheduledAt < arrangement.request.scheduledAt;
+      ride.scheduledAt < arrangement.request.scheduledAt &&
+      rides.some(
+        ({ createdAt, scheduledAt, seats }) =>
+          createdAt <= arrangement.createdAt &&
+          scheduledAt === ride.scheduledAt &&
+          seats === ride.seats,
+      );
     if (!predatesAgreement) writeLapse(transaction, services, arrangement);
   });
 }

@@ -13,6 +13,7 @@ import { OFFER_RATE_LIMIT, readCommunityRide } from '../offers/offer-ride';
 import { checkRateLimit } from '../rate-limits/consume-rate-limit';
 import { readSeries } from '../series/read-series';
 import { syncSeries } from '../series/sync-series';
+import { hasConflictingArrangement } from './has-conflicting-arrangement';
 import { readOverlappingOffers, readSeriesOffer } from './read-series-offers';
 import {
   writeArrangement,
@@ -59,7 +60,12 @@ async function writeNewOffer(
     status: isTrusted ? 'accepted' : 'pending',
     weekdays,
     timeOfDay: getScheduleOn(series, toLocalDate(ride.scheduledAt, ride.timeZone)).timeOfDay,
+    pauses: [],
   };
+  if (await hasConflictingArrangement(transaction, services, offer, series.timeZone)) {
+    throw new ApiError('arrangementTimeConflict');
+  }
+
   recordOffer();
   if (isTrusted) writeArrangement(transaction, services, offer, overlappingOffers);
   else writeSeriesOffer(transaction, services, offer, 'pending');

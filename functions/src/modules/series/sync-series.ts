@@ -12,6 +12,7 @@ import { getCommunity } from '../rides/get-community';
 import { closeSeriesOffers } from '../series-offers/close-series-offers';
 import { matchRegularDriver } from '../series-offers/match-regular-driver';
 import { listArrangements } from '../series-offers/read-series-offers';
+import { syncArrangementPauses } from '../series-offers/sync-arrangement-pauses';
 import { cancelObsoleteRides } from './cancel-obsolete-rides';
 import { generateOccurrence } from './generate-occurrence';
 
@@ -33,6 +34,10 @@ async function syncRides(services: Services, series: RideSeries): Promise<SyncOu
     return { active: false, isOnHold: false, nextSyncAt: null };
   }
 
+  const arrangements = await listArrangements(services, series.id);
+  for (const arrangement of arrangements)
+    await syncArrangementPauses(services, series, arrangement);
+
   const paymentRefusal = await services.database.runTransaction(
     (transaction) => findRiderPaymentRefusal(transaction, services, series.riderId),
     { readOnly: true },
@@ -41,10 +46,7 @@ async function syncRides(services: Services, series: RideSeries): Promise<SyncOu
     return { active: true, isOnHold: true, nextSyncAt: now + HOLD_CHECK_INTERVAL_MS };
   }
 
-  const [community, arrangements] = await Promise.all([
-    getCommunity(services, series.communityId),
-    listArrangements(services, series.id),
-  ]);
+  const community = await getCommunity(services, series.communityId);
   for (const occurrence of listSeriesOccurrences(series, now)) {
     const rides = await generateOccurrence(services, series, occurrence, community);
     await matchRegularDriver(services, arrangements, occurrence, rides);

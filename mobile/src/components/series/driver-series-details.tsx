@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../contexts/session-context';
 import type { DriverSeries } from '../../hooks/series/use-driver-series';
 import { useSeriesOfferActions } from '../../hooks/series/use-series-offer-actions';
+import { useToday } from '../../hooks/use-today';
 import { describeTerms, formatTerms } from '../../utils/describe-series';
-import { formatSchedule } from '../../utils/format-schedule';
+import { formatPause, formatSchedule } from '../../utils/format-schedule';
 import { joinDetails } from '../../utils/format-text';
 import { VehicleNotice } from '../drive/vehicle-notice';
 import { LicenceNotice } from '../licences/licence-notice';
@@ -14,6 +15,7 @@ import { MemberRow } from '../rides/member-row';
 import { ChildBadges } from '../safety/child-badges';
 import { Button } from '../shared/button';
 import { Card, Divider } from '../shared/card';
+import { ListGroup, ListRow } from '../shared/list-row';
 import { Notice } from '../shared/notice';
 import { PayoutAccountNotice } from '../wallet/readiness-notices';
 import { ComingRides } from './coming-rides';
@@ -47,6 +49,7 @@ export function DriverSeriesDetails({ series }: { series: DriverSeries }) {
       <LicenceNotice />
       {hasLapsed && <ChangedTermsNotice offer={offer} />}
       {offer?.status === 'pending' && <PendingOffer offer={offer} />}
+      {offer?.status === 'accepted' && <DaysOff offer={offer} />}
       {canOfferRegularly && <RegularOfferForm series={series} />}
       <ComingRides seriesId={series.id} />
       <OpenDates
@@ -70,6 +73,27 @@ function ChangedTermsNotice({ offer }: { offer: SeriesOffer }) {
       title={t('drive.changedTitle')}
       message={t('drive.changedMessage', { terms })}
     />
+  );
+}
+
+function DaysOff({ offer }: { offer: SeriesOffer }) {
+  const { t } = useTranslation('series');
+  const today = useToday();
+  const pauses = offer.pauses.filter(({ endDate }) => endDate >= today);
+  if (pauses.length === 0) return null;
+
+  return (
+    <ListGroup>
+      {pauses.map((pause) => (
+        <ListRow
+          key={pause.startDate + pause.endDate}
+          icon="pause"
+          tone="info"
+          title={t('drive.daysOff')}
+          subtitle={formatPause(pause)}
+        />
+      ))}
+    </ListGroup>
   );
 }
 

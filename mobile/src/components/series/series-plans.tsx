@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApi } from '../../contexts/api-context';
 import { useToday } from '../../hooks/use-today';
-import { formatSchedule, formatShortDate } from '../../utils/format-schedule';
+import { formatPause, formatSchedule, formatShortDate } from '../../utils/format-schedule';
 import { joinDetails } from '../../utils/format-text';
 import { Button } from '../shared/button';
 import { ListGroup, ListRow } from '../shared/list-row';
@@ -50,10 +50,7 @@ function PauseRow({ seriesId, pause }: { seriesId: string; pause: SeriesPause })
       onError: showError,
     }),
   );
-  const startDate = formatShortDate(pause.startDate);
-  const endDate = formatShortDate(pause.endDate);
-  const dates =
-    pause.startDate === pause.endDate ? startDate : t('dateRange', { startDate, endDate });
+  const dates = formatPause(pause);
 
   return (
     <ListRow

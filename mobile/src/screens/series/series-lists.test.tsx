@@ -112,6 +112,15 @@ describe('the driver’s series screen', () => {
     expect(operation).toHaveBeenCalledWith({ seriesId: SERIES_ID, driverId: DRIVER_ID });
   });
 
+  test('shows the dates of the rider’s pause', async () => {
+    const pauses = [{ startDate: '2027-02-15', endDate: '2027-02-19' }];
+    await renderAsDriver(DriveSeriesScreen, {
+      seriesOffers: [createSeriesOffer({ status: 'accepted', pauses })],
+    });
+
+    expect(await screen.findByText(/15 Feb – .*19 Feb/)).toBeVisible();
+  });
+
   test('ends an arrangement after a confirmation', async () => {
     const documents = { seriesOffers: [createSeriesOffer({ status: 'accepted' })] };
     const { operation } = await renderAsDriver(
