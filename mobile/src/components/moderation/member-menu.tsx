@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useBlockActions } from '../../hooks/moderation/use-blocks';
+import { useBlockActions, useIsBlocked } from '../../hooks/moderation/use-blocks';
+import { useMemberName } from '../../hooks/use-member-name';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { SheetAction } from '../shared/action-sheet';
 import { IconButton } from '../shared/icon-button';
@@ -12,7 +13,8 @@ export function MemberMenu({ userId }: { userId: string }) {
   const { t } = useTranslation(['moderation', 'common']);
   const navigation = useAppNavigation();
   const { showActionSheet } = useOverlays();
-  const { name, isBlocked, blockMember, unblockMember, isPending } = useBlockActions(userId);
+  const isBlocked = useIsBlocked(userId);
+  const { name, blockMember, unblockMember, isPending } = useBlockActions(userId);
 
   const reportAction: SheetAction = {
     label: t('blocks.report', { name }),
@@ -41,10 +43,8 @@ export function MemberMenu({ userId }: { userId: string }) {
   );
 }
 
-/** Renders nothing unless the user has blocked `userId`. */
 export function BlockedNotice({ userId }: { userId: string }) {
   const { t } = useTranslation('moderation');
-  const { name, isBlocked } = useBlockActions(userId);
-  if (!isBlocked) return null;
+  const name = useMemberName(userId);
   return <Notice tone="warning" icon="ban-outline" message={t('blocks.notice', { name })} />;
 }

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/services-context';
+import { Button } from '../shared/button';
 import { Notice } from '../shared/notice';
 import { useOverlays } from '../shared/overlay-provider';
+import { Stack } from '../shared/stack';
 
 interface ReportAudienceNoticeProps {
   /** The first name of the person reported. */
@@ -22,15 +24,20 @@ export function ReportAudienceNotice({ name, supportEmail }: ReportAudienceNotic
     );
   }
   return (
-    <Notice
-      tone="warning"
-      icon="alert-circle-outline"
-      title={t('report.soleAdminTitle', { name })}
-      message={t('report.soleAdminMessage', { supportEmail })}
-      action={{
-        label: t('report.emailSupport'),
-        onPress: () => void links.openUrl(`mailto:${supportEmail}`).catch(showError),
-      }}
-    />
+    <Stack gap="sm">
+      <Notice
+        tone="warning"
+        icon="alert-circle-outline"
+        title={t('report.soleAdminTitle', { name })}
+        message={t('report.soleAdminMessage', { supportEmail })}
+      />
+      <Button
+        label={t('report.emailSupport')}
+        icon="mail-outline"
+        variant="tonal"
+        size="small"
+        onPress={() => void links.openUrl(`mailto:${supportEmail}`).catch(showError)}
+      />
+    </Stack>
   );
 }

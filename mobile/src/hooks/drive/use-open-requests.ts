@@ -6,6 +6,7 @@ import { collapseSeries } from '../../utils/collapse-series';
 import { useFilteredPages } from '../data/use-filtered-pages';
 import { useLiveDocument } from '../data/use-live-document';
 import { usePagedQuery } from '../data/use-paged-query';
+import { useHiddenMembers } from '../moderation/use-hidden-members';
 import { useNow } from '../use-now';
 
 const PAGE_SIZE = 30;
@@ -19,7 +20,7 @@ export function useOpenRequests() {
   const community = useCommunity();
   const nowMs = useNow();
   const vehicle = useLiveDocument('vehicles', userId);
-  const hiddenMembers = useLiveDocument('hiddenMembers', userId);
+  const hiddenMembers = useHiddenMembers();
   const result = usePagedQuery({
     collection: 'openRequests',
     where: [['communityId', '==', community.id]],
@@ -30,7 +31,7 @@ export function useOpenRequests() {
   const freeSeatCount = vehicle.data ? getFreeSeatCount(vehicle.data) : MAX_RIDE_SEATS;
   const canDrive = (request: OpenRequest) =>
     request.riderId !== userId &&
-    !hiddenMembers.data?.userIds.includes(request.riderId) &&
+    !hiddenMembers.isHidden(request.riderId) &&
     request.seats <= freeSeatCount &&
     nowMs < request.scheduledAt + REQUEST_EXPIRY_MS;
   const requests =

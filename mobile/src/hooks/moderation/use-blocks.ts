@@ -17,12 +17,15 @@ export function useBlocks() {
   });
 }
 
+export function useIsBlocked(userId: string): boolean {
+  return useBlocks().data?.some(({ blockedId }) => blockedId === userId) ?? false;
+}
+
 export function useBlockActions(userId: string) {
   const { t } = useTranslation('moderation');
   const api = useApi();
   const { confirm, showToast, showError } = useOverlays();
   const name = useMemberName(userId);
-  const { data: blocks = [] } = useBlocks();
   const { data: rides = [] } = useUpcomingRides();
 
   const blocking = useMutation(
@@ -59,7 +62,6 @@ export function useBlockActions(userId: string) {
 
   return {
     name,
-    isBlocked: blocks.some(({ blockedId }) => blockedId === userId),
     blockMember: () => void confirmBlock(),
     unblockMember: () => unblocking.mutate({ userId }),
     isPending: blocking.isPending || unblocking.isPending,

@@ -6,6 +6,7 @@ import { useCommunity } from '../../contexts/session-context';
 import { combineResults } from '../data/combine-results';
 import type { LiveResult } from '../data/use-listener';
 import { useLiveQuery } from '../data/use-live-query';
+import { useHiddenMembers } from '../moderation/use-hidden-members';
 import { useNow } from '../use-now';
 import { useSeriesOffers } from './use-series-offers';
 
@@ -24,6 +25,7 @@ export interface DriverSeries {
 /** `data` is `null` when the series has no open date and the user no current offer on it. */
 export function useDriverSeries(seriesId: string): LiveResult<DriverSeries | null> {
   const nowMs = useNow();
+  const { isHidden } = useHiddenMembers();
   const offerResult = useSeriesOffers('driver', seriesId);
   const requestResult = useLiveQuery({
     collection: 'openRequests',
@@ -37,7 +39,7 @@ export function useDriverSeries(seriesId: string): LiveResult<DriverSeries | nul
 
   return combineResults(offerResult, requestResult, ([offer = null], allRequests) => {
     const requests = allRequests.filter(
-      ({ scheduledAt }) => nowMs < scheduledAt + REQUEST_EXPIRY_MS,
+      ({ riderId, scheduledAt }) => !isHidden(riderId) && nowMs < scheduledAt + REQUEST_EXPIRY_MS,
     );
     // The last date has the terms that later rides will have.
     const terms =

@@ -50,6 +50,13 @@ async function renderReport({ supportEmail = null, submitReport = jest.fn() } = 
   return { ...view, submitReport };
 }
 
+function renderDrive(options) {
+  return renderScreen(DriveScreen, {
+    api: { 'payments.getPaymentMode': () => 'card' },
+    ...options,
+  });
+}
+
 async function chooseCategory(name) {
   await userEvent.press(await screen.findByRole('radio', { name }));
 }
@@ -140,7 +147,7 @@ describe('blocks', () => {
   });
 
   test("a hidden member's request leaves Drive", async () => {
-    const { putDocuments } = await renderScreen(DriveScreen, {
+    const { putDocuments } = await renderDrive({
       userId: DRIVER_ID,
       documents: { openRequests: [createOpenRequest()] },
     });
@@ -160,7 +167,7 @@ describe('licences', () => {
     ['Licence expired', createLicence({ status: 'approved', expiryDate: '2027-01-13' })],
     ['Licence expires soon', createLicence({ status: 'approved', expiryDate: '2027-02-13' })],
   ])('Drive says "%s"', async (expectedText, licence) => {
-    await renderScreen(DriveScreen, {
+    await renderDrive({
       documents: { communities: [CHECKED_COMMUNITY], driverLicences: { [RIDER_ID]: licence } },
     });
 

@@ -13,6 +13,7 @@ import { RowSkeletons } from '../../components/shared/skeleton';
 import { TrustSwitches } from '../../components/trusted-drivers/trust-switches';
 import { useCommunity, useUserId } from '../../contexts/session-context';
 import { useLiveDocument } from '../../hooks/data/use-live-document';
+import { useIsBlocked } from '../../hooks/moderation/use-blocks';
 import { useReviews } from '../../hooks/profile/use-reviews';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -23,6 +24,7 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>) {
   const community = useCommunity();
   const member = useLiveDocument('users', userId);
   const reviews = useReviews(userId);
+  const isBlocked = useIsBlocked(userId);
 
   const noReviews = (
     <EmptyState
@@ -61,8 +63,8 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>) {
         {(user) => (
           <>
             <MemberCard member={user} />
-            <BlockedNotice userId={userId} />
-            {!isOwnProfile && <TrustSwitches driverId={userId} />}
+            {isBlocked && <BlockedNotice userId={userId} />}
+            {!isOwnProfile && !isBlocked && <TrustSwitches driverId={userId} />}
             <SectionHeading title={t('member.reviews')} />
           </>
         )}
