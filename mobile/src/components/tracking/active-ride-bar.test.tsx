@@ -33,3 +33,29 @@ test('disappears when the ride ends', async () => {
 
   expect(screen.queryByTestId('active-ride-bar')).toBeNull();
 });
+
+describe('a matched ride at 07:40', () => {
+  const renderMatchedBar = (userId, minutesAfterSeven) =>
+    renderScreen(ActiveRideBar, {
+      userId,
+      nowMs: NOW_MS + minutesAfterSeven * MINUTE_MS,
+      documents: { rides: [createMatchedRide()] },
+    });
+
+  test('takes the driver to the trip from 07:10', async () => {
+    const { navigate } = await renderMatchedBar(DRIVER_ID, 10);
+
+    fireEvent.press(await screen.findByRole('button', { name: /^Your pickup is at 07:40/ }));
+
+    expect(navigate).toHaveBeenCalledWith('LiveTracking', { rideId: 'ride-1' });
+  });
+
+  test.each([
+    [DRIVER_ID, 9],
+    [RIDER_ID, 10],
+  ])('shows %s no bar at %i minutes past seven', async (userId, minutesAfterSeven) => {
+    await renderMatchedBar(userId, minutesAfterSeven);
+
+    expect(screen.queryByTestId('active-ride-bar')).toBeNull();
+  });
+});

@@ -1,16 +1,20 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
+import { getEarliestDrivingTime } from '@liftgate/domain/ride-rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { floatingShadow, radii, sizes, spacing } from '../../constants/theme';
 import { useUserId } from '../../contexts/session-context';
+import { useUpcomingRides } from '../../hooks/rides/use-upcoming-rides';
 import { useOtherParty } from '../../hooks/tracking/use-other-party';
 import { useRidesUnderWay } from '../../hooks/tracking/use-rides-under-way';
 import { useTripProgress } from '../../hooks/tracking/use-trip-progress';
+import { useNow } from '../../hooks/use-now';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { summarizeTripToDriver, summarizeTripToRider } from '../../utils/describe-trip';
 import { joinDetails } from '../../utils/format-text';
+import { formatTime } from '../../utils/format-time';
 import { formatVehicle } from '../../utils/format-vehicle';
 import { Icon } from '../shared/icon';
 import { Pressable } from '../shared/pressable';
@@ -25,13 +29,24 @@ export function ActiveRideBar() {
   const userId = useUserId();
   const rides = useRidesUnderWay() ?? [];
   const ride = rides.find(({ driverId }) => driverId === userId) ?? rides[0];
-  return ride ? <RideBar ride={ride} /> : null;
+  return ride ? <TripProgressBar ride={ride} /> : <DueRideBar />;
 }
 
-function RideBar({ ride }: { ride: Ride }) {
+/** Leads the driver to the earliest matched ride that they can already start. */
+function DueRideBar() {
   const { t } = useTranslation('tracking');
-  const styles = useStyles();
-  const navigation = useAppNavigation();
+  const userId = useUserId();
+  const nowMs = useNow();
+  const ride = useUpcomingRides().data?.find(
+    ({ status, driverId }) => status === 'matched' && driverId === userId,
+  );
+  if (!ride || nowMs < getEarliestDrivingTime(ride)) return null;
+
+  const time = formatTime(ride.scheduledAt, ride.timeZone);
+  return <RideBar rideId={ride.id} title={t('bar.due', { time })} subtitle={ride.pickup.address} />;
+}
+
+function TripProgressBar({ ride }: { ride: Ride }) {
   const { name, isUserDriving } = useOtherParty(ride);
   const trip = { ...useTripProgress(ride), ride, name };
   const vehicle = joinDetails(ride.vehicle && formatVehicle(ride.vehicle), ride.vehicle?.plate);
@@ -39,12 +54,20 @@ function RideBar({ ride }: { ride: Ride }) {
     ? summarizeTripToDriver(trip)
     : summarizeTripToRider(trip, vehicle);
 
+  return <RideBar rideId={ride.id} title={title} subtitle={subtitle} />;
+}
+
+function RideBar({ rideId, title, subtitle }: { rideId: string; title: string; subtitle: string }) {
+  const { t } = useTranslation('tracking');
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+
   return (
     <Pressable
       label={`${title}, ${subtitle}`}
       accessibilityHint={t('bar.open')}
       testID="active-ride-bar"
-      onPress={() => navigation.navigate('LiveTracking', { rideId: ride.id })}
+      onPress={() => navigation.navigate('LiveTracking', { rideId })}
       style={styles.bar}
     >
       <View style={styles.iconDisc}>
