@@ -1,3 +1,6 @@
+/** The semi-bold font's average character width, as a share of its size, rounded up. */
+const CHARACTER_WIDTH_RATIO = 0.62;
+
 function splitWords(name: string): string[] {
   return name.trim().split(/\s+/);
 }
@@ -14,6 +17,12 @@ export function getInitials(name: string): string {
     .map(([firstLetter]) => firstLetter)
     .join('')
     .toUpperCase();
+}
+
+/** The width that `name` needs at `fontSize` for none of its words to be broken. */
+export function estimateNameWidth(name: string, fontSize: number): number {
+  const maxWordLength = Math.max(...splitWords(name).map((word) => word.length));
+  return maxWordLength * fontSize * CHARACTER_WIDTH_RATIO;
 }
 
 /** Joins the present parts of a detail line: "4.2 km · 5 min · 1 seat". */

@@ -1,9 +1,11 @@
 import type { User } from '@liftgate/domain/documents/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
+import { sizes, spacing, typography } from '../../constants/theme';
 import { formatInteger, formatRating } from '../../utils/format-number';
-import { joinDetails } from '../../utils/format-text';
+import { estimateNameWidth, joinDetails } from '../../utils/format-text';
 import { Avatar } from '../shared/avatar';
 import { Card, Divider } from '../shared/card';
 import { Icon } from '../shared/icon';
@@ -13,6 +15,7 @@ import { StatRow } from '../shared/stat-row';
 import { Text } from '../shared/text';
 
 const NO_BREAK_SPACE = '\u00a0';
+const BADGE_SIZE = 16;
 
 interface MemberCardProps {
   member: User;
@@ -24,22 +27,30 @@ interface MemberCardProps {
 export function MemberCard({ member, detail, trailing }: MemberCardProps) {
   const { t } = useTranslation(['profile', 'common']);
   const isRated = member.ratingCount > 0;
+  const { fontScale } = useWindowDimensions();
+  // Below this width, the name and the trailing control wrap under the avatar.
+  const flexBasis =
+    estimateNameWidth(member.name, typography.subheading.fontSize * fontScale) +
+    BADGE_SIZE +
+    (trailing ? spacing.md + sizes.touchTarget : 0);
 
   return (
     <Card>
-      <Row>
+      <Row wrap>
         <Avatar name={member.name} photoUrl={member.photoUrl} size="large" />
-        <Stack gap="none" fill>
-          <Text role="heading" variant="subheading" accessibilityLabel={member.name}>
-            <Text variant="subheading">{member.name}</Text>
-            {NO_BREAK_SPACE}
-            <Icon name="checkmark-circle" size={16} color="primary" />
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {joinDetails(t('verified'), detail)}
-          </Text>
-        </Stack>
-        {trailing}
+        <Row style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
+          <Stack gap="none" fill>
+            <Text role="heading" variant="subheading" accessibilityLabel={member.name}>
+              <Text variant="subheading">{member.name}</Text>
+              {NO_BREAK_SPACE}
+              <Icon name="checkmark-circle" size={BADGE_SIZE} color="primary" />
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {joinDetails(t('verified'), detail)}
+            </Text>
+          </Stack>
+          {trailing}
+        </Row>
       </Row>
       <Divider />
       <StatRow

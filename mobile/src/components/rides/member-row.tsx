@@ -1,19 +1,22 @@
 import type { User } from '@liftgate/domain/documents/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { sizes, spacing } from '../../constants/theme';
+import { sizes, spacing, typography } from '../../constants/theme';
 import { useMember } from '../../hooks/use-member';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { formatInteger, formatRating } from '../../utils/format-number';
-import { joinDetails } from '../../utils/format-text';
+import { estimateNameWidth, joinDetails } from '../../utils/format-text';
 import { Avatar } from '../shared/avatar';
 import { DetailLine } from '../shared/detail-line';
 import { Pressable } from '../shared/pressable';
 import { Skeleton } from '../shared/skeleton';
 import { Row, Stack } from '../shared/stack';
 import { Text } from '../shared/text';
+
+const AVATAR_AND_GAP_WIDTH = 56;
+const MIN_NAME_WIDTH = 92;
 
 interface MemberRowProps {
   userId: string;
@@ -48,6 +51,9 @@ export function MemberRow({ userId, detail, trailing }: MemberRowProps) {
 function MemberLink({ member, detail }: { member: User; detail?: string }) {
   const { t } = useTranslation(['rides', 'common']);
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
+  const nameWidth = estimateNameWidth(member.name, typography.bodyStrong.fontSize * fontScale);
+  const flexBasis = AVATAR_AND_GAP_WIDTH + Math.max(MIN_NAME_WIDTH, nameWidth);
   const isRated = member.ratingCount > 0;
   const rating = isRated ? formatRating(member.ratingAvg) : t('common:rating.none');
   const shownRating =
@@ -63,7 +69,7 @@ function MemberLink({ member, detail }: { member: User; detail?: string }) {
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigation.navigate('MemberProfile', { userId: member.id })}
-      style={styles.member}
+      style={[styles.member, { flexBasis }]}
     >
       <Avatar name={member.name} photoUrl={member.photoUrl} />
       <Stack gap="none" fill>
@@ -81,11 +87,11 @@ function MemberLink({ member, detail }: { member: User; detail?: string }) {
 }
 
 const styles = StyleSheet.create({
-  // Below this basis, the trailing control wraps onto its own line.
+  // Below its basis, the trailing control wraps onto its own line.
   member: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 148,
+    flexBasis: AVATAR_AND_GAP_WIDTH + MIN_NAME_WIDTH,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
