@@ -17,6 +17,8 @@ interface MapScreenProps {
   topRight?: ReactNode;
   /** The share of the height above the footer that the resting sheet may cover. */
   maxSheetRatio?: number;
+  /** When this changes, the sheet returns to its resting height and to the top of its content. */
+  sheetKey?: string;
   /** The main action, fixed under the sheet. */
   footer?: ReactNode;
   /** Leaves room for the ride bar instead of the home indicator. */
@@ -29,6 +31,7 @@ export function MapScreen({
   topLeft = <BackButton variant="floating" />,
   topRight,
   maxSheetRatio = 0.66,
+  sheetKey,
   footer,
   isTabScreen = false,
   children,
@@ -52,6 +55,7 @@ export function MapScreen({
           {topRight}
         </View>
         <MapSheet
+          key={sheetKey}
           restingHeight={height * maxSheetRatio}
           expandedHeight={height - padding.top - sizes.touchTarget - spacing.md}
           bottomPadding={footer ? spacing.lg : edgePadding}

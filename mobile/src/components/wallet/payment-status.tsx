@@ -6,6 +6,7 @@ import { useLiveDocument } from '../../hooks/data/use-live-document';
 import { usePaymentDetails } from '../../hooks/wallet/use-payment-details';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { formatMoney } from '../../utils/format-number';
+import { joinDetails } from '../../utils/format-text';
 import { PAYMENT_STATE_STYLES } from '../../utils/payment-state';
 import { ListGroup, ListRow } from '../shared/list-row';
 import { StatusBadge } from '../shared/status-badge';
@@ -24,13 +25,14 @@ function PaymentStatusRow({ payment }: { payment: RideTransaction }) {
   const { role, name, amount, state } = usePaymentDetails(payment);
   const hasSaving = role === 'rider' && state === 'paid' && payment.savedMinor > 0;
   const saving = t('saved', { amount: formatMoney(payment.savedMinor, payment.currency) });
+  const feeLabel = payment.kind === 'cancellationFee' ? t('status.cancellationFee') : null;
 
   return (
     <ListGroup>
       <ListRow
         {...PAYMENT_STATE_STYLES[state]}
         title={t(`status.${role}.${state}.title`, { amount })}
-        subtitle={t(`status.${role}.${state}.subtitle`, { name })}
+        subtitle={joinDetails(feeLabel, t(`status.${role}.${state}.subtitle`, { name }))}
         trailing={hasSaving ? <StatusBadge label={saving} /> : undefined}
         onPress={() => navigation.navigate('Receipt', { transactionId: payment.id })}
       />

@@ -32,6 +32,8 @@ export function RideDetailScreen({ route }: ScreenProps<'RideDetail'>) {
       map={
         <RouteMap pickup={ride?.pickup} destination={ride?.destination} polyline={ride?.polyline} />
       }
+      // Cancel is at the end of the sheet, and the outcome appears at its top.
+      sheetKey={ride?.status === 'cancelled' ? 'cancelled' : 'current'}
       footer={footer}
     >
       <QueryState query={query} skeleton={<CardSkeletons />} empty={<MissingRide />}>

@@ -12,6 +12,7 @@ import {
   createPayment,
 } from '../../../tests/sample-payments';
 import { createRefusal } from '../../../tests/test-api';
+import { RideDetailScreen } from '../rides/ride-detail-screen';
 import { ReceiptScreen } from './receipt-screen';
 import { WalletScreen } from './wallet-screen';
 
@@ -219,4 +220,17 @@ describe('Receipt', () => {
 
     expect(await screen.findByText('We can’t find this receipt')).toBeOnTheScreen();
   });
+});
+
+test('a cancelled ride labels its payment as a cancellation fee', async () => {
+  const fee = createPayment({ kind: 'cancellationFee', amountMinor: 195, savedMinor: 0 });
+
+  await renderWith(RideDetailScreen, fee, {
+    params: { rideId: 'ride-1' },
+    documents: {
+      rides: [{ ...createCompletedRide(), status: 'cancelled', cancellationFeeMinor: 195 }],
+    },
+  });
+
+  expect(await screen.findByText('Cancellation fee · To Jonas')).toBeVisible();
 });
