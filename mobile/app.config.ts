@@ -43,13 +43,17 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       },
       // The cache holds addresses and messages, which do not belong in a cloud backup.
       allowBackup: false,
-      // expo-task-manager schedules a persisted job, which crashes without this permission.
-      permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+      permissions: [
+        // expo-task-manager schedules a persisted job, which crashes without this permission.
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+        // Without it, Android 12 and later can delay a pickup reminder by up to an hour.
+        'android.permission.SCHEDULE_EXACT_ALARM',
+      ],
+      // WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera requires it before Android 10.
       blockedPermissions: [
         'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
       ],
     },
     plugins: [

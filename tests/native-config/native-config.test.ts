@@ -85,7 +85,9 @@ describe('Android', () => {
       'INTERNET',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
     ]);
   });
 

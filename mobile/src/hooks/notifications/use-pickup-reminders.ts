@@ -9,6 +9,7 @@ import type { Reminder } from '../../services/push/push-service';
 import { formatTime } from '../../utils/format-time';
 import { useUpcomingRides } from '../rides/use-upcoming-rides';
 
+/** A closed app cannot remove the reminder of a cancelled ride, so the text promises no ride. */
 function createReminder(ride: Ride, userId: string, clockOffsetMs: number): Reminder {
   const role = ride.driverId === userId ? 'driver' : 'rider';
   const time = formatTime(ride.scheduledAt, ride.timeZone);

@@ -7,6 +7,7 @@ import { MINUTE_MS } from '@liftgate/domain/time';
 import { useTranslation } from 'react-i18next';
 
 import { BlockedAlertsNotice } from '../../components/notifications/blocked-alerts-notice';
+import { LateRemindersNotice } from '../../components/notifications/late-reminders-notice';
 import { TopicSwitches } from '../../components/notifications/topic-switches';
 import { FormScreen } from '../../components/shared/form-screen';
 import { useUserDetails } from '../../contexts/session-context';
@@ -24,6 +25,7 @@ export function NotificationSettingsScreen() {
         hint={t('settings.alertsHint')}
         topics={NOTIFICATION_TOPICS}
       />
+      <LateRemindersNotice />
       <TopicSwitches
         channel="email"
         title={t('settings.emailTitle')}

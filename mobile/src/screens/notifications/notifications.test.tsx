@@ -2,6 +2,7 @@ import { NOTIFICATION_RULES } from '@liftgate/domain/notification-rules';
 import { MINUTE_MS } from '@liftgate/domain/time';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { renderApp } from '../../../tests/render-app';
 import { renderScreen, setUpServices } from '../../../tests/render-screen';
@@ -160,8 +161,8 @@ describe('pickup reminders', () => {
   const getReminders = ({ push }) => push.setReminders.mock.lastCall[0];
 
   test.each([
-    [RIDER_ID, 'Your ride is at 07:40', 25],
-    [DRIVER_ID, 'You’re driving at 07:40', 10],
+    [RIDER_ID, 'Check your 07:40 ride', 25],
+    [DRIVER_ID, 'Check your 07:40 pickup', 10],
   ])('at 07:00 %s gets "%s" in %i minutes of phone time', async (userId, title, delayMin) => {
     const { services } = await renderApp({ documents, userId, nowMs: NOW_MS });
 
@@ -195,6 +196,14 @@ describe('pickup reminders', () => {
 });
 
 describe('settings', () => {
+  test('only Android explains how to get reminders on time', async () => {
+    await renderScreen(NotificationSettingsScreen);
+
+    const notices = screen.queryAllByText(/Alarms and reminders/);
+
+    expect(notices).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+  });
+
   test('switching an email topic off changes only that list', async () => {
     const { services } = await renderScreen(NotificationSettingsScreen, {
       documents: muteAlerts('payments'),
