@@ -1,7 +1,8 @@
 import { API_VERSION } from '@liftgate/domain/api-version';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, renderAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../../tests/render-app';
+import { setUpServices } from '../../tests/render-screen';
 import {
   createMatchedRide,
   createMembership,
@@ -9,6 +10,7 @@ import {
   RIDER_ID,
 } from '../../tests/sample-documents';
 import { createMessage } from '../../tests/sample-messages';
+import { createApp } from './create-app';
 
 const CHAT_URL = 'liftgate://rides/ride-1/chat';
 const documents = { rides: [createMatchedRide()], messages: [createMessage()] };
@@ -68,6 +70,24 @@ describe('session states', () => {
   });
 });
 
+test('a crash shows a screen from which the app starts again', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { services } = setUpServices({
+    userId: null,
+    api: { 'status.getMinimumApiVersion': () => 1 },
+  });
+  services.push.onAlertOpened.mockImplementationOnce(() => {
+    throw new Error('The native module is missing.');
+  });
+  const App = createApp(services);
+  await renderAsync(<App />);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByRole('heading', { name: 'Sign in or join' })).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
+
 describe('stored data', () => {
   async function restartWithSilentBackend({ auth, storage }) {
     await screen.unmountAsync();
@@ -112,6 +132,18 @@ describe('stored data', () => {
 
     expect(getStoredText(services.storage)).not.toContain('NB JK 482');
     expect(services.store.getListenerCount('rides')).toBe(0);
+  });
+
+  test('losing membership closes an open dialog', async () => {
+    const { openUrl, putDocuments } = await renderApp({ documents });
+    await openUrl(CHAT_URL);
+    await userEvent.paste(screen.getByLabelText('Message Jonas'), 'An unsent draft');
+    await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+    const keepEditingButton = screen.getByRole('button', { name: 'Keep editing' });
+
+    await putDocuments({ memberships: [createMembership({ status: 'suspended' })] });
+
+    expect(keepEditingButton).not.toBeOnTheScreen();
   });
 
   test('the previous user’s data is deleted when Auth restores another user', async () => {

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { useOverlays } from '../components/shared/overlay-provider';
 import { useServices } from '../contexts/services-context';
 import { UserScopeContext } from '../contexts/session-context';
 import { RootNavigator } from '../navigation/root-navigator';
@@ -13,6 +14,10 @@ export function SessionRoot() {
   const services = useServices();
   const [scope, setScope] = useState<UserScope | null>();
   useEffect(() => watchUserScope(services, setScope), [services]);
+
+  // Dialogs are drawn above the session, and hold its names, addresses and actions.
+  const { closeDialog } = useOverlays();
+  useEffect(() => closeDialog, [closeDialog, scope]);
 
   // The splash screen is still showing.
   if (scope === undefined) return null;

@@ -12,6 +12,8 @@ interface Overlays {
   /** Resolves to `false` when the dialog is cancelled or dismissed. */
   confirm: (options: ConfirmOptions) => Promise<boolean>;
   showActionSheet: (options: ActionSheetOptions) => void;
+  /** Removes the open dialog. A pending `confirm` then never resolves. */
+  closeDialog: () => void;
 }
 
 const OverlayContext = createContext<Overlays | null>(null);
@@ -36,6 +38,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
       showError: (error) => setToast({ message: getErrorMessage(error), isError: true }),
       showActionSheet: (options) =>
         showDialog(<ActionSheet {...options} onDismiss={() => setDialog(null)} />),
+      closeDialog: () => setDialog(null),
       confirm: (options) =>
         new Promise((resolve) => {
           function handleAnswer(isConfirmed: boolean) {
