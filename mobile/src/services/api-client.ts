@@ -16,21 +16,15 @@ interface ApiClientOptions {
 }
 
 export function createApiClient({ apiUrl, auth, clock }: ApiClientOptions): ApiClient {
-  // Hermes has neither `AbortSignal.timeout` nor `AbortSignal.any`.
   async function fetchWithTimeout(url: RequestInfo | URL, init?: RequestInit) {
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), API_TIMEOUT_MS);
     const sentAtMs = Date.now();
-    try {
-      const response = await fetch(url, { ...init, signal: controller.signal });
-      const serverTimeMs = Number(response.headers.get('x-server-time'));
-      if (serverTimeMs > 0) {
-        clock.recordServerTime({ serverTimeMs, sentAtMs, receivedAtMs: Date.now() });
-      }
-      return response;
-    } finally {
-      clearTimeout(timer);
+    // Expo's `fetch` resolves on the headers, so the timeout must stay armed for the body.
+    const response = await fetch(url, { ...init, signal: AbortSignal.timeout(API_TIMEOUT_MS) });
+    const serverTimeMs = Number(response.headers.get('x-server-time'));
+    if (serverTimeMs > 0) {
+      clock.recordServerTime({ serverTimeMs, sentAtMs, receivedAtMs: Date.now() });
     }
+    return response;
   }
 
   return createTRPCClient<ApiRouter>({

@@ -3,13 +3,19 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { z } from 'zod';
 
 import { createMemoryStorage } from '../../tests/test-services';
 import { API_TIMEOUT_MS, createApiClient } from './api-client';
 import { createServerClock } from './clock';
+import { createBackendServices } from './firebase-backend';
 import { createPersistOptions, createQueryClient, PERSISTED_QUERY } from './query-cache';
 import { createStoredFormat } from './stored-format';
+
+jest.mock('firebase/app', () => ({}));
+jest.mock('firebase/auth', () => ({}));
+jest.mock('firebase/firestore', () => ({ disableNetwork: jest.fn(), enableNetwork: jest.fn() }));
 
 beforeEach(() => jest.useFakeTimers({ now: 1_000_000 }));
 afterEach(() => jest.useRealTimers());
@@ -65,18 +71,50 @@ describe('the API client', () => {
     expect(clock.getNow()).toBe(5_000_000);
   });
 
-  test('rejects when no response arrives before the timeout', async () => {
-    const { result } = callApi(
-      (_url, { signal }) =>
-        new Promise((_resolve, reject) => {
-          signal.addEventListener('abort', () => reject(new Error('Aborted')));
-        }),
-    );
-    const assertion = expect(result).rejects.toThrow('Aborted');
+  const rejectOnAbort = (signal) =>
+    new Promise((_resolve, reject) => {
+      signal.addEventListener('abort', () => reject(new Error('Aborted')));
+    });
+
+  test.each([
+    ['no response', (_url, { signal }) => rejectOnAbort(signal)],
+    [
+      'no body',
+      async (_url, { signal }) => ({ headers: new Map(), json: () => rejectOnAbort(signal) }),
+    ],
+  ])('rejects when %s arrives before the timeout', async (_name, respond) => {
+    // Node's own `AbortSignal.timeout` ignores fake timers.
+    jest.spyOn(AbortSignal, 'timeout').mockImplementationOnce((timeoutMs) => {
+      const controller = new AbortController();
+      setTimeout(() => controller.abort(), timeoutMs);
+      return controller.signal;
+    });
+    const assertion = expect(callApi(respond).result).rejects.toThrow('Aborted');
 
     await jest.advanceTimersByTimeAsync(API_TIMEOUT_MS);
 
     await assertion;
+  });
+});
+
+describe('Firestore’s network', () => {
+  function reportConnectivity(states) {
+    jest.clearAllMocks();
+    const connectivity = { onChange: (listener) => states.forEach(listener) };
+    createBackendServices({ auth: {}, firestore: {} }, 'https://api.test', connectivity);
+  }
+
+  test('is not enabled again while the phone stays online', () => {
+    reportConnectivity([true, true]);
+
+    expect(enableNetwork).not.toHaveBeenCalled();
+  });
+
+  test('is disabled and enabled once for each loss of connection', () => {
+    reportConnectivity([false, false, true, true]);
+
+    expect(disableNetwork).toHaveBeenCalledTimes(1);
+    expect(enableNetwork).toHaveBeenCalledTimes(1);
   });
 });
 

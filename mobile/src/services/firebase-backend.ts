@@ -35,6 +35,21 @@ export function createFirebaseClients(
   };
 }
 
+/**
+ * Firestore cannot see the network state in React Native, and would wait out a backoff of up to a
+ * minute after a reconnection.
+ */
+function syncFirestoreNetwork(firestore: Firestore, connectivity: ConnectivityService): void {
+  let isNetworkEnabled = true;
+  connectivity.onChange((isOnline) => {
+    // NetInfo repeats "online" when the network's details change, and `enableNetwork` on an open
+    // stream starts a second stream without closing the first.
+    if (isOnline === isNetworkEnabled) return;
+    isNetworkEnabled = isOnline;
+    void (isOnline ? enableNetwork(firestore) : disableNetwork(firestore));
+  });
+}
+
 export function createBackendServices(
   clients: FirebaseClients,
   apiUrl: string,
@@ -43,11 +58,7 @@ export function createBackendServices(
   const auth = createFirebaseAuthService(clients.auth);
   const clock = createServerClock();
 
-  // Firestore cannot see the network state in React Native, and would wait out a backoff of up to
-  // a minute after a reconnection.
-  connectivity.onChange((isOnline) => {
-    void (isOnline ? enableNetwork(clients.firestore) : disableNetwork(clients.firestore));
-  });
+  syncFirestoreNetwork(clients.firestore, connectivity);
 
   return {
     api: createApiClient({ apiUrl, auth, clock }),
