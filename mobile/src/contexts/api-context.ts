@@ -1,8 +1,7 @@
 import type { ApiRouter } from '@liftgate/functions/src/api/router';
-import type { inferRouterInputs, inferRouterOutputs } from '@trpc/server';
+import type { inferRouterOutputs } from '@trpc/server';
 import { createTRPCContext } from '@trpc/tanstack-react-query';
 
-export type ApiInputs = inferRouterInputs<ApiRouter>;
 export type ApiOutputs = inferRouterOutputs<ApiRouter>;
 
 export const { TRPCProvider: ApiProvider, useTRPC: useApi } = createTRPCContext<ApiRouter>();

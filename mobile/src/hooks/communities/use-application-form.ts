@@ -1,15 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { applicationSchema, createPhoneSchema } from '@liftgate/domain/community-inputs';
-import type { IdentityDocumentSummary } from '@liftgate/domain/identity-document';
 import { formatPhoneNumber } from '@liftgate/domain/phone-number';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useApi } from '../../contexts/api-context';
 import { useSession } from '../../contexts/session-context';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { useDocumentUpload } from '../documents/use-document-upload';
+import { useDocumentField } from '../documents/use-document-field';
 import { useDiscardGuard } from '../use-discard-guard';
 import { useStoredDocument } from './use-stored-document';
 
@@ -19,7 +17,7 @@ export function useApplicationForm(inviteCode: string | null, countryCode: strin
   const navigation = useAppNavigation();
   const { membership } = useSession();
   const rejected = membership?.status === 'rejected' ? membership : null;
-  const [document, setDocument] = useState(useStoredDocument(rejected));
+  const storedDocument = useStoredDocument(rejected);
 
   const form = useForm({
     resolver: zodResolver(applicationSchema.extend({ phone: createPhoneSchema(countryCode) })),
@@ -28,18 +26,15 @@ export function useApplicationForm(inviteCode: string | null, countryCode: strin
       name: rejected?.name ?? '',
       unit: rejected?.unit ?? '',
       phone: rejected ? formatPhoneNumber(rejected.phone) : '',
-      documentId: document?.id ?? '',
+      documentId: storedDocument?.id ?? '',
       hasAcceptedRules: false,
     },
   });
 
-  function changeDocument(newDocument: IdentityDocumentSummary | null) {
-    setDocument(newDocument);
-    form.setValue('documentId', newDocument?.id ?? '', { shouldDirty: true });
+  const { document, uploader, removeDocument } = useDocumentField(storedDocument, (documentId) => {
+    form.setValue('documentId', documentId, { shouldDirty: true });
     form.clearErrors('documentId');
-  }
-
-  const uploader = useDocumentUpload(changeDocument);
+  });
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty || uploader.upload !== null);
   const mutation = useMutation(api.communities.submitApplication.mutationOptions());
 
@@ -57,10 +52,7 @@ export function useApplicationForm(inviteCode: string | null, countryCode: strin
     form,
     document,
     uploader,
-    removeDocument() {
-      uploader.cancelUpload();
-      changeDocument(null);
-    },
+    removeDocument,
     submit: () => void submit(),
     isSubmitting: mutation.isPending || mutation.isSuccess,
     error: mutation.error,

@@ -6,7 +6,7 @@ const MIN_SHOWN_COUNT = 5;
 
 /**
  * Replaces the data of `result` with `shownItems`, a subset of it. A page that the filter empties
- * cannot be scrolled to its end, so the next one loads unasked.
+ * cannot be scrolled to its end, so the next one loads automatically.
  */
 export function useFilteredPages<Item>(
   result: PagedResult<Item>,
