@@ -1,6 +1,5 @@
 import type { Membership } from '@liftgate/domain/documents/community';
 import { HOUR_MS } from '@liftgate/domain/time';
-import { screen, userEvent } from '@testing-library/react-native';
 
 import { createMembership, NOW_MS } from './sample-documents';
 
@@ -22,12 +21,4 @@ export function createApplication(overrides: Partial<Membership> = {}): Membersh
     submittedAt: NOW_MS - 2 * HOUR_MS,
     ...overrides,
   });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function fillField(label: string, text: string): Promise<void> {
-  await userEvent.paste(await screen.findByLabelText(label), text);
 }

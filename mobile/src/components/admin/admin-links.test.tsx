@@ -2,9 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
-import { createApplication, pressButton } from '../../../tests/sample-applications';
+import { createApplication } from '../../../tests/sample-applications';
 import { createCommunity, createMembership } from '../../../tests/sample-documents';
 import { createRefusal } from '../../../tests/test-api';
+import { pressButton } from '../../../tests/user-actions';
 import { useAdminCacheCleanup } from '../../hooks/admin/use-admin-cache-cleanup';
 import { LeaveCommunityRow } from '../communities/leave-community-row';
 import { AdminCard } from './admin-links';

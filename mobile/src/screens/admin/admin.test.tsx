@@ -2,12 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createFirestoreError } from '../../../tests/memory-store';
 import { renderScreen } from '../../../tests/render-screen';
-import {
-  createApplication,
-  fillField,
-  ID_DOCUMENT,
-  pressButton,
-} from '../../../tests/sample-applications';
+import { createApplication, ID_DOCUMENT } from '../../../tests/sample-applications';
 import {
   COMMUNITY_ID,
   createMembership,
@@ -16,6 +11,7 @@ import {
   RIDER_ID,
 } from '../../../tests/sample-documents';
 import { createRefusal } from '../../../tests/test-api';
+import { fillField, pressButton } from '../../../tests/user-actions';
 import { AdminScreen } from './admin-screen';
 import { CommunitySettingsScreen } from './community-settings-screen';
 import { ManageMemberScreen } from './manage-member-screen';

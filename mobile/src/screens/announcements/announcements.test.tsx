@@ -2,7 +2,6 @@ import { DAY_MS, HOUR_MS } from '@liftgate/domain/time';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
-import { fillField, pressButton } from '../../../tests/sample-applications';
 import {
   COMMUNITY_ID,
   createCommunity,
@@ -13,6 +12,7 @@ import {
   RIDER_ID,
 } from '../../../tests/sample-documents';
 import { createRefusal } from '../../../tests/test-api';
+import { fillField, pressButton } from '../../../tests/user-actions';
 import { AnnouncementBanner } from '../../components/announcements/announcement-banner';
 import { RulesChangedNotice } from '../../components/announcements/rules-changed-notice';
 import { AdminScreen } from '../admin/admin-screen';

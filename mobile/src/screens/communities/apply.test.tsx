@@ -2,14 +2,10 @@ import { CHUNK_SIZE_BYTES } from '@liftgate/domain/identity-document';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
-import {
-  createApplication,
-  fillField,
-  ID_DOCUMENT,
-  pressButton,
-} from '../../../tests/sample-applications';
+import { createApplication, ID_DOCUMENT } from '../../../tests/sample-applications';
 import { NOW_MS, RIDER_ID } from '../../../tests/sample-documents';
 import { createRefusal } from '../../../tests/test-api';
+import { fillField, pressButton } from '../../../tests/user-actions';
 import { CameraPermissionError, FileTooLargeError } from '../../services/files/file-picker-service';
 import { ApplyScreen } from './apply-screen';
 

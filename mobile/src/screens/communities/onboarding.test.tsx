@@ -2,9 +2,10 @@ import { DAY_MS } from '@liftgate/domain/time';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
-import { createApplication, fillField, pressButton } from '../../../tests/sample-applications';
+import { createApplication } from '../../../tests/sample-applications';
 import { NOW_MS, RIDER_ID } from '../../../tests/sample-documents';
 import { createRefusal } from '../../../tests/test-api';
+import { fillField, pressButton } from '../../../tests/user-actions';
 import { settleAddressRequest } from '../../hooks/addresses/use-address-picker';
 import { CommunityChoiceScreen } from './community-choice-screen';
 import { CreateCommunityScreen } from './create-community-screen';

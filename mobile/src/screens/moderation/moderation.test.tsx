@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
-import { fillField, ID_DOCUMENT, pressButton } from '../../../tests/sample-applications';
+import { ID_DOCUMENT } from '../../../tests/sample-applications';
 import {
   COMMUNITY_ID,
   createCommunity,
@@ -14,6 +14,7 @@ import {
 } from '../../../tests/sample-documents';
 import { createRating } from '../../../tests/sample-payments';
 import { createRefusal } from '../../../tests/test-api';
+import { fillField, pressButton } from '../../../tests/user-actions';
 import { AdminScreen } from '../admin/admin-screen';
 import { DriveScreen } from '../drive/drive-screen';
 import { SubmitLicenceScreen } from '../licences/submit-licence-screen';
