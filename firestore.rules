@@ -79,6 +79,9 @@ service cloud.firestore {
         && changesOnly(['announcementsReadUntil', 'rulesReadUntil'])
         && isEpochMs(request.resource.data.announcementsReadUntil)
         && isEpochMs(request.resource.data.rulesReadUntil);
+      allow update: if isOwner(userId)
+        && changesOnly(['language'])
+        && request.resource.data.language.matches('[a-z]{2,3}(-([A-Z]{2}|[0-9]{3}))?');
 
       function isTopicList(value) {
         return value is list

@@ -6,7 +6,7 @@ export default defineConfig({
       'domain/**/*.test.ts',
       'functions/src/**/*.test.ts',
       'dev/{fakes/server,functions,scripts,seed}/**/*.test.ts',
-      'tests/{deployment,faults,indexes,native-config,rules}/**/*.test.ts',
+      'tests/{deployment,faults,indexes,locales,native-config,rules}/**/*.test.ts',
     ],
     setupFiles: ['tests/indexes/vitest-setup.ts'],
     // Each test has its own Firebase project, and loading the SDKs once saves seconds a file.

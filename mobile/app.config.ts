@@ -1,6 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 import { withInfoPlist } from 'expo/config-plugins';
 
+import enPermissions from './src/locales/en/permissions.json';
+import esPermissions from './src/locales/es/permissions.json';
+
 const RUNTIME_VARIABLES = [
   'API_URL',
   'FIREBASE_API_KEY',
@@ -10,8 +13,9 @@ const RUNTIME_VARIABLES = [
 ];
 
 const BRAND_COLOR = '#0B7568';
-const LOCATION_USAGE =
-  'Liftgate shows where you are on the map, and shares your position with your rider while you drive them.';
+
+/** Only iOS shows an app's own words in a permission prompt. */
+const NATIVE_TEXTS = { en: { ios: enPermissions }, es: { ios: esPermissions } };
 
 /** `assetDirectory` is relative to the Expo project that uses the config. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
@@ -27,6 +31,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: `${assetDirectory}/icon.png`,
+    locales: NATIVE_TEXTS,
     ios: {
       bundleIdentifier: applicationId,
       associatedDomains: env.PASSKEY_DOMAIN ? [`webcredentials:${env.PASSKEY_DOMAIN}`] : undefined,
@@ -70,7 +75,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         'expo-location',
         {
           // Updates start in the foreground, so they continue without the "always" permission.
-          locationWhenInUsePermission: LOCATION_USAGE,
+          locationWhenInUsePermission: enPermissions.NSLocationWhenInUseUsageDescription,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
           motionUsagePermission: false,
@@ -82,8 +87,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       [
         'expo-image-picker',
         {
-          cameraPermission: 'Liftgate uses the camera to photograph your ID or take your picture.',
-          photosPermission: 'Liftgate uses the photo you choose as your ID or profile picture.',
+          cameraPermission: enPermissions.NSCameraUsageDescription,
+          photosPermission: enPermissions.NSPhotoLibraryUsageDescription,
           microphonePermission: false,
         },
       ],
@@ -100,7 +105,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         },
       ],
       '@react-native-community/datetimepicker',
-      'expo-localization',
+      ['expo-localization', { supportedLocales: Object.keys(NATIVE_TEXTS) }],
     ],
     extra: { environment: Object.fromEntries(RUNTIME_VARIABLES.map((name) => [name, env[name]])) },
   };

@@ -43,7 +43,7 @@ interface NotificationRule {
   isImportant: boolean;
 }
 
-/** Each type also has a title and a body in `locales/en/notification-texts.json`. */
+/** Each type also has a title and a body in each language's `notification-texts.json`. */
 export const NOTIFICATION_RULES: Record<NotificationType, NotificationRule> = {
   offerReceived: { topic: 'rides', destination: 'ride', isImportant: true },
   offerAccepted: { topic: 'rides', destination: 'ride', isImportant: true },

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { DEFAULT_LANGUAGE } from './languages';
 import { createDigitCodeSchema } from './schemas';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
 
@@ -8,7 +9,6 @@ export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const MAX_WRONG_ATTEMPTS_PER_CODE = 5;
 export const SIGN_IN_CODE_LIMIT = { name: 'signInCode', maxCount: 5, windowMs: HOUR_MS };
 export const WRONG_ATTEMPT_LIMIT = { name: 'signInAttempt', maxCount: 20, windowMs: DAY_MS };
-export const DEFAULT_LANGUAGE = 'en';
 
 const MAX_EMAIL_LENGTH = 254;
 

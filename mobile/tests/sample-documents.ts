@@ -41,7 +41,7 @@ export function createUserDetails(overrides: Partial<UserDetails> = {}): UserDet
     email: 'maya@example.com',
     phone: '+491713920045',
     home: PICKUP,
-    language: 'en',
+    language: 'en-GB',
     mutedAlertTopics: [],
     mutedEmailTopics: [],
     announcementsReadUntil: 0,

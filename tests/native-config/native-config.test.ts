@@ -1,5 +1,6 @@
 import { readFileSync, existsSync } from 'node:fs';
 
+import { LANGUAGES } from '@liftgate/domain/languages';
 import { execa } from 'execa';
 import { beforeAll, describe, expect, test } from 'vitest';
 
@@ -17,6 +18,7 @@ const ENVIRONMENT = {
 let infoPlist;
 let entitlements;
 let manifest;
+let locales;
 
 beforeAll(async () => {
   const { stdout } = await execa('expo', ['config', '--type', 'introspect', '--json'], {
@@ -24,7 +26,9 @@ beforeAll(async () => {
     env: ENVIRONMENT,
     preferLocal: true,
   });
-  const { ios, android } = JSON.parse(stdout)._internal.modResults;
+  const config = JSON.parse(stdout);
+  const { ios, android } = config._internal.modResults;
+  ({ locales } = config);
   ({ infoPlist, entitlements } = ios);
   manifest = android.manifest.manifest;
 });
@@ -38,6 +42,13 @@ describe('iOS', () => {
       NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Liftgate /),
       NSPhotoLibraryUsageDescription: expect.stringMatching(/^Liftgate /),
     });
+  });
+
+  test.each(LANGUAGES)('gives the reason for each permission in %s', (language) => {
+    const usageKeys = Object.keys(infoPlist).filter((key) => /UsageDescription$/.test(key));
+
+    expect(infoPlist.CFBundleLocalizations).toContain(language);
+    expect(Object.keys(locales[language].ios).sort()).toEqual(usageKeys.sort());
   });
 
   test('runs in the background for location only', () => {

@@ -130,6 +130,16 @@ describe('notifications', () => {
   });
 });
 
+describe('the language of mail', () => {
+  test.each(['es', 'es-MX', 'es-419'])('only the owner can set it to %s', async (language) => {
+    expect(await listAllowedUsers(update('userDetails/rider', { language }))).toEqual(['rider']);
+  });
+
+  test.each(['', 'en-12', 'Spanish', 'es-MX\n', 7])('the value %j is denied', async (language) => {
+    expect(await isAllowed('rider', update('userDetails/rider', { language }))).toBe(false);
+  });
+});
+
 describe('notification settings', () => {
   test('only the owner can switch topics off', async () => {
     const fields = { mutedAlertTopics: [...NOTIFICATION_TOPICS], mutedEmailTopics: ['rides'] };

@@ -31,6 +31,6 @@ export function createApi(userId: string): Api {
 /** Creates an account with no membership, as a first sign-in does. */
 export async function createPerson(profile: Profile): Promise<Person> {
   const email = profile.email ?? `user-${randomUUID().slice(0, 8)}@example.com`;
-  const id = await findOrCreateUser(getDevServices(), email);
+  const id = await findOrCreateUser(getDevServices(), email, 'en-GB');
   return { ...profile, id, email, api: createApi(id) };
 }

@@ -26,7 +26,7 @@ export interface UserDetails {
   phone: string | null;
   /** `null` until the member sets it; the community's gate stands in. */
   home: Waypoint | null;
-  /** The BCP 47 tag of the phone that last signed in. Mail is written in this language. */
+  /** The BCP 47 tag of the phone that last opened the app, such as `es-MX`. Mail follows it. */
   language: string;
   mutedAlertTopics: NotificationTopic[];
   mutedEmailTopics: NotificationTopic[];

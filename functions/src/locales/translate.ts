@@ -1,19 +1,20 @@
-import { NOTIFICATION_TEXTS } from '@liftgate/domain/notification-texts';
-import { DEFAULT_LANGUAGE } from '@liftgate/domain/sign-in';
+import { DEFAULT_LANGUAGE, type Language } from '@liftgate/domain/languages';
 import { createInstance } from 'i18next';
 
-import notificationEmail from './en/notification-email.json';
-import signIn from './en/sign-in.json';
-import statement from './en/statement.json';
-
-const en = { ...NOTIFICATION_TEXTS.en, ...notificationEmail, ...signIn, ...statement };
+import { en } from './en';
+import { es } from './es';
 
 export type TextKey = keyof typeof en;
+
+const resources = { en: { translation: en }, es: { translation: es } } satisfies Record<
+  Language,
+  object
+>;
 
 const i18n = createInstance();
 
 void i18n.init({
-  resources: { en: { translation: en } },
+  resources,
   fallbackLng: DEFAULT_LANGUAGE,
   keySeparator: false,
   initAsync: false,

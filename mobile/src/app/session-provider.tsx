@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ChatOutboxProvider } from '../contexts/chat-outbox-context';
 import { SessionContext } from '../contexts/session-context';
+import { useLanguageSync } from '../hooks/account/use-language-sync';
 import { useSignOutOnDeletion } from '../hooks/account/use-sign-out-on-deletion';
 import { useLiveSession } from '../hooks/use-live-session';
 import { SessionLoadingScreen } from '../screens/status/session-loading-screen';
@@ -12,6 +13,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   const isRestoring = useIsRestoring();
   const session = useLiveSession();
   useSignOutOnDeletion();
+  useLanguageSync(session.data?.userDetails.language);
 
   if (isRestoring) return null;
   if (!session.data) return <SessionLoadingScreen session={session} />;

@@ -1,4 +1,4 @@
-import { DEFAULT_LANGUAGE } from '@liftgate/domain/sign-in';
+import { DEFAULT_LANGUAGE } from '@liftgate/domain/languages';
 
 import type { Services } from '../../services/services';
 

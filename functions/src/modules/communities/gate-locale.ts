@@ -24,7 +24,7 @@ export function isKnownCurrency(code: string): boolean {
 }
 
 /** The server names the currencies because Hermes has no `Intl.DisplayNames`. */
-export function listCurrencies(): { code: string; name: string }[] {
-  const names = new Intl.DisplayNames('en-GB', { type: 'currency' });
+export function listCurrencies(language: string): { code: string; name: string }[] {
+  const names = new Intl.DisplayNames(language, { type: 'currency' });
   return CURRENCY_CODES.map((code) => ({ code, name: names.of(code) ?? code }));
 }

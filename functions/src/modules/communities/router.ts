@@ -4,6 +4,7 @@ import {
   invitationSchema,
 } from '@liftgate/domain/community-inputs';
 import { coordinatesSchema } from '@liftgate/domain/geography';
+import { languageSchema } from '@liftgate/domain/sign-in';
 
 import { createRouter, userProcedure } from '../../api/trpc';
 import { createCommunity } from './create-community';
@@ -14,7 +15,7 @@ import { submitApplication } from './submit-application';
 import { withdrawApplication } from './withdraw-application';
 
 export const communitiesRouter = createRouter({
-  listCurrencies: userProcedure.query(() => listCurrencies()),
+  listCurrencies: userProcedure.input(languageSchema).query(({ input }) => listCurrencies(input)),
   getGateLocale: userProcedure.input(coordinatesSchema).query(({ input }) => getGateLocale(input)),
   createCommunity: userProcedure
     .input(communityCreationSchema)

@@ -1,6 +1,8 @@
+import { DEFAULT_LANGUAGE, LANGUAGES } from '@liftgate/domain/languages';
 import { Router } from 'express';
 
 import { requireData } from '../../database/read-documents';
+import { translateText } from '../../locales/translate';
 import type { Services } from '../../services/services';
 import { findViewableDocument } from './find-viewable-document';
 import { type IdentityDocument, listChunkReferences } from './identity-document-store';
@@ -8,7 +10,6 @@ import { verifyViewToken } from './view-token';
 
 export const DOCUMENT_ROUTE = '/identity-documents';
 
-const REFUSAL_TEXT = 'This link has expired. Open the document again from Liftgate.';
 const FILE_EXTENSIONS = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png' };
 
 async function readBytes(services: Services, document: IdentityDocument): Promise<Buffer> {
@@ -25,7 +26,8 @@ export function createDocumentRoutes(services: Services): Router {
     const grant = await verifyViewToken(services, request.params.token);
     const document = grant && (await findViewableDocument(services, grant));
     if (!document) {
-      response.status(403).type('text/plain').send(REFUSAL_TEXT);
+      const language = request.acceptsLanguages(...LANGUAGES) || DEFAULT_LANGUAGE;
+      response.status(403).type('text/plain').send(translateText(language, 'document.linkExpired'));
       return;
     }
     const bytes = await readBytes(services, document);

@@ -111,6 +111,8 @@ export async function createStatement(
     record_delimiter: 'windows',
   });
   const suffixFormat = period.endsWith('Month') ? 'yyyy-MM' : 'yyyy';
-  const fileName = `liftgate-statement-${formatLocalTime(range.startMs, community, suffixFormat)}.csv`;
+  const fileName = translateText(language, 'statement.fileName', {
+    period: formatLocalTime(range.startMs, community, suffixFormat),
+  });
   return { fileName, text, rowCount: rows.length };
 }

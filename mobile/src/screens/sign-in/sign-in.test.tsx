@@ -22,7 +22,7 @@ describe('Sign in', () => {
   test('requests a code for the normalised email and opens the code screen', async () => {
     const { requestSignInCode, navigate } = await submitEmail(' Maya@Example.com ');
 
-    expect(requestSignInCode).toHaveBeenCalledWith({ email: EMAIL, language: 'en' });
+    expect(requestSignInCode).toHaveBeenCalledWith({ email: EMAIL, language: 'en-GB' });
     expect(navigate).toHaveBeenCalledWith('SignInCode', { email: EMAIL });
   });
 
@@ -74,7 +74,11 @@ describe('Sign-in code', () => {
 
     await pasteCode('123 456');
 
-    expect(verifySignInCode).toHaveBeenCalledWith({ email: EMAIL, code: '123456', language: 'en' });
+    expect(verifySignInCode).toHaveBeenCalledWith({
+      email: EMAIL,
+      code: '123456',
+      language: 'en-GB',
+    });
     expect(await services.auth.getUserId()).toBe(RIDER_ID);
   });
 
@@ -106,6 +110,6 @@ describe('Sign-in code', () => {
     await setNow(NOW_MS + 30_000);
     await userEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
 
-    expect(requestSignInCode).toHaveBeenCalledWith({ email: EMAIL, language: 'en' });
+    expect(requestSignInCode).toHaveBeenCalledWith({ email: EMAIL, language: 'en-GB' });
   });
 });

@@ -104,7 +104,7 @@ describe('Wallet', () => {
     await pressButton('Statement');
     await pressButton('Last month');
 
-    expect(createStatement).toHaveBeenCalledWith({ period: 'lastMonth', language: 'en' });
+    expect(createStatement).toHaveBeenCalledWith({ period: 'lastMonth', language: 'en-GB' });
     expect(services.sharing.shareFile).toHaveBeenCalledWith({
       fileName: 'a.csv',
       text: 'Date',

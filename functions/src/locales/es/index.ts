@@ -1,0 +1,14 @@
+import { NOTIFICATION_TEXTS } from '@liftgate/domain/notification-texts';
+
+import documents from './documents.json';
+import notificationEmail from './notification-email.json';
+import signIn from './sign-in.json';
+import statement from './statement.json';
+
+export const es = {
+  ...NOTIFICATION_TEXTS.es,
+  ...documents,
+  ...notificationEmail,
+  ...signIn,
+  ...statement,
+};
