@@ -6,6 +6,7 @@ import { setUpServices } from '../../tests/render-screen';
 import {
   createMatchedRide,
   createMembership,
+  createUserDetails,
   DRIVER_ID,
   RIDER_ID,
 } from '../../tests/sample-documents';
@@ -24,6 +25,28 @@ async function renderAppWithSavedRide() {
   await waitFor(() => expect(getStoredText(app.services.storage)).toContain('NB JK 482'));
   return app;
 }
+
+describe('the language of mail', () => {
+  const SPANISH_DETAILS = {
+    userDetails: { [RIDER_ID]: { ...createUserDetails(), language: 'es-MX' } },
+  };
+
+  test('becomes the phone’s at launch', async () => {
+    const { services } = await renderApp({ documents: SPANISH_DETAILS });
+    await findHome();
+
+    expect(services.store.getDocument('userDetails', RIDER_ID).language).toBe('en-GB');
+  });
+
+  test('is written once, although another phone changes it back', async () => {
+    const { services, putDocuments } = await renderApp({ documents: SPANISH_DETAILS });
+    await findHome();
+
+    await putDocuments(SPANISH_DETAILS);
+
+    expect(services.store.getDocument('userDetails', RIDER_ID).language).toBe('es-MX');
+  });
+});
 
 describe('session states', () => {
   test('a signed-out user sees Sign in', async () => {

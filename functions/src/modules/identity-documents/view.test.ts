@@ -15,13 +15,14 @@ import {
   uploadDocument,
 } from '../../../../tests/support/applications';
 import { createUser } from '../../../../tests/support/members';
+import { createTestBackend } from '../../../../tests/support/test-backend';
 import { createHttpApp } from '../../api/create-http-app';
 
-async function fetchPath(backend, path) {
+async function fetchPath(backend, path, headers = {}) {
   const server = createHttpApp(backend).listen(0, '127.0.0.1');
   onTestFinished(() => void server.close());
   await once(server, 'listening');
-  return fetch(`http://127.0.0.1:${server.address().port}${path}`);
+  return fetch(`http://127.0.0.1:${server.address().port}${path}`, { headers });
 }
 
 async function createViewPath(viewer, { documentId }) {
@@ -123,4 +124,12 @@ test('a URL stops working when the application is withdrawn', async () => {
   await subject.api.communities.withdrawApplication();
 
   expect((await fetchPath(backend, path)).status).toBe(403);
+});
+
+test('a refusal is in the language of the browser', async () => {
+  const response = await fetchPath(createTestBackend(), '/identity-documents/expired', {
+    'accept-language': 'es-MX,en;q=0.5',
+  });
+
+  expect(await response.text()).toMatch(/^Este enlace venció/);
 });

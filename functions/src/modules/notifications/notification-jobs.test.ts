@@ -65,6 +65,15 @@ describe('emailUnreadNotifications', () => {
     expect(email.text).toMatch(/Pickup: Mon, Feb 1, 2027, 7:40/);
   });
 
+  test('writes in the member’s language, with the formats of their region', async () => {
+    const { backend, member, runEmailJobAfter } = await createNotifiedMember(['paymentFailed']);
+    await backend.database.collection('userDetails').doc(member.id).update({ language: 'es-ES' });
+
+    const [email] = await runEmailJobAfter(NOTIFICATION_EMAIL_DELAY_MS);
+
+    expect(email.text).toMatch(/^Tu pago de 6,15\s€ falló.*Recogida: lun, 1 feb 2027, 7:40/s);
+  });
+
   test('fills in the text of every important type, and emails no other', async () => {
     const { runEmailJobAfter } = await createNotifiedMember(Object.keys(NOTIFICATION_RULES));
 

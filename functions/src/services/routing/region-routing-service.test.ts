@@ -63,6 +63,8 @@ describe('searchAddresses', () => {
   test.each([
     ['Walter-Karbe-Weg 1', home],
     ['airport', airport],
+    ['Aeropuerto', airport],
+    ['estación de tren', station],
     ['FNB', airport],
     ['Flughafen Neubrandenburg', airport],
     ['station', station],
