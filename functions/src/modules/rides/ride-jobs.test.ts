@@ -1,3 +1,4 @@
+import { getChatState } from '@liftgate/domain/chat';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@liftgate/domain/time';
 import { expect, test } from 'vitest';
 
@@ -97,6 +98,14 @@ test('the phone numbers and the ping are deleted 24 hours after the ride ends', 
     { hasPhones: true, pingCount: 1 },
     { hasPhones: false, pingCount: 0 },
   ]);
+});
+
+test('the chat closes 24 hours after the ride ends', async () => {
+  const { getRide } = await createCompletedRide();
+  const ride = await getRide();
+
+  expect(getChatState(ride, START_TIME + DAY_MS - 1)).toBe('open');
+  expect(getChatState(ride, START_TIME + DAY_MS)).toBe('closed');
 });
 
 test('an unmatched rider is warned at 20:00 the evening before and an hour before', async () => {
