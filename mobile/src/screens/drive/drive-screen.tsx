@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RequestOrderBar } from '../../components/commutes/request-order-bar';
+import { NextDriveNotice } from '../../components/drive/next-drive-notice';
 import { RequestCard } from '../../components/drive/request-card';
 import { SentOfferCard } from '../../components/drive/sent-offer-card';
 import { VehicleNotice } from '../../components/drive/vehicle-notice';
@@ -95,6 +96,7 @@ export function DriveScreen() {
         value={tab}
         onChange={setTab}
       />
+      {tab === 'requests' && <NextDriveNotice />}
       <VehicleNotice />
       <PayoutAccountNotice />
       <LicenceNotice />

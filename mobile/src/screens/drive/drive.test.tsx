@@ -44,6 +44,15 @@ describe('Open requests', () => {
     expect(screen.getByText('1 neighbour needs a lift')).toBeVisible();
   });
 
+  test('leads to the ride once the offer is accepted', async () => {
+    const ride = createMatchedRide();
+    const { navigate } = await renderDrive({ documents: { openRequests: [], rides: [ride] } });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Open ride' }));
+
+    expect(navigate).toHaveBeenCalledWith('RideDetail', { rideId: ride.id });
+  });
+
   test.each([
     ['needs the driver’s seat too', { seats: 5 }],
     ['is the driver’s own', { riderId: DRIVER_ID }],
