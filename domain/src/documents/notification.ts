@@ -24,6 +24,7 @@ export type NotificationType =
   | 'requestPosted'
   | 'requestOnYourWay'
   | 'seriesOnHold'
+  | 'seriesEnding'
   | 'seriesOfferReceived'
   | 'seriesOfferAccepted'
   | 'seriesOfferDeclined'

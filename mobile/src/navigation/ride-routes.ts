@@ -1,6 +1,7 @@
 import type { Waypoint } from '@liftgate/domain/geography';
 import type { Passenger } from '@liftgate/domain/passenger';
 
+import type { RideDraft } from '../hooks/rides/use-ride-draft';
 import { DriveScreen } from '../screens/drive/drive-screen';
 import { HomeScreen } from '../screens/home/home-screen';
 import { UpcomingRidesScreen } from '../screens/home/upcoming-rides-screen';
@@ -14,6 +15,7 @@ export type RideParams = {
     | {
         copyRideId?: string;
         isReturn?: boolean;
+        draft?: RideDraft;
         destination?: Waypoint;
         scheduledAt?: number;
         passenger?: Passenger | null;

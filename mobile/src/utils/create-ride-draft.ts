@@ -1,8 +1,11 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
+import type { RideSeries } from '@liftgate/domain/documents/series';
 import type { Waypoint } from '@liftgate/domain/geography';
 import type { Passenger } from '@liftgate/domain/passenger';
+import { resolveLocalTime } from '@liftgate/domain/recurrence';
 import { MIN_RIDE_SEATS } from '@liftgate/domain/ride-rules';
-import { HOUR_MS, MINUTE_MS } from '@liftgate/domain/time';
+import { getScheduleOn } from '@liftgate/domain/series-schedule';
+import { addDays, HOUR_MS, type LocalDate, MINUTE_MS } from '@liftgate/domain/time';
 
 import type { RideDraft } from '../hooks/rides/use-ride-draft';
 import { toWaypoint } from './to-waypoint';
@@ -55,5 +58,22 @@ export function createReturnDraft(ride: Ride, nowMs: number): RideDraft {
     destination: draft.pickup,
     scheduledAt: returnAt > nowMs ? returnAt : null,
     note: '',
+  };
+}
+
+/** A series with the last schedule of `series`, from the day after its end date or after `today`. */
+export function createRenewalDraft(series: RideSeries, today: LocalDate): RideDraft {
+  const { pattern, weekdays, timeOfDay, seats } = getScheduleOn(series, series.endDate);
+  const startDate = addDays(series.endDate > today ? series.endDate : today, 1);
+  return {
+    pickup: series.pickup,
+    destination: series.destination,
+    seats,
+    scheduledAt: resolveLocalTime(startDate, timeOfDay, series.timeZone).getTime(),
+    note: series.note,
+    passenger: series.passenger,
+    pattern,
+    weekdays: pattern === 'weekly' ? weekdays : null,
+    endDate: null,
   };
 }

@@ -1,12 +1,18 @@
 import type { Community } from '@liftgate/domain/documents/community';
 import type { Ride } from '@liftgate/domain/documents/ride';
 import type { RideSeries } from '@liftgate/domain/documents/series';
-import { listWeekdays, type SeriesOccurrence } from '@liftgate/domain/series-schedule';
+import {
+  listNextOccurrences,
+  listWeekdays,
+  type SeriesOccurrence,
+} from '@liftgate/domain/series-schedule';
+import { DAY_MS } from '@liftgate/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { readDocument } from '../../database/read-documents';
 import type { Services } from '../../services/services';
 import { isActiveMember } from '../memberships/require-membership';
+import { writeNotification } from '../notifications/write-notification';
 import { priceTrip } from '../rides/price-trip';
 import { readRide } from '../rides/read-rides';
 import { getReplacementRideId, writeOpenRide } from '../rides/write-open-ride';
@@ -49,6 +55,22 @@ function writeRecurrence(
   if (ride.status === 'open') {
     transaction.update(database.collection('openRequests').doc(ride.id), { recurrence });
   }
+}
+
+/** Gives the rider a week's notice of the series' end, unless they have only just chosen it. */
+function notifyIfLastRide(
+  transaction: Transaction,
+  services: Services,
+  series: RideSeries,
+  { scheduledAt, createdAt }: Ride,
+): void {
+  if (createdAt < series.createdAt + DAY_MS) return;
+  if (listNextOccurrences(series, scheduledAt, 1).length > 0) return;
+  writeNotification(transaction, services, {
+    userId: series.riderId,
+    type: 'seriesEnding',
+    params: { seriesId: series.id, scheduledAt },
+  });
 }
 
 /**
@@ -95,6 +117,8 @@ export function generateOccurrence(
       transaction.update(services.database.collection('rides').doc(previousRide.id), {
         replacedByRideId: ride.id,
       });
+    } else {
+      notifyIfLastRide(transaction, services, series, ride);
     }
     return [...rides, ride];
   });

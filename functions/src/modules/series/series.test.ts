@@ -72,6 +72,16 @@ describe('generation', () => {
     expect((await listRides()).map((ride) => ride.contributionMinor)).toEqual([615, 1225]);
   });
 
+  test('the rider is told once when the last ride is generated', async () => {
+    const { backend, advanceDays } = await createSeriesScenario({ endDate: '2027-02-10' });
+
+    await advanceDays(4);
+
+    expect(await backend.listDocuments('notifications', { type: 'seriesEnding' })).toMatchObject([
+      { params: { scheduledAt: Date.parse('2027-02-10T07:40+01:00') } },
+    ]);
+  });
+
   test('a series becomes inactive after its end date', async () => {
     const { backend, advanceDays } = await createSeriesScenario({ endDate: '2027-02-02' });
 

@@ -6,12 +6,12 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useChatMessages } from '../../hooks/chat/use-chat-messages';
+import { useRideStatus } from '../../hooks/rides/use-ride-status';
 import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
 import { useCallOtherParty } from '../../hooks/tracking/use-call-other-party';
 import { useOtherParty } from '../../hooks/tracking/use-other-party';
 import { useNow } from '../../hooks/use-now';
 import { joinDetails } from '../../utils/format-text';
-import { getRideStatusLabel } from '../rides/ride-status-badge';
 import { Avatar } from '../shared/avatar';
 import { EmptyState } from '../shared/empty-state';
 import { IconButton } from '../shared/icon-button';
@@ -31,12 +31,13 @@ export function Conversation({ ride }: { ride: Ride }) {
   const { isUserDriving, member, name } = useOtherParty(ride);
   const callOtherParty = useCallOtherParty(ride);
   const messages = useChatMessages(ride.id);
+  const status = useRideStatus(ride);
   const isOpen = getChatState(ride, useNow()) === 'open';
 
   return (
     <PlainScreen
       title={member === null ? t('common:formerNeighbour') : member?.name || name}
-      subtitle={joinDetails(formatRideTime(ride.scheduledAt), getRideStatusLabel(ride))}
+      subtitle={joinDetails(formatRideTime(ride.scheduledAt), status.label)}
       offlineMessage={isOpen ? t('offline') : undefined}
       headerLeading={<Avatar name={member?.name ?? null} photoUrl={member?.photoUrl} />}
       headerRight={

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useCommunity } from '../../contexts/session-context';
 import { useRideOffers } from '../../hooks/rides/use-ride-offers';
+import { usePendingRegularOffers } from '../../hooks/series/use-series-offers';
 import { useMemberName } from '../../hooks/use-member-name';
 import { joinDetails } from '../../utils/format-text';
 import { formatTime } from '../../utils/format-time';
 import { formatVehicle } from '../../utils/format-vehicle';
 import { LicenceBadge } from '../licences/licence-badge';
+import { RegularDriverCard } from '../series/regular-drivers';
 import { Button } from '../shared/button';
 import { Card } from '../shared/card';
 import { DetailLine } from '../shared/detail-line';
@@ -22,25 +24,30 @@ export function RideOffers({ ride }: { ride: Ride }) {
   const { t } = useTranslation('rides');
   const { timeZone } = useCommunity();
   const { offers, acceptingDriverId, acceptOffer } = useRideOffers(ride);
+  const regularOffers = usePendingRegularOffers(ride);
   const expiryTime = formatTime(ride.scheduledAt + REQUEST_EXPIRY_MS, timeZone);
+  const emptyState = (
+    <EmptyState
+      isCompact
+      icon="megaphone-outline"
+      title={t('offers.emptyTitle')}
+      message={t('offers.emptyMessage', { time: expiryTime })}
+    />
+  );
 
   return (
     <QueryState
       query={offers}
       isCompact
       skeleton={<RowSkeletons count={2} />}
-      empty={
-        <EmptyState
-          isCompact
-          icon="megaphone-outline"
-          title={t('offers.emptyTitle')}
-          message={t('offers.emptyMessage', { time: expiryTime })}
-        />
-      }
+      empty={regularOffers.length === 0 ? emptyState : undefined}
     >
       {(pendingOffers) => (
         <>
           <SectionHeading title={t('offers.title')} />
+          {regularOffers.map((offer) => (
+            <RegularDriverCard key={offer.id} offer={offer} />
+          ))}
           {pendingOffers.map((offer) => (
             <OfferCard
               key={offer.id}

@@ -2,6 +2,7 @@ import type { Ride } from '@liftgate/domain/documents/ride';
 import { useTranslation } from 'react-i18next';
 
 import { spacing } from '../../constants/theme';
+import { useRideStatus } from '../../hooks/rides/use-ride-status';
 import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import {
@@ -17,13 +18,13 @@ import { StatRow } from '../shared/stat-row';
 import { Text } from '../shared/text';
 import { RideOutcomeNotice } from './ride-outcome-notice';
 import { RideProgress } from './ride-progress';
-import { getRideStatusLabel, RideStatusBadge } from './ride-status-badge';
+import { RideStatusBadge } from './ride-status-badge';
 
 /** When, where and how much. */
 export function RideOverview({ ride, isDriver }: { ride: Ride; isDriver: boolean }) {
   const { t } = useTranslation('rides');
   const formatRideTime = useRideTimeFormatter();
-  useAnnouncement(getRideStatusLabel(ride));
+  useAnnouncement(useRideStatus(ride).label);
 
   const isCalledOff = ride.status === 'cancelled' || ride.status === 'expired';
   const shareLabel = isDriver ? t('detail.driverShare') : t('detail.riderShare');

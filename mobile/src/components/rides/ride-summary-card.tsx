@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { spacing } from '../../constants/theme';
 import { useUserDetails, useUserId } from '../../contexts/session-context';
+import { useRideStatus } from '../../hooks/rides/use-ride-status';
 import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
 import { useMemberName } from '../../hooks/use-member-name';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
@@ -18,7 +19,7 @@ import { Pressable } from '../shared/pressable';
 import { RouteEndpoints } from '../shared/route-endpoints';
 import { Row, Stack } from '../shared/stack';
 import { Text } from '../shared/text';
-import { getRideStatusLabel, RideStatusBadge } from './ride-status-badge';
+import { RideStatusBadge } from './ride-status-badge';
 
 /** One of the user's own rides, as rider or driver. It opens Ride detail. */
 export function RideSummaryCard({ ride, action }: { ride: Ride; action?: ReactNode }) {
@@ -44,7 +45,7 @@ export function RideSummaryCard({ ride, action }: { ride: Ride; action?: ReactNo
     formatMoney(ride.contributionMinor, ride.currency),
   );
 
-  const status = getRideStatusLabel(ride);
+  const status = useRideStatus(ride).label;
   const link = {
     label: t('summary.label', { time, status, pickup, destination, details }),
     onPress: () => navigation.navigate('RideDetail', { rideId: ride.id }),

@@ -2,13 +2,13 @@ import type { Ride } from '@liftgate/domain/documents/ride';
 import { useTranslation } from 'react-i18next';
 
 import { useUserId } from '../../contexts/session-context';
+import { useRideStatus } from '../../hooks/rides/use-ride-status';
 import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
 import { useSkipRide } from '../../hooks/series/use-skip-ride';
 import { useMemberName } from '../../hooks/use-member-name';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { formatMoney } from '../../utils/format-number';
 import { joinDetails } from '../../utils/format-text';
-import { getRideStatusLabel, getRideStatusTone } from '../rides/ride-status-badge';
 import { Button } from '../shared/button';
 import type { IconName } from '../shared/icon';
 import { ListRow } from '../shared/list-row';
@@ -32,8 +32,9 @@ export function OccurrenceRow({ ride }: { ride: Ride }) {
   const driverName = useMemberName(isRider ? ride.driverId : null);
   const { skipRide, isSkipping } = useSkipRide(ride);
   const isCancelled = ride.status === 'cancelled';
-  const status = joinDetails(
-    getRideStatusLabel(ride),
+  const status = useRideStatus(ride);
+  const details = joinDetails(
+    status.label,
     driverName,
     formatMoney(ride.contributionMinor, ride.currency),
   );
@@ -43,9 +44,9 @@ export function OccurrenceRow({ ride }: { ride: Ride }) {
       <Stack fill>
         <ListRow
           icon={STATUS_ICONS[ride.status]}
-          tone={isCancelled ? 'neutral' : getRideStatusTone(ride)}
+          tone={isCancelled ? 'neutral' : status.tone}
           title={time}
-          subtitle={ride.cancelledBy === ride.riderId ? t('rides.skipped') : status}
+          subtitle={ride.cancelledBy === ride.riderId ? t('rides.skipped') : details}
           trailing={null}
           onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
         />

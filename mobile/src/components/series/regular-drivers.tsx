@@ -48,7 +48,7 @@ export function RegularDrivers({ seriesId }: { seriesId: string }) {
   );
 }
 
-function RegularDriverCard({ offer }: { offer: SeriesOffer }) {
+export function RegularDriverCard({ offer }: { offer: SeriesOffer }) {
   const { t } = useTranslation('series');
   const name = useMemberName(offer.driverId);
   const isPending = offer.status === 'pending';

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/use-now';
 import { useToday } from '../../hooks/use-today';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { createRenewalDraft } from '../../utils/create-ride-draft';
 import { describeSeries, isSeriesEnded } from '../../utils/describe-series';
 import { formatShortDate } from '../../utils/format-schedule';
 import { PassengerCard } from '../safety/passenger-card';
@@ -59,6 +60,12 @@ function ActiveSeries({ series }: { series: RideSeries }) {
           <RiderPaymentNotice />
         </>
       )}
+      {!laterOccurrence && (
+        <RenewalNotice
+          series={series}
+          message={t('ending', { date: formatShortDate(series.endDate) })}
+        />
+      )}
       <SeriesPlans series={series} />
       <RegularDrivers seriesId={series.id} />
       <ComingRides seriesId={series.id} footnote={footnote} />
@@ -69,22 +76,21 @@ function ActiveSeries({ series }: { series: RideSeries }) {
 
 function EndedSeries({ series }: { series: RideSeries }) {
   const { t } = useTranslation('series');
-  const navigation = useAppNavigation();
   return (
     <>
-      <Notice
-        tone="neutral"
-        message={t('ended.message')}
-        action={{
-          label: t('ended.action'),
-          onPress: () =>
-            navigation.navigate('RequestRide', {
-              destination: series.destination,
-              passenger: series.passenger,
-            }),
-        }}
-      />
+      <RenewalNotice series={series} message={t('ended.message')} />
       <ComingRides seriesId={series.id} />
     </>
+  );
+}
+
+function RenewalNotice({ series, message }: { series: RideSeries; message: string }) {
+  const { t } = useTranslation('series');
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const openForm = () =>
+    navigation.navigate('RequestRide', { draft: createRenewalDraft(series, today) });
+  return (
+    <Notice tone="neutral" message={message} action={{ label: t('renew'), onPress: openForm }} />
   );
 }

@@ -19,7 +19,9 @@ export function RequestRideScreen({ route: { params } }: ScreenProps<'RequestRid
   const home = useHomeWaypoint();
   const copiedRide = useLiveDocument('rides', params?.copyRideId ?? null);
 
-  if (!params?.copyRideId) return <RequestRideForm initialDraft={createRideDraft(home, params)} />;
+  if (!params?.copyRideId) {
+    return <RequestRideForm initialDraft={params?.draft ?? createRideDraft(home, params)} />;
+  }
   if (copiedRide.data) {
     const createDraft = params.isReturn ? createReturnDraft : copyRideToDraft;
     return <RequestRideForm initialDraft={createDraft(copiedRide.data, openedAtMs)} />;

@@ -13,6 +13,7 @@ import {
 } from '../../../tests/sample-series';
 import { createRefusal } from '../../../tests/test-api';
 import { RequestRideScreen } from '../rides/request-ride-screen';
+import { RideDetailScreen } from '../rides/ride-detail-screen';
 import { ChangeSeriesScreen } from './change-series-screen';
 import { PauseSeriesScreen } from './pause-series-screen';
 import { SeriesDetailScreen } from './series-detail-screen';
@@ -109,6 +110,29 @@ describe('the series screen', () => {
     expect(screen.getByText('No offers yet · €3.90')).toBeVisible();
   });
 
+  test('counts a regular offer on the rides of its weekdays', async () => {
+    const rides = [createOccurrence(15), createOccurrence(19)];
+    await renderDetail({ rides, seriesOffers: [createSeriesOffer()] });
+
+    expect(await screen.findByText('1 offer · €3.90')).toBeVisible();
+    expect(screen.getByText('No offers yet · €3.90')).toBeVisible();
+  });
+
+  test('renews a series in its last week, from the day after its end', async () => {
+    const { navigate } = await renderDetail({
+      rideSeries: [createSeries({ endDate: '2027-01-19' })],
+    });
+
+    await pressButton('Renew it');
+
+    expect(navigate).toHaveBeenCalledWith('RequestRide', {
+      draft: expect.objectContaining({
+        weekdays: [1, 2, 3, 4, 5],
+        scheduledAt: Date.parse('2027-01-20T07:40+01:00'),
+      }),
+    });
+  });
+
   test('skips one date', async () => {
     const { operation } = await renderDetail({ rides: [createOccurrence(15)] }, 'rides.cancelRide');
 
@@ -196,6 +220,19 @@ describe('the series screen', () => {
 
     expect(await screen.findByText('This repeating ride isn’t available')).toBeVisible();
   });
+});
+
+test('Ride detail accepts a regular offer for its date', async () => {
+  const { operation } = await renderSeries(
+    RideDetailScreen,
+    'seriesOffers.acceptSeriesOffer',
+    { rides: [createOccurrence(15)], seriesOffers: [createSeriesOffer()] },
+    { rideId: 'ride-15' },
+  );
+
+  await pressButton('Accept Jonas as your regular driver');
+
+  expect(operation).toHaveBeenCalledWith(expect.objectContaining({ seriesId: SERIES_ID }));
 });
 
 describe('pausing', () => {
