@@ -4,11 +4,17 @@ import path from 'node:path';
 import type { BuildOptions } from 'esbuild';
 
 /**
- * Installed beside the bundle: the runtime loads the Firebase SDKs itself, and Valhalla is a native
- * addon. Everything else is bundled, because a deployment uploads no workspace packages.
+ * Installed beside the bundle: the runtime loads the Firebase SDKs itself, they load Express, and
+ * Valhalla is a native addon. Everything else is bundled, because a deployment uploads no
+ * workspace packages.
  */
-const EXTERNAL_PACKAGES = ['@valhallajs/valhallajs', 'firebase-admin', 'firebase-functions'];
-const BUNDLE_PATH = 'lib/index.js';
+const EXTERNAL_PACKAGES = [
+  '@valhallajs/valhallajs',
+  'express',
+  'firebase-admin',
+  'firebase-functions',
+];
+const BUNDLE_DIRECTORY = 'lib';
 const LOCK_FILE = new URL('../../package-lock.json', import.meta.url);
 
 // Bundled CommonJS packages call require() for Node's built-in modules.
@@ -18,9 +24,11 @@ const REQUIRE_SHIM =
 
 export function getBundleOptions(entryPoint: string, outputDirectory: string): BuildOptions {
   return {
-    entryPoints: [entryPoint],
-    outfile: path.join(outputDirectory, BUNDLE_PATH),
+    entryPoints: { index: entryPoint },
+    outdir: path.join(outputDirectory, BUNDLE_DIRECTORY),
     bundle: true,
+    // A module behind import() gets its own file, which a cold start does not parse.
+    splitting: true,
     platform: 'node',
     target: 'node20',
     format: 'esm',
@@ -39,7 +47,7 @@ export async function writePackageManifest(outputDirectory: string): Promise<voi
     name: 'liftgate-functions',
     private: true,
     type: 'module',
-    main: BUNDLE_PATH,
+    main: `${BUNDLE_DIRECTORY}/index.js`,
     dependencies: Object.fromEntries(
       EXTERNAL_PACKAGES.map((name) => [name, lock.packages[`node_modules/${name}`]?.version]),
     ),

@@ -26,12 +26,12 @@ interface CreatedCommunity {
   inviteCode: string;
 }
 
-function buildCommunity(
+async function buildCommunity(
   { services, userId }: UserContext,
   { communityName, gate, radiusKm, currency, rulesText }: CommunityCreationInput,
-): Community {
+): Promise<Community> {
   if (!isKnownCurrency(currency)) throw new ApiError('invalidInput', { fields: 'currency' });
-  const { countryCode, timeZone } = getGateLocale(gate);
+  const { countryCode, timeZone } = await getGateLocale(gate);
   return {
     id: services.database.collection('communities').doc().id,
     name: communityName,
@@ -70,7 +70,7 @@ export async function createCommunity(
 ): Promise<CreatedCommunity> {
   const { services, userId } = context;
   const { database } = services;
-  const community = buildCommunity(context, input);
+  const community = await buildCommunity(context, input);
   const communityId = community.id;
   await finishRideRelease(services, userId);
 

@@ -1,6 +1,4 @@
 import type { Coordinates } from '@liftgate/domain/geography';
-import lookUpTimeZone from '@photostructure/tz-lookup';
-import { iso1A2Code } from '@rapideditor/country-coder';
 import countryToCurrency from 'country-to-currency';
 
 import { ApiError } from '../../api/api-error';
@@ -8,7 +6,10 @@ import { ApiError } from '../../api/api-error';
 const CURRENCY_BY_COUNTRY: Record<string, string> = countryToCurrency;
 const CURRENCY_CODES = [...new Set(Object.values(CURRENCY_BY_COUNTRY))].sort();
 
-export function getGateLocale({ lat, lng }: Coordinates) {
+export async function getGateLocale({ lat, lng }: Coordinates) {
+  // Loaded on first use: both index the world's borders, which would slow every cold start.
+  const { iso1A2Code } = await import('@rapideditor/country-coder');
+  const { default: lookUpTimeZone } = await import('@photostructure/tz-lookup');
   // A territory can have its own calling code and currency.
   const countryCode = iso1A2Code([lng, lat], { level: 'territory' });
   if (countryCode === null) throw new ApiError('gateOutsideCountry');

@@ -3,13 +3,13 @@ import {
   PASSKEY_CHALLENGE_LIFETIME_MS,
   type PasskeyRegistration,
 } from '@liftgate/domain/passkeys';
-import { generateRegistrationOptions, verifyRegistrationResponse } from '@simplewebauthn/server';
 
 import { ApiError } from '../../api/api-error';
 import type { UserContext } from '../../api/trpc';
 import { readDocument, readDocuments, requireData } from '../../database/read-documents';
 import { requireActiveUser } from '../accounts/require-active-user';
 import { createChallenge, verifyChallenge } from './challenges';
+import { loadWebAuthn } from './load-webauthn';
 import { getPasskeyId, queryPasskeys, rejectPasskey, requireRelyingParty } from './passkey';
 
 function requireCapacity(passkeyCount: number): void {
@@ -27,6 +27,7 @@ export async function createRegistrationOptions({ services, userId }: UserContex
   requireCapacity(passkeys.size);
 
   const { email } = requireData(details);
+  const { generateRegistrationOptions } = await loadWebAuthn();
   return generateRegistrationOptions({
     rpName: 'Liftgate',
     rpID: relyingPartyId,
@@ -45,6 +46,7 @@ async function verifyCredential(
   credential: PasskeyRegistration['credential'],
 ) {
   const { relyingPartyId, origins } = requireRelyingParty(services);
+  const { verifyRegistrationResponse } = await loadWebAuthn();
   const { registrationInfo } = await verifyRegistrationResponse({
     response: { ...credential, type: 'public-key', clientExtensionResults: {} },
     expectedRPID: relyingPartyId,

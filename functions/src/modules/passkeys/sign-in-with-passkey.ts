@@ -1,8 +1,4 @@
 import { PASSKEY_CHALLENGE_LIFETIME_MS, type PasskeyAssertion } from '@liftgate/domain/passkeys';
-import {
-  generateAuthenticationOptions,
-  verifyAuthenticationResponse,
-} from '@simplewebauthn/server';
 
 import { ApiError } from '../../api/api-error';
 import { readDocument } from '../../database/read-documents';
@@ -10,6 +6,7 @@ import type { Services } from '../../services/services';
 import { requireActiveUser } from '../accounts/require-active-user';
 import { checkRateLimit } from '../rate-limits/consume-rate-limit';
 import { createChallenge, verifyChallenge } from './challenges';
+import { loadWebAuthn } from './load-webauthn';
 import { getPasskeyId, type Passkey, rejectPasskey, requireRelyingParty } from './passkey';
 
 /** Synced passkeys never advance their signature count, so only this stops a replay. */
@@ -20,6 +17,7 @@ const CHALLENGE_USE_LIMIT = {
 };
 
 export async function createSignInOptions(services: Services) {
+  const { generateAuthenticationOptions } = await loadWebAuthn();
   return generateAuthenticationOptions({
     rpID: requireRelyingParty(services).relyingPartyId,
     challenge: await createChallenge(services, 'passkeySignIn'),
@@ -30,6 +28,7 @@ export async function createSignInOptions(services: Services) {
 
 async function verifyAssertion(services: Services, passkey: Passkey, assertion: PasskeyAssertion) {
   const { relyingPartyId, origins } = requireRelyingParty(services);
+  const { verifyAuthenticationResponse } = await loadWebAuthn();
   let challengeId = '';
   const { verified, authenticationInfo } = await verifyAuthenticationResponse({
     response: { ...assertion, type: 'public-key', clientExtensionResults: {} },
