@@ -6,18 +6,24 @@ import { useTranslation } from 'react-i18next';
 
 import { useTripProgress } from '../../hooks/tracking/use-trip-progress';
 import { CarMarker } from '../map/car-marker';
-import { RouteLine } from '../map/route-line';
 
 /** The map zooms in no further once the car is this close. */
 const MIN_FOCUS_DISTANCE_KM = 0.25;
 
+export interface CarFocus {
+  /** What the camera fits. */
+  points: Coordinates[];
+  /** The route ahead of the car; empty when there is none. */
+  routePoints: Coordinates[];
+}
+
 interface LiveCarProps {
   ride: Ride;
   /** Called when the route changes, and each time the remaining distance halves. */
-  onFocusChange: (points: Coordinates[]) => void;
+  onFocusChange: (focus: CarFocus) => void;
 }
 
-/** The car and the route ahead of it: the only part of the map that renders on a ping. */
+/** The only part of the map that renders on a ping. */
 export function LiveCar({ ride, onFocusChange }: LiveCarProps) {
   const { t } = useTranslation('tracking');
   const { ping, pingStatus, route, progress } = useTripProgress(ride);
@@ -27,15 +33,11 @@ export function LiveCar({ ride, onFocusChange }: LiveCarProps) {
   const zoomStep =
     distanceKm === null ? null : Math.floor(Math.log2(Math.max(distanceKm, MIN_FOCUS_DISTANCE_KM)));
   const reportFocus = useEffectEvent(() => {
-    if (ping) onFocusChange([ping, nextStop, ...(progress?.remainingPoints ?? [])]);
+    const routePoints = progress?.remainingPoints ?? [];
+    if (ping) onFocusChange({ points: [ping, nextStop, ...routePoints], routePoints });
   });
   useEffect(() => reportFocus(), [route?.polyline, zoomStep]);
 
   if (!ping) return null;
-  return (
-    <>
-      {progress && <RouteLine points={progress.remainingPoints} />}
-      <CarMarker position={ping} label={t('markers.car')} isStale={pingStatus === 'stale'} />
-    </>
-  );
+  return <CarMarker position={ping} label={t('markers.car')} isStale={pingStatus === 'stale'} />;
 }

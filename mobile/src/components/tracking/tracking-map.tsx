@@ -12,13 +12,13 @@ import { MapCanvas, type MapCanvasHandle } from '../map/map-canvas';
 import { PlaceMarker } from '../map/place-marker';
 import { RouteLine } from '../map/route-line';
 import { IconButton } from '../shared/icon-button';
-import { LiveCar } from './live-car';
+import { type CarFocus, LiveCar } from './live-car';
 
 export function TrackingMap({ ride }: { ride: Ride }) {
   const { t } = useTranslation('tracking');
   const padding = useMapPadding();
   const mapRef = useRef<MapCanvasHandle>(null);
-  const [carFocus, setCarFocus] = useState<Coordinates[] | null>(null);
+  const [carFocus, setCarFocus] = useState<CarFocus | null>(null);
   const [pannedFocus, setPannedFocus] = useState<Coordinates[] | null>(null);
   const routePoints = useMemo(() => decodePolyline(ride.polyline), [ride.polyline]);
 
@@ -29,7 +29,7 @@ export function TrackingMap({ ride }: { ride: Ride }) {
     [isCollecting, ride.pickup, ride.destination, routePoints],
   );
   const isFollowingCar = isUnderWay && carFocus !== null;
-  const focus = isFollowingCar ? carFocus : stopFocus;
+  const focus = isFollowingCar ? carFocus.points : stopFocus;
 
   function recenterMap() {
     setPannedFocus(null);
@@ -45,6 +45,9 @@ export function TrackingMap({ ride }: { ride: Ride }) {
         onCenterChange={() => setPannedFocus(focus)}
       >
         {!isCollecting && !isFollowingCar && <RouteLine points={routePoints} />}
+        {isFollowingCar && carFocus.routePoints.length > 0 && (
+          <RouteLine points={carFocus.routePoints} />
+        )}
         {ride.status !== 'inProgress' && <PlaceMarker kind="pickup" position={ride.pickup} />}
         {!isCollecting && <PlaceMarker kind="destination" position={ride.destination} />}
         {isUnderWay && <LiveCar ride={ride} onFocusChange={setCarFocus} />}

@@ -5,6 +5,11 @@ import { useListeners } from '../../contexts/listeners-context';
 import type { StartListener } from '../../services/listener-registry';
 import { PERSISTED_QUERY } from '../../services/query-cache';
 
+export interface ListenerOptions {
+  /** While false, the cache stays current but a change does not render the caller. */
+  rendersOnChange?: boolean;
+}
+
 export interface LiveResult<Data> {
   /** Undefined until the cache or the server has supplied a value. */
   data: Data | undefined;
@@ -18,10 +23,16 @@ export interface LiveResult<Data> {
 export function useListener<Data>(
   queryKey: QueryKey,
   startListener: StartListener | null,
+  { rendersOnChange = true }: ListenerOptions = {},
 ): LiveResult<Data> {
   const listeners = useListeners();
   const isRestoring = useIsRestoring();
-  const { data, error } = useQuery<Data>({ queryKey, queryFn: skipToken, meta: PERSISTED_QUERY });
+  const { data, error } = useQuery<Data>({
+    queryKey,
+    queryFn: skipToken,
+    meta: PERSISTED_QUERY,
+    subscribed: rendersOnChange,
+  });
 
   const queryHash = hashKey(queryKey);
   const subscribe = useEffectEvent(() =>

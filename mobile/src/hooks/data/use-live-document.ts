@@ -9,7 +9,7 @@ import {
 } from '../../services/document-store';
 import { findListedDocument } from '../../services/find-listed-document';
 import type { StartListener } from '../../services/listener-registry';
-import { useListener, type LiveResult } from './use-listener';
+import { useListener, type ListenerOptions, type LiveResult } from './use-listener';
 
 export function getDocumentQueryKey(collection: CollectionName, id: string | null) {
   return ['document', collection, id];
@@ -22,7 +22,7 @@ export function getDocumentQueryKey(collection: CollectionName, id: string | nul
 export function useLiveDocument<Name extends CollectionName>(
   collection: Name,
   id: string | null,
-  options?: WatchOptions,
+  options?: WatchOptions & ListenerOptions,
 ): LiveResult<DocumentOf<Name> | null> {
   const { store } = useServices();
   const queryClient = useQueryClient();
@@ -39,6 +39,6 @@ export function useLiveDocument<Name extends CollectionName>(
           return store.watchDocument(collection, id, observer, options);
         };
 
-  const result = useListener<DocumentOf<Name> | null>(queryKey, startListener);
+  const result = useListener<DocumentOf<Name> | null>(queryKey, startListener, options);
   return isPermissionDenied(result.error) ? { ...result, data: null, error: null } : result;
 }

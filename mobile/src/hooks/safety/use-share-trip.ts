@@ -7,21 +7,19 @@ import { useServices } from '../../contexts/services-context';
 import { useUserId } from '../../contexts/session-context';
 import { formatTime } from '../../utils/format-time';
 import { getPassengerWording } from '../../utils/passenger-wording';
-import { useTripProgress } from '../tracking/use-trip-progress';
+import { useRemainingMinutesGetter } from '../tracking/use-trip-progress';
 import { useTripSummary } from './use-trip-summary';
 
-/** The caller renders again on every ping. */
 export function useShareTrip(ride: Ride): () => void {
   const { t } = useTranslation('safety');
   const { clock, sharing } = useServices();
   const { showError } = useOverlays();
   const isRider = useUserId() === ride.riderId;
   const summary = useTripSummary(ride);
-  const { pingStatus, progress } = useTripProgress(ride);
+  const getRemainingMinutes = useRemainingMinutesGetter(ride);
 
   return () => {
-    const minutesToNextStop = pingStatus === 'live' && progress ? progress.durationMin : null;
-    const arrivalTimeMs = estimateArrivalTime(ride, minutesToNextStop, clock.getNow());
+    const arrivalTimeMs = estimateArrivalTime(ride, getRemainingMinutes(), clock.getNow());
     // The exact addresses and the passenger's name are the rider's to share, not the driver's.
     const addressField = isRider ? 'address' : 'publicName';
     const message = t('sheet.message', {

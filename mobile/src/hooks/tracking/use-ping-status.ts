@@ -26,17 +26,22 @@ function useDatabaseClockOffset() {
   });
 }
 
-/** Renders the caller again only when the status changes. */
-export function usePingStatus(ping: Ping | null): PingStatus {
+export function usePingStatusGetter(): (ping: Ping | null) => PingStatus {
   const { clock } = useServices();
   const isOnline = useIsOnline();
   const { data: offsetMs, isLoading } = useDatabaseClockOffset();
 
-  return useSyncExternalStore(subscribeToSeconds, () => {
+  return (ping) => {
     if (ping === null || isLoading) return 'waiting';
     // With the API out of reach, the app's clock is the best estimate of the database's.
     const databaseNow = offsetMs === undefined ? clock.getNow() : Date.now() + offsetMs;
     if (isPingStale(ping, databaseNow)) return 'stale';
     return isOnline ? 'live' : 'waiting';
-  });
+  };
+}
+
+/** Renders the caller again only when the status changes. */
+export function usePingStatus(ping: Ping | null): PingStatus {
+  const getPingStatus = usePingStatusGetter();
+  return useSyncExternalStore(subscribeToSeconds, () => getPingStatus(ping));
 }

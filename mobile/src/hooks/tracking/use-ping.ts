@@ -1,6 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
+
 import { useLiveDocument } from '../data/use-live-document';
 
-/** The driver's newest position. The caller renders again on every ping, so keep it small. */
+/** The driver's newest position. While its screen is on top, the caller renders on every ping. */
 export function usePing(rideId: string) {
-  return useLiveDocument('pings', rideId, { skipsPendingWrites: true }).data ?? null;
+  const options = { skipsPendingWrites: true, rendersOnChange: useIsFocused() };
+  return useLiveDocument('pings', rideId, options).data ?? null;
 }
