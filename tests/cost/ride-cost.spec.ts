@@ -1,7 +1,9 @@
 import { runJobs } from '@liftgate/functions/src/jobs/run-jobs';
 import type { Page } from '@playwright/test';
-import { setLogFunction } from 'firebase-admin/firestore';
 
+import { countAppReads } from '../../benchmarks/app/count-app-reads';
+import { addProbes } from '../../benchmarks/app/open-page';
+import { countServerOperations } from '../../benchmarks/support/count-server-operations';
 import { getDevServices } from '../../dev/functions/dev-services';
 import { updateDevState } from '../../dev/functions/dev-state';
 import { addDriver, addRider } from '../../dev/seed/builders/communities';
@@ -11,42 +13,15 @@ import { openLink } from '../e2e/support/phone';
 
 const SETTLE_DURATION_MS = 2_000;
 
-/** Counts from the Admin SDK's debug log. A query is billed at least one read, so each adds one. */
-async function countServerOperations(action: () => Promise<unknown>) {
-  const counts = { reads: 0, writes: 0 };
-  setLogFunction((message) => {
-    const [, direction, json] = /(Sending request|Received response): (\{.*)/.exec(message) ?? [];
-    if (!json) return;
-    const body = JSON.parse(json);
-    if (direction === 'Sending request') counts.writes += body.writes?.length ?? 0;
-    if (body.structuredQuery ?? body.found ?? body.missing ?? body.document) counts.reads += 1;
-  });
-  await action();
-  setLogFunction(null);
-  return counts;
-}
-
-/** Restarts the app with a counter of the documents that its listeners receive. */
+/** Restarts the app with the probes that count the documents its listeners receive. */
 async function startCountingAppReads(page: Page): Promise<() => Promise<number>> {
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
-  await page.addInitScript(() => {
-    const { fetch: originalFetch } = window;
-    window.listenText = '';
-    window.fetch = async (...args) => {
-      const response = await originalFetch(...args);
-      if (response.url.includes('/Listen/channel')) {
-        const sink = new WritableStream({ write: (text) => void (window.listenText += text) });
-        const textStream = response.clone().body.pipeThrough(new TextDecoderStream());
-        textStream.pipeTo(sink).catch(console.warn);
-      }
-      return response;
-    };
-  });
+  await addProbes(page.context());
   await page.reload();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   return async () => {
     await page.waitForTimeout(SETTLE_DURATION_MS);
-    return page.evaluate(() => window.listenText.split('"documentChange"').length - 1);
+    return (await countAppReads(page)).documentCount;
   };
 }
 

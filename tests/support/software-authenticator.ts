@@ -1,6 +1,8 @@
-import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
+import { createHash, generateKeyPairSync, type KeyObject, randomBytes, sign } from 'node:crypto';
 
 import { isoCBOR } from '@simplewebauthn/server/helpers';
+
+import type { Api } from '../../dev/seed/builders/people';
 
 export const PASSKEY_CONFIG = {
   relyingPartyId: 'liftgate.example',
@@ -10,17 +12,23 @@ export const PASSKEY_CONFIG = {
   androidCertificateFingerprints: ['AB:CD'],
 };
 
+type RelyingParty = Pick<typeof PASSKEY_CONFIG, 'relyingPartyId' | 'origins'>;
+
+interface Challenge {
+  challenge: string;
+}
+
 const FLAGS = { userPresent: 0x01, userVerified: 0x04, hasCredential: 0x40 };
 
-function hashBytes(bytes) {
+function hashBytes(bytes: string | Buffer) {
   return createHash('sha256').update(bytes).digest();
 }
 
-function encodeCoseKey(publicKey) {
-  const { x, y } = publicKey.export({ format: 'jwk' });
+function encodeCoseKey(publicKey: KeyObject) {
+  const { x = '', y = '' } = publicKey.export({ format: 'jwk' });
   const [keyType, algorithm, curve, xCoordinate, yCoordinate] = [1, 3, -1, -2, -3];
   return isoCBOR.encode(
-    new Map([
+    new Map<number, number | Buffer>([
       [keyType, 2],
       [algorithm, -7],
       [curve, 1],
@@ -31,19 +39,26 @@ function encodeCoseKey(publicKey) {
 }
 
 /** One ES256 passkey whose signature count stays 0, as a synced passkey's does. */
-export function createSoftwareAuthenticator(credentialId = randomBytes(16)) {
+export function createSoftwareAuthenticator(
+  credentialId = randomBytes(16),
+  relyingParty: RelyingParty = PASSKEY_CONFIG,
+) {
   const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const id = credentialId.toString('base64url');
 
-  function createClientData(type, { challenge }, origin = PASSKEY_CONFIG.origins[0]) {
+  function createClientData(
+    type: string,
+    { challenge }: Challenge,
+    origin = relyingParty.origins[0],
+  ) {
     return Buffer.from(JSON.stringify({ type, challenge, origin }));
   }
 
-  function createAuthenticatorData(flags) {
-    return Buffer.concat([hashBytes(PASSKEY_CONFIG.relyingPartyId), Buffer.of(flags, 0, 0, 0, 0)]);
+  function createAuthenticatorData(flags: number) {
+    return Buffer.concat([hashBytes(relyingParty.relyingPartyId), Buffer.of(flags, 0, 0, 0, 0)]);
   }
 
-  function createCredential(options) {
+  function createCredential(options: Challenge) {
     const authData = Buffer.concat([
       createAuthenticatorData(FLAGS.userPresent | FLAGS.userVerified | FLAGS.hasCredential),
       Buffer.alloc(16),
@@ -59,7 +74,10 @@ export function createSoftwareAuthenticator(credentialId = randomBytes(16)) {
     return { id, rawId: id, response };
   }
 
-  function createAssertion(options, { origin, isUserVerified = true } = {}) {
+  function createAssertion(
+    options: Challenge,
+    { origin = relyingParty.origins[0], isUserVerified = true } = {},
+  ) {
     const clientData = createClientData('webauthn.get', options, origin);
     const data = createAuthenticatorData(
       FLAGS.userPresent | (isUserVerified ? FLAGS.userVerified : 0),
@@ -76,7 +94,10 @@ export function createSoftwareAuthenticator(credentialId = randomBytes(16)) {
   return { credentialId, createCredential, createAssertion };
 }
 
-export async function enrolPasskey(user, authenticator = createSoftwareAuthenticator()) {
+export async function enrolPasskey(
+  user: { api: Api },
+  authenticator = createSoftwareAuthenticator(),
+) {
   const options = await user.api.passkeys.createRegistrationOptions();
   await user.api.passkeys.registerPasskey({
     name: 'iPhone',

@@ -25,7 +25,7 @@ export async function restartOffline(page: Page): Promise<() => Promise<void>> {
   return async () => {
     await context.unroute(BACKEND_URL_PATTERN);
     await page.evaluate(() => {
-      delete navigator.onLine;
+      Reflect.deleteProperty(navigator, 'onLine');
       dispatchEvent(new Event('online'));
     });
   };
