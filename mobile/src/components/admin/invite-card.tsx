@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 
 import { lightTheme, radii, spacing } from '../../constants/theme';
 import { useInviteSharing } from '../../hooks/admin/use-invite-code';
@@ -39,8 +39,9 @@ export function InviteCard({ code }: { code: string }) {
           <QRCode
             value={link}
             size={QR_CODE_SIZE}
-            color={QR_CODE_COLORS.text}
-            backgroundColor={QR_CODE_COLORS.surface}
+            level="M"
+            fgColor={QR_CODE_COLORS.text}
+            bgColor={QR_CODE_COLORS.surface}
           />
         </View>
         <Text variant="caption" color="textSecondary" align="center">

@@ -1,10 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { radii } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../hooks/use-theme';
+import { IconFont } from '../shared/icon-font';
 
 export type MarkerKind = 'pickup' | 'destination' | 'home' | 'user';
 
@@ -31,7 +31,7 @@ export function PlaceMarkerView({ kind }: { kind: MarkerKind }) {
   }
   return (
     <View style={styles.disc}>
-      <Ionicons name={kind === 'home' ? 'home' : 'flag'} size={15} color={colors.onPrimary} />
+      <IconFont name={kind === 'home' ? 'home' : 'flag'} size={15} color={colors.onPrimary} />
     </View>
   );
 }
@@ -41,7 +41,7 @@ export const CarView = memo(function CarView({ isStale }: { isStale: boolean }) 
   const styles = useStyles();
   return (
     <View style={[styles.disc, styles.car, isStale && styles.staleCar]}>
-      <Ionicons name="car" size={20} color={colors.surface} />
+      <IconFont name="car" size={20} color={colors.surface} />
     </View>
   );
 });

@@ -1,10 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 
 import { radii, tones, type ColorName, type Tone } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
+import { IconFont } from './icon-font';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof IconFont.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -15,7 +15,7 @@ interface IconProps {
 /** Decorative: the control or text beside it carries the accessible label. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps) {
   const { colors } = useTheme();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  return <IconFont name={name} size={size} color={colors[color]} aria-hidden />;
 }
 
 interface IconTileProps {
