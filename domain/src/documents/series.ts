@@ -66,6 +66,8 @@ export interface SeriesOffer extends Omit<Offer, 'status'> {
   timeOfDay: string;
   /** The series' pauses, which the driver cannot read there. Empty until the offer is accepted. */
   pauses: SeriesPause[];
+  /** The party who ended the arrangement, until its matched rides have been posted again. */
+  releaseRequestedBy: string | null;
 }
 
 export function getSeriesOfferId(seriesId: string, driverId: string): string {

@@ -25,6 +25,7 @@ import {
   remindDriversToComplete,
   warnUnmatchedRiders,
 } from '../modules/rides/timer-jobs';
+import { releaseEndedArrangements } from '../modules/series-offers/release-arranged-rides';
 import { syncDueSeries } from '../modules/series/sync-series';
 import { describeError } from '../services/describe-error';
 import type { Services } from '../services/services';
@@ -33,6 +34,7 @@ import type { Services } from '../services/services';
 const JOBS: Record<string, (services: Services) => Promise<void>> = {
   applyRideDeadlines,
   syncDueSeries,
+  releaseEndedArrangements,
   remindDriversToComplete,
   warnUnmatchedRiders,
   deleteExpiredContactData,

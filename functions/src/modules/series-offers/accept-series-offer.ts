@@ -6,7 +6,7 @@ import type { MemberContext } from '../../api/trpc';
 import { checkParties } from '../offers/check-pairing';
 import { readOwnRide } from '../rides/read-rides';
 import { readSeries, requireOwnSeries } from '../series/read-series';
-import { syncSeries } from '../series/sync-series';
+import { syncChangedSeries } from '../series/sync-series';
 import { hasConflictingArrangement } from './has-conflicting-arrangement';
 import { readOverlappingOffers, readSeriesOffer } from './read-series-offers';
 import { writeArrangement, writeSeriesOffer } from './write-series-offer';
@@ -40,5 +40,5 @@ export async function acceptSeriesOffer(
   });
 
   if (!isAccepted) throw new ApiError('offerUnavailable');
-  await syncSeries(services, seriesId);
+  await syncChangedSeries(services, seriesId);
 }

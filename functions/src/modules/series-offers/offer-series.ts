@@ -12,7 +12,7 @@ import { isTrustedDriver } from '../offers/is-trusted-driver';
 import { OFFER_RATE_LIMIT, readCommunityRide } from '../offers/offer-ride';
 import { checkRateLimit } from '../rate-limits/consume-rate-limit';
 import { readSeries } from '../series/read-series';
-import { syncSeries } from '../series/sync-series';
+import { syncChangedSeries } from '../series/sync-series';
 import { hasConflictingArrangement } from './has-conflicting-arrangement';
 import { readOverlappingOffers, readSeriesOffer } from './read-series-offers';
 import {
@@ -59,6 +59,7 @@ async function writeNewOffer(
     seriesId,
     status: isTrusted ? 'accepted' : 'pending',
     weekdays,
+    releaseRequestedBy: null,
     timeOfDay: getScheduleOn(series, toLocalDate(ride.scheduledAt, ride.timeZone)).timeOfDay,
     pauses: [],
   };
@@ -83,6 +84,6 @@ export async function offerSeries(
     writeNewOffer(transaction, context, input),
   );
   const isMatched = offer.status === 'accepted';
-  if (isMatched) await syncSeries(services, offer.seriesId);
+  if (isMatched) await syncChangedSeries(services, offer.seriesId);
   return { isMatched };
 }

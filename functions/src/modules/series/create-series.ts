@@ -16,7 +16,7 @@ import { getCommunity } from '../rides/get-community';
 import { quoteTrip, requireExpectedContribution } from '../rides/price-trip';
 import { REQUEST_RATE_LIMIT } from '../rides/request-ride';
 import { queryActiveSeries, readSeries, requireOwnSeries } from './read-series';
-import { syncSeries } from './sync-series';
+import { syncChangedSeries } from './sync-series';
 
 function createCalendar(input: NewSeriesInput, timeZone: string, now: EpochMs): SeriesCalendar {
   const { pattern, weekdays, timeOfDay, seats, endDate } = input;
@@ -81,6 +81,6 @@ export async function createSeries(
     });
   });
 
-  await syncSeries(services, seriesId);
+  await syncChangedSeries(services, seriesId);
   return { seriesId };
 }

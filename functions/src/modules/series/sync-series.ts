@@ -3,8 +3,10 @@ import { SERIES_HORIZON_MS } from '@liftgate/domain/recurrence';
 import { listNextOccurrences, listSeriesOccurrences } from '@liftgate/domain/series-schedule';
 import { DAY_MS, type EpochMs, MINUTE_MS, toLocalDate } from '@liftgate/domain/time';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 
 import { processDocuments } from '../../jobs/process-documents';
+import { describeError } from '../../services/describe-error';
 import type { Services } from '../../services/services';
 import { writeNotification } from '../notifications/write-notification';
 import { findRiderPaymentRefusal } from '../payments/payment-readiness';
@@ -88,6 +90,18 @@ export async function syncSeries(services: Services, seriesId: string): Promise<
   const snapshot = await services.database.collection('rideSeries').doc(seriesId).get();
   const series = snapshot.data();
   if (series) await recordOutcome(services, snapshot, await syncRides(services, series));
+}
+
+/**
+ * Follows an operation's commit. It never throws: the change is stored, so the caller must not be
+ * told that it failed, and `syncDueSeries` repeats a sync that fails here.
+ */
+export async function syncChangedSeries(services: Services, seriesId: string): Promise<void> {
+  try {
+    await syncSeries(services, seriesId);
+  } catch (error) {
+    logger.error('Series sync failed', { seriesId, error: describeError(error) });
+  }
 }
 
 export function syncDueSeries(services: Services): Promise<void> {

@@ -6,7 +6,7 @@ import type { MemberContext } from '../../api/trpc';
 import { checkRateLimit } from '../rate-limits/consume-rate-limit';
 import { REQUEST_RATE_LIMIT } from '../rides/request-ride';
 import { readSeries, requireOwnSeries } from './read-series';
-import { syncSeries } from './sync-series';
+import { syncChangedSeries } from './sync-series';
 
 /** Stores the changes to the caller's active series, then brings its rides in line. */
 export async function updateOwnSeries(
@@ -32,5 +32,5 @@ export async function updateOwnSeries(
       nextSyncAt: now,
     });
   });
-  await syncSeries(services, seriesId);
+  await syncChangedSeries(services, seriesId);
 }
