@@ -1,8 +1,15 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
 
-import { renderScreen } from '../../../tests/render-screen';
+import {
+  AIRPORT,
+  AREA,
+  createSuggestion,
+  openPicker,
+  panMap,
+  pressButton,
+  SCHOOL,
+  typeQuery,
+} from '../../../tests/address-picker-actions';
 import {
   createCommunity,
   createMembership,
@@ -14,81 +21,10 @@ import {
 } from '../../../tests/sample-documents';
 import { createRefusal } from '../../../tests/test-api';
 import { createTestLocationService, DEVICE_POSITION } from '../../../tests/test-location-service';
-import { Button } from '../../components/shared/button';
-import { useAddressPicker } from '../../hooks/addresses/use-address-picker';
-import { addressScreens } from '../../navigation/address-routes';
 
-const SCHOOL = { address: 'Albert-Einstein-Gymnasium', lat: 53.566243, lng: 13.268048 };
-const AIRPORT = { address: 'Flughafen Trollenhagen', lat: 53.604494, lng: 13.299445 };
 const HOUSE = { address: 'Ringstraße 4', lat: 53.55, lng: 13.24 };
 const PAN_CENTER = { lat: 53.57, lng: 13.25 };
-const AREA = { name: 'Neubrandenburg', center: { lat: 53.5574, lng: 13.2603 } };
 const APPLICANT_DOCUMENTS = { memberships: [createMembership({ status: 'pending' })] };
-
-const Stack = createNativeStackNavigator();
-
-function createSuggestion(waypoint, overrides = {}) {
-  const details = {
-    publicName: waypoint.address,
-    locality: 'Broda',
-    kind: 'venue',
-    isApproximate: false,
-  };
-  return { ...waypoint, ...details, ...overrides };
-}
-
-function pressButton(name) {
-  return screen.findByRole('button', { name }).then((button) => fireEventAsync.press(button));
-}
-
-function typeQuery(text) {
-  return fireEventAsync.changeText(screen.getByLabelText('Search for an address'), text);
-}
-
-function panMap(center) {
-  return fireEventAsync(screen.getByTestId('map-view'), 'panEnd', center);
-}
-
-/** Opens the picker from a form. `onPick` receives what `pickAddress` resolves to. */
-async function openPicker({ purpose = 'destination', api = {}, ...options } = {}) {
-  const onPick = jest.fn();
-
-  function FormScreen() {
-    const pickAddress = useAddressPicker();
-    return (
-      <>
-        <TextInput testID="note" />
-        <Button label="Pick" onPress={() => void pickAddress({ purpose }).then(onPick)} />
-      </>
-    );
-  }
-
-  function PickerStack() {
-    return (
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Form" component={FormScreen} />
-        {addressScreens.map(({ name, getComponent }) => (
-          <Stack.Screen key={name} name={name} getComponent={getComponent} />
-        ))}
-      </Stack.Navigator>
-    );
-  }
-
-  const testApp = await renderScreen(PickerStack, {
-    ...options,
-    api: {
-      'addresses.searchAddresses': () => [createSuggestion(AIRPORT)],
-      'addresses.listNotableDestinations': () => [createSuggestion(SCHOOL)],
-      'addresses.getNearestAddress': (point) =>
-        createSuggestion({ ...point, address: `Street at ${point.lat}` }),
-      'addresses.getCoveredArea': () => AREA,
-      ...api,
-    },
-  });
-  const noteInput = await screen.findByTestId('note');
-  await pressButton('Pick');
-  return { ...testApp, onPick, noteInput };
-}
 
 describe('before typing', () => {
   test('offers home', async () => {
