@@ -28,7 +28,7 @@ export function readDevState(): DevState {
   return JSON.parse(readFileSync(getRunFilePath(STATE_FILE), 'utf8'));
 }
 
-/** Renames into place, so that another process never reads half a file. */
+/** Writes by an atomic rename, so that another process never reads half a file. */
 function writeDevState(state: DevState): void {
   const temporaryPath = getRunFilePath(`${STATE_FILE}.${process.pid}`);
   writeFileSync(temporaryPath, JSON.stringify(state));

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import type { Ports } from '../scripts/ports';
 
-/** What the script that starts a stack tells its processes, as JSON in `LIFTGATE_STACK`. */
+/** The settings that the start script passes to a stack's processes, as JSON in `LIFTGATE_STACK`. */
 export interface StackSettings {
   runDirectory: string;
   regionDirectory: string;

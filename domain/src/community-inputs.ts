@@ -10,9 +10,9 @@ import {
   idSchema,
 } from './schemas';
 
-export const MAX_COMMUNITY_NAME_LENGTH = 60;
+const MAX_COMMUNITY_NAME_LENGTH = 60;
 export const MAX_PERSON_NAME_LENGTH = 80;
-export const MAX_UNIT_LENGTH = 24;
+const MAX_UNIT_LENGTH = 24;
 export const MAX_RULES_LENGTH = 5000;
 export const MAX_REASON_LENGTH = 300;
 export const MIN_RADIUS_KM = 1;
@@ -21,7 +21,7 @@ export const MIN_SHARE_RATE = 0.05;
 export const MAX_SHARE_RATE = 0.5;
 export const MIN_ADVANCE_DAYS = 1;
 export const MAX_ADVANCE_DAYS = 30;
-export const MAX_FARE_CONSTANT = 10_000_000;
+const MAX_FARE_CONSTANT = 10_000_000;
 
 const MAX_INVITE_CODE_INPUT_LENGTH = 64;
 

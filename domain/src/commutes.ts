@@ -9,7 +9,7 @@ import { type EpochMs, getLocalWeekday, MINUTE_MS, toLocalDate } from './time';
 export const MAX_COMMUTES = 4;
 export const MAX_DETOUR_LOOKUPS = 50;
 export const MAX_ALERT_DETOUR_MIN = 10;
-export const COMMUTE_TIME_WINDOW_MS = 60 * MINUTE_MS;
+const COMMUTE_TIME_WINDOW_MS = 60 * MINUTE_MS;
 export const DEFAULT_REQUEST_ALERT_MODE: RequestAlertMode = 'onMyWay';
 
 export const commuteSchema = z.strictObject({

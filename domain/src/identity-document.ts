@@ -4,7 +4,7 @@ import { clientIdSchema, createLineSchema } from './schemas';
 
 export const MAX_DOCUMENT_SIZE_MB = 10;
 export const MAX_DOCUMENT_SIZE_BYTES = MAX_DOCUMENT_SIZE_MB * 1024 * 1024;
-export const MAX_FILE_NAME_LENGTH = 255;
+const MAX_FILE_NAME_LENGTH = 255;
 export const DOCUMENT_RETENTION_DAYS = 30;
 export const DOCUMENT_CONTENT_TYPES = ['application/pdf', 'image/jpeg', 'image/png'] as const;
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createLineSchema } from './schemas';
 
-export const MAX_PASSENGER_NAME_LENGTH = 40;
+const MAX_PASSENGER_NAME_LENGTH = 40;
 
 /** The person who travels when the rider books for someone else. */
 export const passengerSchema = z

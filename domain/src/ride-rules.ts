@@ -11,9 +11,9 @@ export const MAX_OFFERS_PER_HOUR = 60;
 
 export const REQUEST_EXPIRY_MS = 15 * MINUTE_MS;
 export const START_DRIVING_WINDOW_MS = 30 * MINUTE_MS;
-export const DRIVER_CONFLICT_WINDOW_MS = 60 * MINUTE_MS;
-export const LATE_CANCELLATION_WINDOW_MS = 10 * MINUTE_MS;
-export const DRIVER_LATENESS_LIMIT_MS = 15 * MINUTE_MS;
+const DRIVER_CONFLICT_WINDOW_MS = 60 * MINUTE_MS;
+const LATE_CANCELLATION_WINDOW_MS = 10 * MINUTE_MS;
+const DRIVER_LATENESS_LIMIT_MS = 15 * MINUTE_MS;
 export const UNSTARTED_RIDE_TIMEOUT_MS = 2 * HOUR_MS;
 /** Measured from the time at which the trip should have ended, like `TRIP_TIMEOUT_MS`. */
 export const TRIP_REMINDER_DELAY_MS = 30 * MINUTE_MS;

@@ -22,7 +22,7 @@ function hasWeekdays({ pattern, weekdays }: { pattern: string; weekdays: number[
   return pattern === 'daily' || weekdays.length > 0;
 }
 
-export const seriesReferenceSchema = z.strictObject({ seriesId: idSchema });
+const seriesReferenceSchema = z.strictObject({ seriesId: idSchema });
 
 export const newSeriesSchema = quotedTripSchema
   .extend({

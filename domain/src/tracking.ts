@@ -5,10 +5,10 @@ import { type EpochMs, MINUTE_MS } from './time';
 
 export const PING_INTERVAL_MS = 5_000;
 /** A ping older than this is shown as "Location stale". */
-export const PING_STALE_AGE_MS = 30_000;
+const PING_STALE_AGE_MS = 30_000;
 /** Further from the route than GPS error explains. */
 export const OFF_ROUTE_DISTANCE_KM = 0.08;
-/** A phone asks for a new route at most this often. */
+/** The minimum interval between a phone's route requests. */
 export const REROUTE_INTERVAL_MS = 30_000;
 /** Completing a trip further than this from its destination needs a confirmation. */
 export const DESTINATION_RADIUS_KM = 0.5;

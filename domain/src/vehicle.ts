@@ -4,8 +4,8 @@ import type { Vehicle } from './documents/user';
 import { createLineSchema } from './schemas';
 
 // firestore.rules repeats these limits, because the owner writes the document directly.
-export const MAX_VEHICLE_TEXT_LENGTH = 40;
-export const MAX_PLATE_LENGTH = 16;
+const MAX_VEHICLE_TEXT_LENGTH = 40;
+const MAX_PLATE_LENGTH = 16;
 export const MIN_VEHICLE_SEATS = 1;
 export const MAX_VEHICLE_SEATS = 7;
 

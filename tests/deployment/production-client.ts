@@ -12,7 +12,7 @@ import { getFunctionUrl, PROJECT_ID } from '../../dev/functions/project';
 import { getStackSettings } from '../../dev/functions/stack-settings';
 
 /** Reaches the production functions as a phone does: over HTTP, and through the security rules. */
-export function createClient() {
+function createClient() {
   const { ports } = getStackSettings();
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, randomUUID());
   onTestFinished(() => deleteApp(app));

@@ -36,7 +36,7 @@ test('an announcement reaches a member’s Home and inbox, until it is removed',
   await expect(getShownText(member, 'No announcements')).toBeVisible();
 });
 
-test('Home tells a member of changed rules until they read them', async ({
+test('Home notifies a member of changed rules until they read them', async ({
   community,
   openPhone,
 }) => {

@@ -100,7 +100,7 @@ function isServed(prefixFields: IndexField[], sortFields: IndexField[], indexes:
   );
 }
 
-/** Returns the composite index that hosted Firestore would ask for, or null if it needs no more. */
+/** Returns the composite index that hosted Firestore would require, or null if none is missing. */
 export function findMissingIndex(query: StructuredQuery, indexes: Index[]): Index | null {
   const [{ collectionId, allDescendants }] = query.from;
   const queryScope = allDescendants ? 'COLLECTION_GROUP' : 'COLLECTION';

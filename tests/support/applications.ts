@@ -18,7 +18,7 @@ export const COMMUNITY_INPUT = {
   phone: '0171 3920045',
 };
 
-export const APPLICATION_INPUT = {
+const APPLICATION_INPUT = {
   name: 'Samir Aziz',
   unit: '22',
   phone: '0171 3920047',

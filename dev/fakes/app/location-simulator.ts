@@ -47,7 +47,7 @@ export function createLocationSimulator() {
     },
 
     getPermission: () => permission,
-    /** `answer` is what the user chooses if `value` is `undetermined` and the app asks. */
+    /** `answer` is what the user chooses if `value` is `undetermined` and the app prompts. */
     setPermission(value: LocationPermission, answer: LocationPermission = 'granted') {
       permission = value;
       promptAnswer = answer;

@@ -12,7 +12,7 @@ const DESCRIPTIONS: Record<TestCard['behaviour'], string> = {
   rejectedOnSave: 'Is rejected when saved',
 };
 
-/** Stands in for a processor's card entry. */
+/** A fake of a processor's card entry. */
 export function TestCardSheet({ onCollect, onCancel }: CardCollectorProps) {
   return (
     <ModalSheet isVisible title="Choose a test card" onDismiss={onCancel}>

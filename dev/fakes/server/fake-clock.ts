@@ -6,7 +6,7 @@ export interface FakeClock extends Clock {
   advanceTime(durationMs: number): void;
 }
 
-/** A clock that stands still until it is moved. */
+/** A clock whose time changes only when the caller sets or advances it. */
 export function createFakeClock(initialTime: EpochMs): FakeClock {
   let currentTime = initialTime;
   return {

@@ -59,7 +59,7 @@ function PreviewCircle({ center, radiusKm, strokeColor, fillColor }: MapCirclePr
   );
 }
 
-/** Stands in for Google Maps in the browser, drawing the sample region from OpenStreetMap. */
+/** Replaces Google Maps in the browser, drawing the sample region from OpenStreetMap. */
 export const previewMapService: MapService = {
   MapView: PreviewMapView,
   Marker: PreviewMarker,

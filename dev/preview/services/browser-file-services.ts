@@ -45,7 +45,7 @@ async function encodePhoto(file: File, options: PhotoOptions): Promise<Blob> {
   return canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY });
 }
 
-/** The browser's file chooser stands in for the camera and the photo library. */
+/** The browser's file chooser replaces the camera and the photo library. */
 export const browserFilePickerService: FilePickerService = {
   async pickPhoto(options) {
     const file = await chooseFile('image/*');

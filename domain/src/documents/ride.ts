@@ -27,7 +27,7 @@ export interface RideWaypoint extends Waypoint {
   publicName: string;
 }
 
-/** What a rider asks for, priced by the server. */
+/** A rider's requested trip, priced by the server. */
 export interface PricedTrip extends Quote {
   pickup: RideWaypoint;
   destination: RideWaypoint;
@@ -41,7 +41,7 @@ export interface Ride extends PricedTrip {
   seriesId: string | null;
   /** The series' days on this ride's date. */
   recurrence: { weekdays: number[]; endDate: LocalDate } | null;
-  /** The cancelled ride that this request stands in for. */
+  /** The cancelled ride that this request replaces. */
   replacesRideId: string | null;
   replacedByRideId: string | null;
   riderId: string;
@@ -77,7 +77,7 @@ export interface Ride extends PricedTrip {
   chatClosesAt: EpochMs | null;
   /** When the ride ends by itself if it is still in this status. */
   deadlineAt: EpochMs | null;
-  /** When drivers who asked to hear of new requests are told of this one. */
+  /** When drivers subscribed to request alerts are notified of this request. */
   driverAlertAt: EpochMs | null;
   /** When the rider is next warned that the request has no driver. */
   unmatchedWarningAt: EpochMs | null;

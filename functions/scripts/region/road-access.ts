@@ -107,6 +107,6 @@ export function createRoutingTags(
   const accessTags = emergencyEntranceIds.has(id)
     ? { ...tags, access: 'no', motor_vehicle: 'no' }
     : admitResidents(tags);
-  // Valhalla does not know `sliding_gate`, and would send through-traffic past it.
+  // Valhalla does not recognise `sliding_gate`, and would send through-traffic past it.
   return isGate(tags) ? { ...accessTags, barrier: 'gate' } : accessTags;
 }

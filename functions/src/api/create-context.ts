@@ -45,7 +45,7 @@ function requireAllowedSize({ rawBody }: Request & { rawBody?: Buffer }): void {
   if (rawBody && rawBody.length > MAX_REQUEST_SIZE_BYTES) throw new ApiError('requestTooLarge');
 }
 
-/** An outdated app can still ask for the minimum version, which shows its update screen. */
+/** An outdated app can still query the minimum version, which shows its update screen. */
 function requireSupportedApp(request: Request): void {
   const isOutdated = Number(request.get(API_VERSION_HEADER)) < MINIMUM_API_VERSION;
   if (isOutdated && request.path !== VERSION_PROCEDURE_PATH) throw new ApiError('appOutdated');

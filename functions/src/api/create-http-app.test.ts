@@ -79,7 +79,7 @@ test('refuses an app below the minimum API version', async () => {
   expect(await callProcedure({ headers: OUTDATED_HEADERS })).toEqual([412, 'appOutdated']);
 });
 
-test('tells an outdated app the minimum API version', async () => {
+test('returns the minimum API version to an outdated app', async () => {
   const { callProcedure } = await startServer();
   const request = { path: 'status.getMinimumApiVersion', headers: OUTDATED_HEADERS };
 

@@ -6,7 +6,7 @@ import { FIRST_FORMAT_VERSION, type Migration, MIGRATIONS } from './migrations';
 
 export const MIGRATION_PAGE_SIZE = 100;
 /** Keeps a run short. The next one continues from the stored cursor. */
-export const MAX_PAGES_PER_RUN = 20;
+const MAX_PAGES_PER_RUN = 20;
 
 /** `dataFormats/current` */
 export interface DataFormat {

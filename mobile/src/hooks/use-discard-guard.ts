@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from '../components/shared/overlay-provider';
 
-/** Asks before the screen closes with unsaved input. Call `allowLeaving` after a save. */
+/** Prompts before the screen closes with unsaved input. Call `allowLeaving` after a save. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): { allowLeaving: () => void } {
   const { t } = useTranslation();
   const navigation = useNavigation();

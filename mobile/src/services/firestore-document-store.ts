@@ -23,7 +23,7 @@ import {
   type DocumentStore,
 } from './document-store';
 
-// Without metadata changes, a listener is not told when the server confirms a cached result.
+// Without metadata changes, a listener is not called when the server confirms a cached result.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 function mapFields(fields: object, mapValue: (value: unknown) => unknown): DocumentData {

@@ -19,7 +19,7 @@ export interface SeriesPlan {
   endDate: LocalDate;
 }
 
-/** Returns the series that `draft` asks for, or `null` when it asks for one ride. */
+/** Returns the series that `draft` describes, or `null` for a single ride. */
 export function planSeries(draft: RideDraft, timeZone: string): SeriesPlan | null {
   const { pattern, weekdays, endDate, scheduledAt, seats } = draft;
   if (pattern === 'once' || scheduledAt === null) return null;

@@ -3,7 +3,7 @@ import { HOUR_MS } from '@liftgate/domain/time';
 
 import { isSameAddress } from './is-same-address';
 
-/** For this long after a missed pickup time, the rider is taken to still want the ride now. */
+/** For this long after a missed pickup time, a repeated request defaults to leaving now. */
 const REQUEST_AGAIN_WINDOW_MS = HOUR_MS;
 
 /** Whether `ride` fell through and can be posted again as it was, with no form. */

@@ -13,7 +13,7 @@ import { writeAuditEntry } from './write-audit-entry';
 export type Decision =
   { status: 'approved'; rejectReason: null } | { status: 'rejected'; rejectReason: string };
 
-/** The first decision stands. Another admin's is refused with `applicationChanged`. */
+/** The first decision is final. Another admin's is refused with `applicationChanged`. */
 export function decideApplication(
   context: MemberContext,
   { userId, submittedAt }: ApplicationReference,

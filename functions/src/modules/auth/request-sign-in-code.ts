@@ -30,7 +30,7 @@ async function sendCode({ mail }: Services, { email, language }: SignInCodeReque
   }
 }
 
-/** Reads no account, so neither the response nor its timing tells whether `email` has one. */
+/** Reads no account, so neither the response nor its timing reveals whether `email` has one. */
 export async function requestSignInCode(
   services: Services,
   request: SignInCodeRequest,

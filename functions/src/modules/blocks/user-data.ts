@@ -16,7 +16,7 @@ export const blockUserData = {
     },
   },
   hiddenMembers: {
-    // An export would tell the user who has blocked them.
+    // An export would reveal who has blocked the user.
     exportData: null,
     async eraseData({ database }, userId) {
       const lists = database.collection('hiddenMembers');

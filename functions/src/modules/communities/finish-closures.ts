@@ -8,7 +8,7 @@ import { deleteAnnouncements } from '../announcements/delete-announcements';
 import { prepareMembershipRemoval } from '../memberships/end-membership';
 import { writeNotification } from '../notifications/write-notification';
 
-/** `communityClosures/{communityId}`: exists until the closed community's records are gone. */
+/** `communityClosures/{communityId}`: exists until the closed community's records are deleted. */
 export interface CommunityClosure {
   communityId: string;
 }

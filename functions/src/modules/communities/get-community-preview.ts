@@ -4,7 +4,7 @@ import type { UserContext } from '../../api/trpc';
 import { requireInvitedCommunityId } from './invite-codes';
 import { readJoinableCommunity } from './read-joinable-community';
 
-/** Returns all that an applicant may know of a community. */
+/** Returns the community fields that an applicant may read. */
 export async function getCommunityPreview(
   context: UserContext,
   inviteCode: string | null,

@@ -114,7 +114,7 @@ describe('closing', () => {
     );
   });
 
-  test('ends the pending applications and tells the applicants', async () => {
+  test('ends the pending applications and notifies the applicants', async () => {
     const { backend, founder, subject, getMembership } = await createCommunityScenario();
 
     await founder.api.communities.closeCommunity();

@@ -61,7 +61,7 @@ describe('listDetours', () => {
 });
 
 describe('alertDrivers', () => {
-  test('tells a driver once of a request that adds 10 minutes', async () => {
+  test('notifies a driver once of a request that adds 10 minutes', async () => {
     const { backend, driver } = await createDetourScenario(10);
 
     await alertDrivers(backend);
@@ -123,7 +123,7 @@ test('a commute past the limit is refused', async () => {
   await expect(saveCommute(driver)).rejects.toMatchObject({ reason: 'tooManyCommutes' });
 });
 
-test('a removed commute is gone', async () => {
+test('a removed commute is no longer stored', async () => {
   const { backend, driver } = await createRideScenario();
   await saveCommute(driver, { id: 'morning-commute' });
 

@@ -21,7 +21,7 @@ function getReminderTime(expiryDate: LocalDate, timeZone: string): EpochMs {
   return resolveLocalTime(reminderDate, REMINDER_TIME_OF_DAY, timeZone).getTime();
 }
 
-/** The first decision stands. An admin decides on their own licence only as the sole admin. */
+/** The first decision is final. An admin decides on their own licence only as the sole admin. */
 export function decideLicence(
   context: MemberContext,
   { userId, submittedAt }: ApplicationReference,

@@ -46,7 +46,7 @@ export async function checkParties(
   if (driver?.isSuspensionPending) return { refusal: 'suspensionPending' };
   if (!isActiveMember(driver, ride.communityId)) return { refusal: 'notMember' };
   if (!isActiveMember(rider, ride.communityId)) return { refusal: 'requestUnavailable' };
-  // The same refusal as for a request that has gone, so that a blocked driver is not told.
+  // The same refusal as for a closed request, so that the block is not revealed to the driver.
   if (isBlocked) return { refusal: 'requestUnavailable' };
   if (!vehicle) return { refusal: 'vehicleRequired' };
   if (ride.seats > getFreeSeatCount(vehicle)) return { refusal: 'notEnoughSeats' };

@@ -20,7 +20,7 @@ async function isConfirmer(
   return membership?.status !== 'approved' || membership.communityId !== communityId;
 }
 
-/** The app asks, because a rider cannot read the driver's membership. */
+/** A procedure, because a rider cannot read the driver's membership. */
 export function canConfirmPayment(
   context: MemberContext,
   { rideId }: { rideId: string },

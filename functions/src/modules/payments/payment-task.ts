@@ -20,7 +20,7 @@ export type PaymentTask = { dueAt: EpochMs } & (
 );
 
 /** Only a decline changes the key. */
-export function getChargeKey({ id, declineCount }: RideTransaction): string {
+function getChargeKey({ id, declineCount }: RideTransaction): string {
   return `${id}_charge_${declineCount + 1}`;
 }
 

@@ -14,7 +14,7 @@ export async function readPayment(
   return requireData(await transaction.get(database.collection('transactions').doc(transactionId)));
 }
 
-/** Throws `notFound` unless the caller is a party, so that others cannot tell that it exists. */
+/** Throws `notFound` unless the caller is a party, so that its existence is not revealed. */
 export async function readOwnPayment(
   transaction: Transaction,
   { services, userId, communityId }: MemberContext,

@@ -102,7 +102,7 @@ describe('by the driver', () => {
     });
   });
 
-  test('tells the rider of the replacement', async () => {
+  test('notifies the rider of the replacement', async () => {
     const { backend, rider, driver, rideId, getRide } = await createMatchedRide();
 
     await driver.api.rides.cancelRide({ rideId, reason });

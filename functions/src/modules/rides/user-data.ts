@@ -20,7 +20,7 @@ function toExportedRide(ride: Ride, userId: string) {
   return { ...toOpenRequest(ride), driverId: userId, status, vehicle, startedAt, endedAt };
 }
 
-/** Has an empty address and the gate's position, so that the driver's map has a place to show. */
+/** Has an empty address and the gate's position, so that the driver's map has a position to show. */
 async function createErasedWaypoint({ database }: Services, ride: Ride): Promise<RideWaypoint> {
   const gate = (await database.collection('communities').doc(ride.communityId).get()).data()?.gate;
   return { address: '', publicName: '', lat: gate?.lat ?? 0, lng: gate?.lng ?? 0 };

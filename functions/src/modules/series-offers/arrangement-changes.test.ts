@@ -62,7 +62,7 @@ describe('a second arrangement', () => {
 });
 
 describe('the regular driver', () => {
-  test('is told once of a pause that is more than 7 days away', async () => {
+  test('is notified once of a pause that is more than 7 days away', async () => {
     const scenario = await createArrangedSeries();
     const { rider, seriesId, advanceDays } = scenario;
 
@@ -80,7 +80,7 @@ describe('the regular driver', () => {
     expect(await backend.listDocuments('seriesOffers')).toMatchObject([{ pauses: [HALF_TERM] }]);
   });
 
-  test('is told when a pause is removed', async () => {
+  test('is notified when a pause is removed', async () => {
     const scenario = await createArrangedSeries();
     const { rider, seriesId } = scenario;
     await rider.api.series.pauseSeries({ seriesId, ...HALF_TERM });
@@ -90,7 +90,7 @@ describe('the regular driver', () => {
     expect(await listDriverNotifications(scenario, 'arrangementResumed')).toHaveLength(1);
   });
 
-  test('is told when a cancelled date is matched with them again', async () => {
+  test('is notified when a cancelled date is matched with them again', async () => {
     const scenario = await createArrangedSeries();
     const { backend, rider, seriesId, getRideId } = scenario;
     backend.clock.advanceTime(MINUTE_MS);

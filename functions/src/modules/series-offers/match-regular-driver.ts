@@ -46,7 +46,7 @@ async function writeRegularMatch(
   const offer = await createOffer(services, ride, arrangement);
   if (!('refusal' in pairing)) {
     await writeMatch(transaction, services, ride, offer, pairing);
-    // The driver was told that this date was cancelled, or left it to another driver.
+    // The driver was notified that this date was cancelled, or left it to another driver.
     if (ride.replacesRideId !== null && ride.createdAt > arrangement.createdAt) {
       writeRideNotification(transaction, services, ride, {
         userId: driverId,
@@ -57,7 +57,7 @@ async function writeRegularMatch(
     return;
   }
 
-  // The declined offer records the attempt, so that the parties are told once.
+  // The declined offer records the attempt, so that the parties are notified once.
   const { database } = services;
   transaction.set(database.collection('offers').doc(offer.id), { ...offer, status: 'declined' });
   if (previousOffer?.status === 'pending') {

@@ -100,7 +100,7 @@ test('an offer that was changed since the rider saw it cannot be accepted', asyn
   ).rejects.toMatchObject({ reason: 'offerUnavailable' });
 });
 
-test('a date that conflicts stays open, and both parties are told once', async () => {
+test('a date that conflicts stays open, and both parties are notified once', async () => {
   const scenario = await createSeriesScenario();
   const { backend, rider, driver, seriesId, listDays } = scenario;
   const scheduledAt = Date.parse('2027-02-03T08:00+01:00');
@@ -142,7 +142,7 @@ test('another member cannot end the arrangement', async () => {
   ).rejects.toMatchObject({ reason: 'notFound' });
 });
 
-test('a change of route and price leaves the next ride open, and tells both', async () => {
+test('a change of route and price leaves the next ride open, and notifies both', async () => {
   const { backend, listDays, advanceDays } = await createArrangedSeries();
   backend.routing.distanceKm = 12;
 

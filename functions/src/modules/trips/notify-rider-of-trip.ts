@@ -5,7 +5,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Services } from '../../services/services';
 import { writeNotification } from '../notifications/write-notification';
 
-/** What the rider is told when they travel themselves, and when their passenger does. */
+/** The rider's notification types: for their own trip, and for their passenger's. */
 const NOTIFICATION_TYPES = {
   arrived: { own: 'driverArrived', passenger: 'passengerDriverArrived' },
   started: { own: 'tripStarted', passenger: 'passengerPickedUp' },

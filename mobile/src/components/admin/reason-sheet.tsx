@@ -21,7 +21,7 @@ interface ReasonSheetProps {
   onClose: () => void;
 }
 
-/** Asks for the reason of a rejection or a suspension. The text survives closing the sheet. */
+/** Prompts for the reason of a rejection or a suspension. The text survives closing the sheet. */
 export function ReasonSheet(props: ReasonSheetProps) {
   const { t } = useTranslation(['admin', 'common']);
   const { isVisible, title, message, confirmLabel, suggestions, onSubmit, onClose } = props;

@@ -23,7 +23,7 @@ interface RequestCardProps {
   /** The status of the user's offer, or `null` when they can make one. */
   offerStatus: 'pending' | 'declined' | 'withdrawn' | null;
   canOffer?: boolean;
-  /** An occurrence then stands for its whole series, and its button opens that. */
+  /** An occurrence then represents its whole series, and its button opens that. */
   representsSeries?: boolean;
   /** The time of a drive of the user's that is too close to this one. */
   conflictTime?: number | null;

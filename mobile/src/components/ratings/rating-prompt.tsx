@@ -16,7 +16,7 @@ import { Row, Stack } from '../shared/stack';
 import { Text } from '../shared/text';
 import { StarInput } from './star-input';
 
-/** Asks about the newest unrated ride. Pressing a star opens Rate with it chosen. */
+/** Prompts for a rating of the newest unrated ride. Pressing a star opens Rate with it chosen. */
 export function RatingPrompt() {
   const ride = useUnratedRide();
   return ride && <RidePrompt ride={ride} />;

@@ -8,7 +8,7 @@ import { FieldError } from '../shared/field-error';
 import { ModalSheet } from '../shared/modal-sheet';
 import { TextField } from '../shared/text-field';
 
-/** Each keystroke goes to the draft, so dismissing the sheet loses nothing. */
+/** Each keystroke updates the draft, so dismissing the sheet loses nothing. */
 export function NoteChip({ value, onChange }: { value: string; onChange: (note: string) => void }) {
   const { t } = useTranslation(['rides', 'common', 'validation']);
   const [isEditing, setIsEditing] = useState(false);

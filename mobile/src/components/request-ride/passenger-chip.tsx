@@ -18,7 +18,7 @@ interface PassengerChipProps {
   onChange: (passenger: Passenger | null) => void;
 }
 
-/** Each edit goes to the draft, so dismissing the sheet loses nothing. */
+/** Each edit updates the draft, so dismissing the sheet loses nothing. */
 export function PassengerChip({ value, onChange }: PassengerChipProps) {
   const { t } = useTranslation(['safety', 'common']);
   const [isEditing, setIsEditing] = useState(false);

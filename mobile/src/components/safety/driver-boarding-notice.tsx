@@ -8,7 +8,7 @@ interface DriverBoardingNoticeProps {
   riderName: string;
 }
 
-/** Says why Start trip is unavailable, or why it no longer asks for the code. */
+/** Explains why Start trip is disabled, or why it no longer requires the code. */
 export function DriverBoardingNotice({ status, riderName: name }: DriverBoardingNoticeProps) {
   const { t } = useTranslation('safety');
   if (status === 'confirmed') {

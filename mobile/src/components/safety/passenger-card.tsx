@@ -5,7 +5,7 @@ import { ListGroup, ListRow } from '../shared/list-row';
 
 interface PassengerCardProps {
   passenger: Passenger | null;
-  /** Tells the driver to collect the passenger. */
+  /** Shows the driver's instruction to collect the passenger. */
   isAwaitingPickup?: boolean;
 }
 

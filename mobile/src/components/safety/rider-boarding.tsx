@@ -9,7 +9,7 @@ import { Notice } from '../shared/notice';
 import { Stack } from '../shared/stack';
 import { BoardingCodeCard } from './boarding-code-card';
 
-/** The rider's side of boarding: the code, and the confirmation that can stand in for it. */
+/** The rider's side of boarding: the code, and the confirmation that can replace it. */
 export function RiderBoarding({ ride }: { ride: Ride }) {
   const { t } = useTranslation('safety');
   const { name } = useOtherParty(ride);

@@ -13,7 +13,7 @@ interface SharingStatusProps {
   isUnderWay: boolean;
 }
 
-/** Tells the driver whether the rider can see them, and how to fix it if not. */
+/** Shows the driver the location-sharing status, and the action that restores it. */
 export function SharingStatus({ consent, riderName: name, isUnderWay }: SharingStatusProps) {
   const { t } = useTranslation('tracking');
   const { links } = useServices();

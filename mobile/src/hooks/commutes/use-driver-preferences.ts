@@ -9,7 +9,7 @@ const DEFAULT_PREFERENCES: Pick<DriverPreferences, 'commutes' | 'requestAlerts'>
   requestAlerts: DEFAULT_REQUEST_ALERT_MODE,
 };
 
-/** The document does not exist until the first save, so the defaults stand in. */
+/** The document does not exist until the first save, so the defaults apply. */
 export function useDriverPreferences() {
   const result = useLiveDocument('driverPreferences', useUserId());
   return { ...result, data: result.data === null ? DEFAULT_PREFERENCES : result.data };

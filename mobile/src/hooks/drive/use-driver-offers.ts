@@ -19,7 +19,7 @@ function useDriverFilters() {
 
 /**
  * The user's regular offers and arrangements, then their other offers, newest first. An arrangement
- * stands for the rides matched under it. Offers for single rides are not read until `isEnabled`.
+ * represents the rides matched under it. Offers for single rides are not read until `isEnabled`.
  */
 export function useDriverOffers(isEnabled: boolean) {
   const where = useDriverFilters();

@@ -4,7 +4,7 @@ import { useOverlays } from '../../components/shared/overlay-provider';
 import { useServices } from '../../contexts/services-context';
 import { useUserDetails, useUserId } from '../../contexts/session-context';
 
-/** Firestore shows a write at once, and takes it back if the server refuses it. */
+/** Firestore applies a write optimistically, and rolls it back if the server refuses it. */
 export function useNotificationSettings(field: 'mutedAlertTopics' | 'mutedEmailTopics') {
   const { store } = useServices();
   const { showError } = useOverlays();

@@ -7,7 +7,7 @@ import { useUserId } from '../../contexts/session-context';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useCanRate } from '../ratings/use-can-rate';
 
-/** The one thing that the user most likely wants to do next with `ride`, if there is one. */
+/** The user's primary next action for `ride`, if there is one. */
 export function useMainRideAction(ride: Ride | null): ButtonProps | null {
   const { t } = useTranslation('rides');
   const navigation = useAppNavigation();

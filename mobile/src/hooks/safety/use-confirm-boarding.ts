@@ -7,7 +7,7 @@ import { useServices } from '../../contexts/services-context';
 import { getPassengerWording } from '../../utils/passenger-wording';
 import { useOtherParty } from '../tracking/use-other-party';
 
-/** Asks the rider first, because a confirmation cannot be taken back. */
+/** Prompts the rider first, because a confirmation is irreversible. */
 export function useConfirmBoarding(ride: Ride) {
   const { t } = useTranslation('safety');
   const { api } = useServices();

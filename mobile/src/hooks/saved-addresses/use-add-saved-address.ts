@@ -1,7 +1,7 @@
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useAddressPicker } from '../addresses/use-address-picker';
 
-/** Returns a function that asks for an address, then opens the form that names it. */
+/** Returns a function that prompts for an address, then opens the form that names it. */
 export function useAddSavedAddress(): () => Promise<void> {
   const navigation = useAppNavigation();
   const pickAddress = useAddressPicker();

@@ -6,7 +6,7 @@ import { planSeries, type SeriesPlan } from '../../utils/plan-series';
 import type { RideDraft } from '../rides/use-ride-draft';
 import { useNow } from '../use-now';
 
-/** The preview names three dates; a fourth tells it that more follow. */
+/** The preview names three dates; a fourth indicates that more follow. */
 export const PREVIEW_DATE_COUNT = 3;
 
 export function useSeriesPlan(draft: RideDraft): {

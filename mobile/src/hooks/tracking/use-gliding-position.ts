@@ -8,7 +8,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 const GLIDE_DURATION_MS = 1500;
 
-/** Turns the shorter way round, and keeps the last heading while the car stands still. */
+/** Turns the shorter way round, and keeps the last heading while the car is stationary. */
 function interpolateHeading(from: number | null, to: number | null, fraction: number) {
   if (from === null || to === null) return to ?? from;
   return (from + getTurnAngle(from, to) * fraction + 360) % 360;
@@ -32,8 +32,8 @@ export function useGlidingPosition({ lat, lng, heading }: HeadedPosition): Heade
 
   useEffect(() => {
     const from = positionRef.current;
-    const isInPlace = from.lat === lat && from.lng === lng && from.heading === heading;
-    if (isMotionReduced || isInPlace) return;
+    const isUnchanged = from.lat === lat && from.lng === lng && from.heading === heading;
+    if (isMotionReduced || isUnchanged) return;
 
     const startTime = performance.now();
     let frameId = requestAnimationFrame(function drawFrame() {

@@ -6,7 +6,7 @@ import { useUserId } from '../../contexts/session-context';
 import { getFirstName } from '../../utils/format-text';
 import { useMember } from '../use-member';
 
-/** `name` is a first name, or the person's role while their profile is loading or gone. */
+/** `name` is a first name, or the person's role while their profile is loading or unreadable. */
 export function useOtherParty(ride: Ride) {
   const { t } = useTranslation('tracking');
   const userId = useUserId();

@@ -23,7 +23,7 @@ export function useSharingConsent(rideId: string, riderName: string) {
     if (!hasAgreed) return false;
 
     const newPermission = await requestPermission();
-    // Android lets the app ask again after a first refusal, so no Settings notice appears yet.
+    // Android lets the app prompt again after a first refusal, so no Settings notice appears yet.
     if (newPermission === 'undetermined') showToast(t('permission.required'));
     return newPermission === 'granted';
   }

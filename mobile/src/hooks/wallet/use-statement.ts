@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../components/shared/overlay-provider';
 import { useServices } from '../../contexts/services-context';
 
-/** Asks for a period, then opens the share sheet with its CSV statement. */
+/** Prompts for a period, then opens the share sheet with its CSV statement. */
 export function useStatement() {
   const { t, i18n } = useTranslation(['wallet', 'history']);
   const { api, sharing } = useServices();

@@ -137,7 +137,7 @@ test.each([
   expect(navigate).toHaveBeenCalledWith(routeName, params);
 });
 
-test('tells the driver who cancelled, why, and that the fee is theirs', async () => {
+test('shows the driver who cancelled, why, and that the fee is theirs', async () => {
   const cancellation = {
     cancelledBy: RIDER_ID,
     cancellationReason: 'plansChanged',

@@ -86,7 +86,7 @@ describe('the rider', () => {
     expect(confirmBoarding).toHaveBeenCalledWith({ rideId: 'ride-1' });
   });
 
-  test('is not told that the passenger arrived when the trip timed out', async () => {
+  test('is not notified that the passenger arrived when the trip timed out', async () => {
     const times = { startedAt: NOW_MS - 4 * HOUR_MS, endedAt: NOW_MS };
     await renderTracking({ ride: { passenger: CHILD, status: 'completed', ...times } });
 

@@ -145,7 +145,7 @@ describe('a failed charge', () => {
     expect(await screen.findByRole('button', { name: 'Pay now' })).toBeDisabled();
   });
 
-  test('the driver is told, and cannot pay it', async () => {
+  test('the driver sees it, and cannot pay it', async () => {
     await renderWith(ReceiptScreen, createFailedPayment(), { userId: DRIVER_ID });
 
     expect(await screen.findByText(/from Maya didn’t go through/)).toBeOnTheScreen();

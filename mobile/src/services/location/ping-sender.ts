@@ -4,7 +4,7 @@ import { PING_INTERVAL_MS } from '@liftgate/domain/tracking';
 import type { BackendServices } from '../app-services';
 import { isPermissionDenied, SERVER_TIME } from '../document-store';
 
-/** Positions asked for every 5 s arrive a little early at times, and must not be dropped. */
+/** Positions requested every 5 s can arrive slightly early, and must not be dropped. */
 const MIN_PING_GAP_MS = PING_INTERVAL_MS - 500;
 const PING_WRITE_TIMEOUT_MS = 10_000;
 

@@ -16,7 +16,7 @@ export interface Reminder extends Alert {
 }
 
 export interface PushService {
-  /** Asks for the permission to show alerts, if the system still lets the app ask. */
+  /** Requests the permission to show alerts, if the system still allows a prompt. */
   registerDevice(userId: string): Promise<void>;
   /** Called while the user is still signed in. Settles promptly when offline too. */
   unregisterDevice(): Promise<void>;

@@ -21,7 +21,7 @@ export function watchNewNotifications(
     onValue(notifications) {
       if (previous) {
         const knownKeys = new Set(previous.map(getVersionKey));
-        // When a full result loses an entry, an older one takes its place.
+        // When a full result loses an entry, an older one replaces it.
         const oldestKnownAt = previous[spec.limit - 1]?.at ?? 0;
         notifications
           .filter((unread) => unread.at >= oldestKnownAt && !knownKeys.has(getVersionKey(unread)))
