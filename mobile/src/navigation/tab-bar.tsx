@@ -45,6 +45,9 @@ export function TabBar({ state, navigation, insets, children }: TabBarProps) {
               role="tab"
               label={t(`tabs.${name}`)}
               aria-selected={isSelected}
+              // Five labels do not fit at 200%, so iOS enlarges one on a long press.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={t(`tabs.${name}`)}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >

@@ -20,6 +20,7 @@ export function AddressRow({ position, ...rowProps }: AddressRowProps) {
   return (
     <ListRow
       {...rowProps}
+      titleLineCount={3}
       accessibilityLabel={[rowProps.title, rowProps.subtitle, distance].filter(Boolean).join(', ')}
       trailing={
         distance && (

@@ -19,7 +19,7 @@ describe('the card on Home', () => {
 
     await pressButton(/^1 applicant waiting/);
 
-    expect(navigate).toHaveBeenCalledWith('Admin');
+    expect(navigate).toHaveBeenCalledWith('Admin', { tab: 'applicants' });
   });
 
   test('leads a sole member to the invite code', async () => {

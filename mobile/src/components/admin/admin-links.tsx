@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useCommunity } from '../../contexts/session-context';
 import { useApplicants } from '../../hooks/admin/use-applicants';
+import { useWaitingQueues } from '../../hooks/admin/use-waiting-queues';
 import { useIsAdmin } from '../../hooks/admin/use-is-admin';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { joinDetails } from '../../utils/format-text';
 import { ListGroup, ListRow } from '../shared/list-row';
 
 /** For Profile. Render it only for an admin. */
@@ -21,24 +23,25 @@ export function AdminRow() {
   );
 }
 
-/** For Home. Shows an admin that someone is waiting, or that nobody has joined yet. */
+/** For Home. One row for everything that waits for an admin, or a prompt to invite neighbours. */
 export function AdminCard() {
   const { t } = useTranslation('admin');
   const navigation = useAppNavigation();
   const isAdmin = useIsAdmin();
   const { memberCount } = useCommunity();
-  const { count, countText } = useApplicants();
+  const [firstQueue, ...otherQueues] = useWaitingQueues();
 
-  if (!isAdmin || (count === 0 && memberCount > 1)) return null;
+  if (!isAdmin || (!firstQueue && memberCount > 1)) return null;
+
   return (
     <ListGroup>
-      {count > 0 ? (
+      {firstQueue ? (
         <ListRow
-          icon="person-add-outline"
+          icon={firstQueue.icon}
           tone="warning"
-          title={t('links.waiting', { count, countText })}
-          subtitle={t('links.review')}
-          onPress={() => navigation.navigate('Admin')}
+          title={firstQueue.title}
+          subtitle={joinDetails(...otherQueues.map(({ title }) => title)) || firstQueue.hint}
+          onPress={() => navigation.navigate('Admin', { tab: firstQueue.tab })}
         />
       ) : (
         <ListRow

@@ -13,7 +13,7 @@ import { ErrorNotice, Notice } from '../shared/notice';
 
 export function AnnouncementForm() {
   const { t } = useTranslation('announcements');
-  const { control, submit, isSubmitting, error } = useAnnouncementForm();
+  const { control, setFocus, submit, isSubmitting, error } = useAnnouncementForm();
 
   return (
     <FormScreen
@@ -35,6 +35,9 @@ export function AnnouncementForm() {
         name="title"
         label={t('form.title')}
         characterLimit={MAX_ANNOUNCEMENT_TITLE_LENGTH}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('body')}
       />
       <FormTextField
         control={control}

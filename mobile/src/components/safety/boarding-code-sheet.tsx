@@ -56,7 +56,11 @@ export function BoardingCodeSheet({ ride, ...sheetProps }: BoardingCodeSheetProp
         isLoading={form.isSubmitting}
         onPress={form.submit}
       />
-      <Button label={t('common:actions.cancel')} variant="text" onPress={sheetProps.onDismiss} />
+      <Button
+        label={t('common:actions.cancel')}
+        variant="secondary"
+        onPress={sheetProps.onDismiss}
+      />
     </ModalSheet>
   );
 }

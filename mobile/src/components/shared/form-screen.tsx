@@ -19,6 +19,8 @@ export function FormScreen({ footer, children, ...screenProps }: FormScreenProps
     <PlainScreen {...screenProps}>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + spacing.xxl}
+        // The numeric keypads of iOS have no key that closes them.
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           padding: spacing.screen,

@@ -10,6 +10,8 @@ import { Text } from './text';
 
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
   title: string;
+  /** Lines of `title` before it is cut short. */
+  titleLineCount?: number;
   subtitle?: string;
   /** Lines of `subtitle` before it is cut short. */
   subtitleLineCount?: number;
@@ -27,6 +29,7 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
 
 export function ListRow({
   title,
+  titleLineCount,
   subtitle,
   subtitleLineCount,
   icon,
@@ -42,7 +45,11 @@ export function ListRow({
     <>
       {leading}
       <Stack gap="none" fill>
-        <Text variant="bodyStrong" color={tone === 'error' ? 'error' : 'text'}>
+        <Text
+          variant="bodyStrong"
+          color={tone === 'error' ? 'error' : 'text'}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -9,6 +9,7 @@ import { createThemedStyles } from '../../hooks/use-theme';
 import { OfflineBanner } from './offline-banner';
 
 const HANDLE_HEIGHT = 24;
+const BORDER_WIDTH = 1;
 const DRAG_THRESHOLD = 6;
 const SPRING = { duration: 350, dampingRatio: 0.9 };
 
@@ -37,7 +38,7 @@ export function MapSheet({
   const offset = useSharedValue(0);
   const maxOffset = Math.max(
     0,
-    Math.min(contentHeight + HANDLE_HEIGHT, expandedHeight) - restingHeight,
+    Math.min(contentHeight + HANDLE_HEIGHT + BORDER_WIDTH, expandedHeight) - restingHeight,
   );
 
   function settleSheet(shouldExpand: boolean) {
@@ -83,6 +84,8 @@ export function MapSheet({
       <ScrollView
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         alwaysBounceVertical={false}
+        // Also governs a modal sheet in `children`, whose first tap would only close the keyboard.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
       >
         <OfflineBanner isInset />
@@ -96,6 +99,11 @@ const useStyles = createThemedStyles((colors) => ({
   sheet: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    // The shadow does not show on the dark map. The side borders lie outside the screen.
+    marginHorizontal: -BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     backgroundColor: colors.background,
     ...floatingShadow,
   },

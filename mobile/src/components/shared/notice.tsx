@@ -41,34 +41,40 @@ export function Notice({
   const content = (
     <>
       <Icon name={icon} color={foreground} />
-      <Stack gap="none" fill>
-        {title ? (
-          <Text variant="bodyStrong" color={foreground}>
-            {title}
+      {/* The action wraps below a message that does not leave room for it. */}
+      <Row gap="xs" justify="space-between" fill wrap style={styles.body}>
+        <Stack gap="none" style={styles.text}>
+          {title ? (
+            <Text variant="bodyStrong" color={foreground}>
+              {title}
+            </Text>
+          ) : null}
+          <Text role={tone === 'error' ? 'alert' : undefined} variant="label" color={foreground}>
+            {message}
           </Text>
-        ) : null}
-        <Text role={tone === 'error' ? 'alert' : undefined} variant="label" color={foreground}>
-          {message}
-        </Text>
-      </Stack>
+        </Stack>
+        {action && (
+          <Row gap="none" style={styles.text}>
+            <Text variant="captionStrong" color={foreground}>
+              {action.label}
+            </Text>
+            <Icon name="chevron-forward" size={16} color={foreground} />
+          </Row>
+        )}
+      </Row>
     </>
   );
 
   if (!action) return <View style={style}>{content}</View>;
+
   return (
     <Pressable
       label={action.label}
-      accessibilityHint={message}
+      accessibilityHint={title ? `${title}. ${message}` : message}
       onPress={action.onPress}
       style={style}
     >
       {content}
-      <Row gap="none" style={styles.action}>
-        <Text variant="captionStrong" color={foreground} align="right">
-          {action.label}
-        </Text>
-        <Icon name="chevron-forward" size={16} color={foreground} />
-      </Row>
     </Pressable>
   );
 }
@@ -82,10 +88,11 @@ const styles = StyleSheet.create({
   notice: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.input,
   },
-  action: { maxWidth: '36%' },
+  body: { columnGap: spacing.sm },
+  text: { flexShrink: 1 },
 });

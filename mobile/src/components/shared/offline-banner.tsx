@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { radii, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { Icon } from './icon';
@@ -17,12 +19,15 @@ interface OfflineBannerProps {
 export function OfflineBanner({ message, isInset = false }: OfflineBannerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (useIsOnline()) return null;
+  const isOnline = useIsOnline();
+  const text = message ?? t('offline.banner');
+  useAnnouncement(useIsFocused() && !isOnline ? text : null);
+  if (isOnline) return null;
   return (
     <Row gap="sm" justify="center" style={[styles.banner, isInset && styles.inset]}>
       <Icon name="cloud-offline-outline" size={16} color="warning" />
       <Text role="alert" variant="label" color="warning">
-        {message ?? t('offline.banner')}
+        {text}
       </Text>
     </Row>
   );

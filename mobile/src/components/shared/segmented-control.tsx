@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { radii, sizes, spacing } from '../../constants/theme';
+import { fonts, radii, sizes, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { Pressable } from './pressable';
 import { Text } from './text';
@@ -33,6 +33,7 @@ export function SegmentedControl<Value extends string>({
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
                 variant="label"
+                style={isSelected && styles.selectedLabel}
                 color={isSelected ? 'primary' : 'onPrimaryContainer'}
                 align="center"
               >
@@ -59,5 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.full,
   },
+  selectedLabel: { fontFamily: fonts.semiBold },
   selectedThumb: { backgroundColor: colors.surface },
 }));

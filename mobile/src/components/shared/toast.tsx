@@ -47,6 +47,9 @@ const useStyles = createThemedStyles((colors) => ({
     right: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.card,
+    // Sets it apart from the dark header.
+    borderWidth: 1,
+    borderColor: colors.headerControlBorder,
     backgroundColor: colors.text,
     pointerEvents: 'none',
     ...floatingShadow,

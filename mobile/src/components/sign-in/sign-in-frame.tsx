@@ -39,7 +39,7 @@ export function SignInFrame({ children }: { children: ReactNode }) {
           <Text role="heading" variant="display" color="onHeader" maxFontSizeMultiplier={1.2}>
             {t('common:appName')}
           </Text>
-          <Text variant="label" color="onHeader" align="center" maxFontSizeMultiplier={1.2}>
+          <Text variant="label" color="onHeader" align="center">
             {t('tagline')}
           </Text>
         </Stack>

@@ -17,7 +17,7 @@ const METHODS = [
 
 export function PayoutForm({ settings }: { settings: PaymentSettings }) {
   const { t } = useTranslation('wallet');
-  const { control, method, submit, isPending, error } = usePayoutForm(settings);
+  const { control, setFocus, method, submit, isPending, error } = usePayoutForm(settings);
   const { mode } = settings;
 
   const footer = (
@@ -62,6 +62,10 @@ export function PayoutForm({ settings }: { settings: PaymentSettings }) {
             label={t('payout.holderName')}
             autoComplete="name"
             autoCapitalize="words"
+            autoCorrect={false}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('accountDetails')}
           />
           <FormTextField
             control={control}

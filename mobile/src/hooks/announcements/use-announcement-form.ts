@@ -45,6 +45,7 @@ export function useAnnouncementForm() {
 
   return {
     control: form.control,
+    setFocus: form.setFocus,
     submit: () => void submit(),
     isSubmitting: mutation.isPending,
     error: mutation.error,

@@ -17,7 +17,7 @@ export function useDetailsForm() {
   const navigation = useAppNavigation();
   const { showToast } = useOverlays();
   const { name, phone, community } = useMembership();
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(
       personalDetailsSchema.extend({ phone: createPhoneSchema(community.countryCode) }),
     ),
@@ -38,6 +38,7 @@ export function useDetailsForm() {
 
   return {
     control,
+    setFocus,
     error: update.error,
     isSaving: update.isPending,
     saveDetails: () => void submit(),

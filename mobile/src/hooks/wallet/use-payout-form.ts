@@ -18,7 +18,7 @@ export function usePayoutForm({ mode, payoutAccount }: PaymentSettings) {
   const { showToast } = useOverlays();
   const { name } = useMembership();
 
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(payoutFormSchema),
     defaultValues: {
       holderName: name,
@@ -40,6 +40,7 @@ export function usePayoutForm({ mode, payoutAccount }: PaymentSettings) {
 
   return {
     control,
+    setFocus,
     method: useWatch({ control, name: 'method' }),
     submit: handleSubmit((values) => mutate(values, { onSuccess: closeForm })),
     isPending,

@@ -6,7 +6,6 @@ import { DestinationBar } from '../../components/home/destination-bar';
 import { DestinationChips } from '../../components/home/destination-chips';
 import { HomeMap } from '../../components/home/home-map';
 import { UpcomingRides } from '../../components/home/upcoming-rides';
-import { ReviewQueuesCard } from '../../components/moderation/review-queues-card';
 import { NotificationBell } from '../../components/notifications/notification-bell';
 import { RatingPrompt } from '../../components/ratings/rating-prompt';
 import { MapScreen } from '../../components/shared/map-screen';
@@ -22,12 +21,12 @@ export function HomeScreen() {
     >
       <DestinationBar />
       <DestinationChips />
-      <AdminCard />
-      <ReviewQueuesCard />
-      <AnnouncementBanner />
-      <RulesChangedNotice />
-      <RatingPrompt />
-      <UpcomingRides />
+      <UpcomingRides>
+        <AnnouncementBanner />
+        <AdminCard />
+        <RulesChangedNotice />
+        <RatingPrompt />
+      </UpcomingRides>
     </MapScreen>
   );
 }

@@ -2,7 +2,13 @@ import { DAY_MS, HOUR_MS } from '@liftgate/domain/time';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
-import { createMatchedRide, createRide, DRIVER_ID, NOW_MS } from '../../../tests/sample-documents';
+import {
+  createMatchedRide,
+  createRide,
+  createUser,
+  DRIVER_ID,
+  NOW_MS,
+} from '../../../tests/sample-documents';
 import { settleAddressRequest } from '../../hooks/addresses/use-address-picker';
 import { HomeScreen } from './home-screen';
 import { UpcomingRidesScreen } from './upcoming-rides-screen';
@@ -68,6 +74,47 @@ describe('starting a request', () => {
     await pressButton('Request a ride');
 
     expect(navigate).toHaveBeenCalledWith('RequestRide');
+  });
+});
+
+describe('a member who has had no ride', () => {
+  const renderNewMember = (paymentMode, documents) =>
+    renderScreen(HomeScreen, {
+      api: { 'payments.getPaymentMode': () => paymentMode },
+      documents: { users: [createUser({ rideCount: 0 })], ...documents },
+    });
+
+  test.each([
+    [/^Add a card/, 'AddCard'],
+    [/^Request a ride/, 'RequestRide'],
+  ])('follows the step %s to %s', async (name, routeName) => {
+    const { navigate } = await renderNewMember('card');
+
+    await pressButton(name);
+
+    expect(navigate).toHaveBeenCalledWith(routeName);
+  });
+
+  test('sees which steps are done', async () => {
+    await renderNewMember('card');
+
+    expect(
+      await screen.findByRole('button', { name: /^Set your home address, done/ }),
+    ).toBeVisible();
+  });
+
+  test('needs no card where riders pay directly', async () => {
+    await renderNewMember('direct');
+
+    expect(await screen.findByText('Your first ride')).toBeVisible();
+    expect(screen.queryByText('Add a card')).toBeNull();
+  });
+
+  test('sees their request in place of the steps', async () => {
+    await renderNewMember('card', { rides: [createRide()] });
+
+    expect(await screen.findByText('No offers yet')).toBeVisible();
+    expect(screen.queryByText('Your first ride')).toBeNull();
   });
 });
 

@@ -31,7 +31,6 @@ export function KarmaScreen({ navigation }: ScreenProps<'Karma'>) {
 
   return (
     <HeaderListScreen
-      variant="solid"
       hasBackButton
       title={t('karma.title')}
       subtitle={community.name}

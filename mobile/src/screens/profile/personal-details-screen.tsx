@@ -39,6 +39,9 @@ export function PersonalDetailsScreen() {
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('phone')}
       />
       <FormTextField
         control={form.control}

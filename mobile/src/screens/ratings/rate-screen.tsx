@@ -25,10 +25,11 @@ export function RateScreen({ route, navigation }: ScreenProps<'Rate'>) {
   const sentRating = useOwnRatings([rideId]).data?.[0];
   const form = useRatingForm(rideId, STAR_COUNTS.find((count) => count === stars) ?? 0);
   const ride = rideQuery.data;
+  const doneAction = { label: t('common:actions.done'), onPress: navigation.goBack };
 
   if (sentRating && !form.isSending) {
     return (
-      <FormScreen backIcon="close">
+      <FormScreen backIcon="close" footer={<Button {...doneAction} />}>
         <SentRating rating={sentRating} />
       </FormScreen>
     );
@@ -41,7 +42,7 @@ export function RateScreen({ route, navigation }: ScreenProps<'Rate'>) {
         icon="star-outline"
         title={t(`${reason}.title`)}
         message={t(`${reason}.message`)}
-        action={{ label: t('common:actions.done'), onPress: navigation.goBack }}
+        action={doneAction}
       />
     );
     return (

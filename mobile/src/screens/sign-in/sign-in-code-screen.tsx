@@ -32,8 +32,10 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
         />
       }
     >
-      <Stack align="center" gap="xs">
+      <Stack align="center">
         <IconTile name="mail-open-outline" size={72} isRound />
+      </Stack>
+      <Stack align="center" gap="xs">
         <Text role="heading" variant="headline" align="center">
           {t('code.title')}
         </Text>

@@ -1,6 +1,8 @@
 import { getTripPhase } from '@liftgate/domain/tracking';
 
 import { MissingRide } from '../../components/rides/missing-ride';
+import { getRideStatusLabel } from '../../components/rides/ride-status-badge';
+import { RouteMap } from '../../components/rides/route-map';
 import { SafetyButton } from '../../components/safety/safety-button';
 import { BackButton } from '../../components/shared/back-button';
 import { MapScreen } from '../../components/shared/map-screen';
@@ -15,17 +17,19 @@ import { TrackingMap } from '../../components/tracking/tracking-map';
 import { TrackingSkeleton } from '../../components/tracking/tracking-skeleton';
 import { useUserId } from '../../contexts/session-context';
 import { useRide } from '../../hooks/rides/use-ride';
+import { useAnnouncement } from '../../hooks/use-announcement';
 import type { ScreenProps } from '../../navigation/types';
 
 export function LiveTrackingScreen({ route }: ScreenProps<'LiveTracking'>) {
   const userId = useUserId();
   const rideQuery = useRide(route.params.rideId);
   const ride = rideQuery.data;
+  useAnnouncement(ride && getRideStatusLabel(ride));
   const closeButton = <BackButton icon="chevron-down" variant="floating" />;
 
   if (!ride) {
     return (
-      <MapScreen map={null} topLeft={closeButton}>
+      <MapScreen map={<RouteMap />} topLeft={closeButton}>
         <QueryState
           query={rideQuery}
           isCompact

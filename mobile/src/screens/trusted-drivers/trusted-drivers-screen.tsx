@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { BodyList } from '../../components/shared/body-list';
 import { EmptyState } from '../../components/shared/empty-state';
-import { HeaderListScreen } from '../../components/shared/header-screen';
-import { QueryState } from '../../components/shared/query-state';
+import { PlainScreen } from '../../components/shared/plain-screen';
 import { CardSkeletons } from '../../components/shared/skeleton';
 import { Text } from '../../components/shared/text';
 import { TrustedDriverCard } from '../../components/trusted-drivers/trusted-driver-card';
@@ -27,17 +27,16 @@ export function TrustedDriversScreen({ navigation }: ScreenProps<'TrustedDrivers
   );
 
   return (
-    <HeaderListScreen
-      title={t('title')}
-      subtitle={t('subtitle')}
-      hasBackButton
-      data={query.data}
-      keyExtractor={(trust) => trust.driverId}
-      renderItem={(trust) => <TrustedDriverCard trust={trust} />}
-      onEndReached={query.loadMore}
-      placeholder={<QueryState query={query} skeleton={<CardSkeletons />} empty={emptyState} />}
-    >
-      {Boolean(query.data?.length) && <Text color="textSecondary">{t('intro')}</Text>}
-    </HeaderListScreen>
+    <PlainScreen title={t('title')} subtitle={t('subtitle')}>
+      <BodyList
+        query={query}
+        hasTopMargin
+        header={query.data?.length ? <Text color="textSecondary">{t('intro')}</Text> : null}
+        keyExtractor={(trust) => trust.driverId}
+        renderItem={(trust) => <TrustedDriverCard trust={trust} />}
+        skeleton={<CardSkeletons />}
+        empty={emptyState}
+      />
+    </PlainScreen>
   );
 }
