@@ -1,3 +1,5 @@
+import type { ReadFault } from '../fakes/app/faulty-document-store';
+
 export interface LaunchOptions {
   host: string;
   authPort: number;
@@ -6,6 +8,7 @@ export interface LaunchOptions {
   /** A custom token to sign in with before the first render. */
   signInToken: string | null;
   isPanelVisible: boolean;
+  readFault?: ReadFault;
 }
 
 declare global {

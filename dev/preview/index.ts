@@ -5,6 +5,7 @@ import { browserSessionPersistence } from 'firebase/auth';
 
 import { createEmulatorBackend } from '../fakes/app/emulator-backend';
 import { createFakePushService } from '../fakes/app/fake-push-service';
+import { createFaultyDocumentStore } from '../fakes/app/faulty-document-store';
 import { createSimulatedLocationService } from '../fakes/app/simulated-location-service';
 import { TestCardSheet } from '../fakes/app/test-card-sheet';
 import { createDevApp } from '../panel/create-dev-app';
@@ -21,11 +22,13 @@ async function startPreview() {
     ...backend,
     ...device,
   });
-  if (launchOptions.signInToken) await backend.auth.signInWithToken(launchOptions.signInToken);
+  const { readFault, signInToken } = launchOptions;
+  const store = readFault ? createFaultyDocumentStore(backend.store, readFault) : backend.store;
+  if (signInToken) await backend.auth.signInWithToken(signInToken);
 
   registerRootComponent(
     createDevApp(
-      { ...backend, ...device, location, push, CardCollector: TestCardSheet },
+      { ...backend, ...device, store, location, push, CardCollector: TestCardSheet },
       locationSimulator,
     ),
   );

@@ -5,6 +5,7 @@ import { createPastRide, createRide } from '../../dev/seed/builders/rides';
 import { getLocalTime } from '../../dev/seed/builders/time';
 import { PROFILES } from '../../dev/seed/profiles';
 import { expect, test } from '../e2e/support/fixtures';
+import { setLocationPermission } from '../e2e/support/location';
 import { openLink } from '../e2e/support/phone';
 import { getButton, getShownText, openRequestForm } from '../e2e/support/rides';
 import { capture } from './support/capture';
@@ -25,7 +26,7 @@ test('Home and Request ride for a new member', async ({ community, openPhone }) 
   await rider.api.accounts.updateHome({ home: SAMPLE_WAYPOINTS.home });
   const page = await openPhone(rider);
   await expect(getButton(page, /^Ride to/).first()).toBeVisible();
-  await captureWith(page, 'No rides planned', 'home-empty', SMALL);
+  await captureWith(page, 'Add a card', 'home-new-member', SMALL);
 
   await openRequestForm(page, 'Flughafen Trollenhagen');
   await captureWith(page, 'Your fuel share', 'request-ride-no-card', SMALL);
@@ -43,7 +44,7 @@ test('Home and Request ride for a new member', async ({ community, openPhone }) 
 
 test('Request ride', async ({ community, openPhone }) => {
   const page = await openPhone(await addRider(community));
-  await getButton(page, 'Request a ride').click();
+  await getButton(page, /^Request a ride/).click();
   await captureWith(page, /^Choose both ends/, 'request-ride-no-destination');
   await getButton(page, 'Back').click();
 
@@ -141,4 +142,24 @@ test('the driver’s rides', async ({ community, openPhone }) => {
     'Add vehicle',
     'drive-not-ready',
   );
+});
+
+test('the later statuses of a ride, for each party', async ({ community, openPhone }) => {
+  const rider = await addRider(community);
+  const driver = await addDriver(community);
+  const pages = { rider: await openPhone(rider), driver: await openPhone(driver) };
+
+  for (const status of ['completed', 'cancelled', 'inProgress'] as const) {
+    const ride = await createRide({ rider, driver, status });
+    for (const [party, page] of Object.entries(pages)) {
+      await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+      await openLink(page, `rides/${ride.id}`);
+      await captureWith(page, /^Your (driver|rider)$/, `ride-status-${status}-${party}`);
+      await getButton(page, 'Back').click();
+    }
+  }
+
+  await setLocationPermission(pages.rider, 'denied');
+  await getButton(pages.rider, 'Show my position').click();
+  await captureWith(pages.rider, 'Open Settings', 'home-location-denied');
 });

@@ -1,8 +1,6 @@
 import { decodePolyline, findPositionAlong } from '@liftgate/domain/route-progress';
-import { Timestamp } from 'firebase-admin/firestore';
 
 import { SAMPLE_WAYPOINTS } from '../../dev/fakes/server/sample-waypoints';
-import { getDevServices } from '../../dev/functions/dev-services';
 import { addDriver, addRider } from '../../dev/seed/builders/communities';
 import { createRide } from '../../dev/seed/builders/rides';
 import { getLocalTime } from '../../dev/seed/builders/time';
@@ -16,19 +14,13 @@ import {
 } from '../e2e/support/location';
 import { openLink } from '../e2e/support/phone';
 import { capture } from './support/capture';
+import { writePing } from './support/pings';
 
 const getTrackingPath = (ride) => `rides/${ride.id}/tracking`;
 
 async function captureWithText(page, text, name, options) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await capture(page, `tracking-${name}`, options);
-}
-
-function writePing(ride, position, ageMs = 0) {
-  const { lat, lng, heading = null } = position;
-  const at = Timestamp.fromMillis(Date.now() - ageMs);
-  const reference = getDevServices().database.collection('pings').doc(ride.id);
-  return reference.set({ driverId: ride.driverId, lat, lng, heading, at });
 }
 
 test('live tracking for the rider', async ({ community, openPhone }) => {

@@ -1,5 +1,6 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
+import type { ReadFault } from '../../../dev/fakes/app/faulty-document-store';
 import { getDevServices } from '../../../dev/functions/dev-services';
 import { getStackSettings } from '../../../dev/functions/stack-settings';
 
@@ -8,13 +9,14 @@ export interface PhoneOptions {
   path?: string;
   locale?: string;
   isPanelVisible?: boolean;
+  readFault?: ReadFault;
 }
 
 /** Launches the preview in `context`, signed in as `person` unless that is `null`. */
 export async function launchApp(
   context: BrowserContext,
   person: { id: string } | null,
-  { path = '', isPanelVisible = false }: PhoneOptions,
+  { path = '', isPanelVisible = false, readFault }: PhoneOptions,
 ): Promise<Page> {
   const { ports } = getStackSettings();
   await context.addInitScript(
@@ -32,6 +34,7 @@ export async function launchApp(
       functionsPort: ports.functions,
       signInToken: person && (await getDevServices().auth.createCustomToken(person.id)),
       isPanelVisible,
+      readFault,
     },
   );
   const page = await context.newPage();

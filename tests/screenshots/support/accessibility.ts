@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 
+const MIN_TARGET_SIZE = 44;
+// A map sheet's handle has `aria-expanded`. Its `hitSlop` enlarges it on a phone only.
+const CONTROL_SELECTOR = ['button', 'tab', 'radio', 'checkbox', 'link']
+  .map((role) => `[role="${role}"]:not([aria-expanded])`)
+  .join();
+
 const AXE_OPTIONS = {
   runOnly: ['wcag2a', 'wcag2aa'],
   resultTypes: ['violations'],
@@ -27,5 +33,20 @@ export async function listAccessibilityViolations(page: Page): Promise<string[]>
         .replace(/\s+/g, ' ')
         .slice(0, 400),
     ),
+  );
+}
+
+/** Returns one line for each visible control that is narrower or shorter than 44 points. */
+export function listSmallTargets(page: Page): Promise<string[]> {
+  return page.evaluate(
+    ([selector, minSize]) =>
+      [...document.querySelectorAll(selector)]
+        .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+        .map(
+          ({ ariaLabel, offsetWidth, offsetHeight }) =>
+            `target-size: ${ariaLabel} is ${offsetWidth} × ${offsetHeight}`,
+        ),
+    [CONTROL_SELECTOR, MIN_TARGET_SIZE],
   );
 }

@@ -1,9 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
 import { resolveFromRoot } from '../../../dev/scripts/paths';
-import { listAccessibilityViolations } from './accessibility';
+import { listAccessibilityViolations, listSmallTargets } from './accessibility';
+import { enlargeText } from './large-text';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
+/** Taller than a phone, to show what the larger text pushes below the fold. */
+const LARGE_TEXT_VIEWPORT = { width: 390, height: 1200 };
 const QUIET_PERIOD_MS = 150;
 const SETTLE_TIMEOUT_MS = 2_000;
 
@@ -34,9 +37,23 @@ async function saveScreenshot(page: Page, fileName: string): Promise<void> {
   await page.screenshot({ path: resolveFromRoot('screenshots', `${fileName}.png`) });
 }
 
+async function saveVariants(page: Page, name: string): Promise<void> {
+  const viewport = page.viewportSize();
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await saveScreenshot(page, `${name}-small`);
+
+  await page.setViewportSize(LARGE_TEXT_VIEWPORT);
+  await waitUntilSettled(page);
+  const restoreText = await enlargeText(page);
+  await saveScreenshot(page, `${name}-large-text`);
+  await restoreText();
+  await page.setViewportSize(viewport);
+}
+
 /**
- * Saves `screenshots/<name>-dark.png` and `-light.png`, and checks accessibility in both. With
- * `small`, also saves `-small.png` at 320 × 568. A violation fails the test without stopping it.
+ * Saves `screenshots/<name>-dark.png` and `-light.png`, and checks accessibility. With `small`,
+ * also saves `-small.png` at 320 × 568 and `-large-text.png` at 200% text. A violation fails the
+ * test without stopping it.
  */
 export async function capture(page: Page, name: string, { small = false } = {}): Promise<void> {
   // A render that reads the media query during the switch makes Chromium drop its change event.
@@ -44,12 +61,12 @@ export async function capture(page: Page, name: string, { small = false } = {}):
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await saveScreenshot(page, `${name}-${colorScheme}`);
-    const violations = await listAccessibilityViolations(page);
-    expect.soft(violations, `accessibility of ${name}-${colorScheme}`).toEqual([]);
   }
-  if (!small) return;
-  const viewport = page.viewportSize();
-  await page.setViewportSize(SMALL_VIEWPORT);
-  await saveScreenshot(page, `${name}-small`);
-  await page.setViewportSize(viewport);
+  // Only colours differ in dark mode, and the theme's unit test checks their contrast.
+  const violations = [
+    ...(await listAccessibilityViolations(page)),
+    ...(await listSmallTargets(page)),
+  ];
+  expect.soft(violations, `accessibility of ${name}`).toEqual([]);
+  if (small) await saveVariants(page, name);
 }
