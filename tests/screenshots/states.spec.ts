@@ -21,7 +21,6 @@ const SCREEN_PATHS = {
   'payout-account': 'payout-account',
   karma: 'karma',
   'member-profile': 'members/any',
-  'personal-details': 'personal-details',
   vehicle: 'vehicle',
   licence: 'licence',
   account: 'account',
@@ -34,6 +33,7 @@ const SCREEN_PATHS = {
   'blocked-members': 'blocked',
   'admin-applicants': 'admin?tab=applicants',
   'admin-reports': 'admin?tab=reports',
+  'admin-licences': 'admin?tab=licences',
   'admin-overview': 'admin?tab=overview',
   'admin-members': 'admin?tab=members',
   'admin-announcements': 'admin?tab=announcements',
@@ -47,6 +47,12 @@ const SERVER_ERROR_RESPONSE = {
   json: { error: { message: 'Injected API fault.', code: -32603, data: {} } },
   headers: { 'access-control-allow-origin': '*' },
 };
+
+test.describe.configure({ timeout: 480_000 });
+
+test.beforeEach(({ community }) =>
+  community.admin.api.admin.updateSafetySettings({ isLicenceCheckRequired: true }),
+);
 
 async function captureEveryScreen(page, state, indicator) {
   await expect(getButton(page, 'Where to?')).toBeVisible();

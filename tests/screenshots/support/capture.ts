@@ -48,6 +48,13 @@ async function saveVariants(page: Page, name: string): Promise<void> {
   await saveScreenshot(page, `${name}-large-text`);
   await restoreText();
   await page.setViewportSize(viewport);
+  // A render that reads the media query during a switch makes Chromium drop its change event.
+  await waitUntilSettled(page);
+}
+
+async function checkAccessibility(page: Page, name: string): Promise<void> {
+  const violations = [...(await listAccessibilityViolations(page)), ...(await listSmallTargets(page))];
+  expect.soft(violations, `accessibility of ${name}`).toEqual([]);
 }
 
 /**
@@ -56,17 +63,16 @@ async function saveVariants(page: Page, name: string): Promise<void> {
  * test without stopping it.
  */
 export async function capture(page: Page, name: string, { small = false } = {}): Promise<void> {
-  // A render that reads the media query during the switch makes Chromium drop its change event.
-  await waitUntilSettled(page);
-  for (const colorScheme of ['dark', 'light'] as const) {
+  // A switch renders the whole app, so each capture starts in the scheme that the last one left.
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const colorSchemes = isDark ? (['dark', 'light'] as const) : (['light', 'dark'] as const);
+
+  for (const colorScheme of colorSchemes) {
     await page.emulateMedia({ colorScheme });
     await saveScreenshot(page, `${name}-${colorScheme}`);
+    // Only colours differ in dark mode, and the theme's unit test checks their contrast.
+    if (colorScheme === 'dark') continue;
+    await checkAccessibility(page, name);
+    if (small) await saveVariants(page, name);
   }
-  // Only colours differ in dark mode, and the theme's unit test checks their contrast.
-  const violations = [
-    ...(await listAccessibilityViolations(page)),
-    ...(await listSmallTargets(page)),
-  ];
-  expect.soft(violations, `accessibility of ${name}`).toEqual([]);
-  if (small) await saveVariants(page, name);
 }

@@ -10,7 +10,7 @@ export async function enlargeText(page: Page): Promise<() => Promise<void>> {
   const animations = await page.evaluateHandle(
     (fontScale) =>
       // An icon is a hidden text element, and keeps its size.
-      [...document.querySelectorAll('[dir="auto"]:not([aria-hidden]), input, textarea')]
+      [...document.querySelectorAll(':is([dir="auto"], span):not([aria-hidden]), input, textarea')]
         .map((element) => {
           let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
           while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;

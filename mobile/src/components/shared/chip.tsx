@@ -1,7 +1,8 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { radii, sizes, spacing } from '../../constants/theme';
+import { useFontScale } from '../../hooks/use-font-scale';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';
@@ -28,6 +29,8 @@ export function Chip({
   role = isSelected === undefined ? 'button' : 'checkbox',
 }: ChipProps) {
   const styles = useStyles();
+  const { width: windowWidth } = useWindowDimensions();
+  const maxWidth = Math.min(MAX_CHIP_WIDTH * useFontScale(), windowWidth - 2 * spacing.screen);
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Pressable
@@ -36,7 +39,7 @@ export function Chip({
       role={role}
       aria-selected={role === 'tab' ? isSelected : undefined}
       aria-checked={role === 'checkbox' || role === 'radio' ? isSelected : undefined}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, { maxWidth }, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="label" color={color} numberOfLines={1}>
@@ -74,7 +77,6 @@ export function ChipRow({
 
 const useStyles = createThemedStyles((colors) => ({
   chip: {
-    maxWidth: MAX_CHIP_WIDTH,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,5 @@
 import { typography, type ColorName } from '../../constants/theme';
+import { useFontScale } from '../../hooks/use-font-scale';
 import { Icon, type IconName } from './icon';
 import { Row, Stack } from './stack';
 import { Text } from './text';
@@ -17,9 +18,10 @@ export function DetailLine({
   iconColor = 'textSecondary',
   accessibilityLabel,
 }: DetailLineProps) {
+  const lineHeight = typography.caption.lineHeight * useFontScale();
   return (
     <Row gap="xs" align="flex-start">
-      <Stack justify="center" style={{ minHeight: typography.caption.lineHeight }}>
+      <Stack justify="center" style={{ minHeight: lineHeight }}>
         <Icon name={icon} size={14} color={iconColor} />
       </Stack>
       <Text variant="caption" color="textSecondary" accessibilityLabel={accessibilityLabel}>

@@ -38,7 +38,7 @@ export function HeroHeader({
         {hasBackButton && <BackButton variant="onHeader" />}
         <Stack gap="none" fill>
           {subtitle ? (
-            <Text variant="label" color="onHeaderSecondary" numberOfLines={1}>
+            <Text variant="label" color="onHeaderSecondary" numberOfLines={2}>
               {subtitle}
             </Text>
           ) : null}

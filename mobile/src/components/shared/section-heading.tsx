@@ -12,7 +12,7 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, action }: SectionHeadingProps) {
   return (
-    <Row justify="space-between" style={{ minHeight: HEADING_HEIGHT }}>
+    <Row gap="sm" justify="space-between" wrap style={{ minHeight: HEADING_HEIGHT, alignContent: 'center' }}>
       <Text role="heading" variant="subheading">
         {title}
       </Text>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { fonts, radii, sizes, spacing } from '../../constants/theme';
+import { radii, sizes, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { Pressable } from './pressable';
 import { Text } from './text';
@@ -33,7 +33,6 @@ export function SegmentedControl<Value extends string>({
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
                 variant="label"
-                style={isSelected && styles.selectedLabel}
                 color={isSelected ? 'primary' : 'onPrimaryContainer'}
                 align="center"
               >
@@ -53,13 +52,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
     backgroundColor: colors.primaryContainer,
   },
-  segment: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  // Sized by content, so that large text does not break the longest label mid-word.
+  segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.full,
   },
-  selectedLabel: { fontFamily: fonts.semiBold },
   selectedThumb: { backgroundColor: colors.surface },
 }));

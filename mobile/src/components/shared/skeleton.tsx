@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 
-import { radii, spacing } from '../../constants/theme';
+import { radii, sizes, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { Card } from './card';
 import { ListGroup } from './list-row';
@@ -64,6 +64,19 @@ export function CardSkeletons({ count = 2 }: { count?: number }) {
           <Skeleton width="75%" />
           <Skeleton width="40%" height={10} />
         </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+export function FieldSkeletons({ count }: { count: number }) {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: count }, (_value, index) => (
+        <Stack key={index} gap="sm" style={{ paddingBottom: spacing.xs }}>
+          <Skeleton width="30%" />
+          <Skeleton height={sizes.input} radius="input" />
+        </Stack>
       ))}
     </SkeletonGroup>
   );

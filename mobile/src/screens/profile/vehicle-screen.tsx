@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { VehicleForm } from '../../components/profile/vehicle-form';
 import { FormScreen } from '../../components/shared/form-screen';
 import { QueryState } from '../../components/shared/query-state';
+import { FieldSkeletons } from '../../components/shared/skeleton';
 import { useUserId } from '../../contexts/session-context';
 import { useLiveDocument } from '../../hooks/data/use-live-document';
 
@@ -13,7 +14,7 @@ export function VehicleScreen() {
   if (vehicle.data !== undefined) return <VehicleForm savedVehicle={vehicle.data} />;
   return (
     <FormScreen title={t('vehicle.title')}>
-      <QueryState query={vehicle} />
+      <QueryState query={vehicle} skeleton={<FieldSkeletons count={4} />} />
     </FormScreen>
   );
 }

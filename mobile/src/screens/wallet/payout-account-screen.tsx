@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '../../components/shared/form-screen';
 import { QueryState } from '../../components/shared/query-state';
+import { FieldSkeletons } from '../../components/shared/skeleton';
 import { PayoutForm } from '../../components/wallet/payout-form';
 import { usePaymentSettings } from '../../hooks/wallet/use-payment-settings';
 
@@ -12,7 +13,7 @@ export function PayoutAccountScreen() {
 
   return (
     <FormScreen title={t('payout.title')}>
-      <QueryState query={settings} />
+      <QueryState query={settings} skeleton={<FieldSkeletons count={2} />} />
     </FormScreen>
   );
 }
