@@ -133,7 +133,7 @@ export const sizes = {
   button: 52,
   largeButton: 64,
   input: 52,
-  /** Bottom padding that lets the end of a tab screen scroll clear of the floating ride bar. */
+  /** The floating ride bar and its margins, at the default text size. */
   rideBarClearance: 88,
 } as const;
 

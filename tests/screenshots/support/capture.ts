@@ -53,7 +53,10 @@ async function saveVariants(page: Page, name: string): Promise<void> {
 }
 
 async function checkAccessibility(page: Page, name: string): Promise<void> {
-  const violations = [...(await listAccessibilityViolations(page)), ...(await listSmallTargets(page))];
+  const violations = [
+    ...(await listAccessibilityViolations(page)),
+    ...(await listSmallTargets(page)),
+  ];
   expect.soft(violations, `accessibility of ${name}`).toEqual([]);
 }
 

@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../constants/theme';
+import { useRideBarClearance } from '../../hooks/use-screen-padding';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { HeroHeader, type HeroHeaderProps } from './hero-header';
 import { OfflineBanner } from './offline-banner';
@@ -91,6 +92,7 @@ export function HeaderListScreen<Item>({
 
 function useScrollTracking() {
   const insets = useSafeAreaInsets();
+  const rideBarClearance = useRideBarClearance();
   const [isScrolled, setIsScrolled] = useState(false);
   const scrollProps = {
     onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) =>
@@ -99,7 +101,7 @@ function useScrollTracking() {
     // Overscroll would reveal the light background behind the light status bar.
     bounces: false,
     keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: { paddingBottom: insets.bottom + sizes.rideBarClearance },
+    contentContainerStyle: { paddingBottom: insets.bottom + rideBarClearance },
   } as const;
   return { isScrolled, scrollProps };
 }

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
-import { useScreenPadding } from '../../hooks/use-screen-padding';
+import { useRideBarClearance, useScreenPadding } from '../../hooks/use-screen-padding';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { BackButton } from './back-button';
 import { MapSheet } from './map-sheet';
@@ -40,7 +40,8 @@ export function MapScreen({
   const padding = useScreenPadding();
   const window = useWindowDimensions();
   const [height, setHeight] = useState(window.height);
-  const edgePadding = isTabScreen ? sizes.rideBarClearance : padding.bottom;
+  const rideBarClearance = useRideBarClearance();
+  const edgePadding = isTabScreen ? rideBarClearance : padding.bottom;
 
   return (
     <View style={styles.screen}>

@@ -12,7 +12,12 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, action }: SectionHeadingProps) {
   return (
-    <Row gap="sm" justify="space-between" wrap style={{ minHeight: HEADING_HEIGHT, alignContent: 'center' }}>
+    <Row
+      gap="sm"
+      justify="space-between"
+      wrap
+      style={{ minHeight: HEADING_HEIGHT, alignContent: 'center' }}
+    >
       <Text role="heading" variant="subheading">
         {title}
       </Text>

@@ -21,9 +21,6 @@ import { Pressable } from '../shared/pressable';
 import { Stack } from '../shared/stack';
 import { Text } from '../shared/text';
 
-/** Beyond this, the bar would cover more than the tab screens leave clear for it. */
-const MAX_BAR_FONT_SCALE = 1.4;
-
 /** Floats above the tabs. With several rides under way, the one the user is driving comes first. */
 export function ActiveRideBar() {
   const userId = useUserId();
@@ -74,20 +71,10 @@ function RideBar({ rideId, title, subtitle }: { rideId: string; title: string; s
         <Icon name="car" color="onHeader" />
       </View>
       <Stack gap="none" fill>
-        <Text
-          variant="bodyStrong"
-          color="onHeader"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
+        <Text variant="bodyStrong" color="onHeader" numberOfLines={1}>
           {title}
         </Text>
-        <Text
-          variant="caption"
-          color="onHeaderSecondary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
+        <Text variant="caption" color="onHeaderSecondary" numberOfLines={1}>
           {subtitle}
         </Text>
       </Stack>
