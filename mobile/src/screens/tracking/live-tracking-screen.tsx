@@ -1,7 +1,7 @@
+import type { Ride } from '@liftgate/domain/documents/ride';
 import { getTripPhase } from '@liftgate/domain/tracking';
 
 import { MissingRide } from '../../components/rides/missing-ride';
-import { getRideStatusLabel } from '../../components/rides/ride-status-badge';
 import { RouteMap } from '../../components/rides/route-map';
 import { SafetyButton } from '../../components/safety/safety-button';
 import { BackButton } from '../../components/shared/back-button';
@@ -17,28 +17,31 @@ import { TrackingMap } from '../../components/tracking/tracking-map';
 import { TrackingSkeleton } from '../../components/tracking/tracking-skeleton';
 import { useUserId } from '../../contexts/session-context';
 import { useRide } from '../../hooks/rides/use-ride';
+import { useRideStatus } from '../../hooks/rides/use-ride-status';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import type { ScreenProps } from '../../navigation/types';
 
-export function LiveTrackingScreen({ route }: ScreenProps<'LiveTracking'>) {
-  const userId = useUserId();
-  const rideQuery = useRide(route.params.rideId);
-  const ride = rideQuery.data;
-  useAnnouncement(ride && getRideStatusLabel(ride));
-  const closeButton = <BackButton icon="chevron-down" variant="floating" />;
+const closeButton = <BackButton icon="chevron-down" variant="floating" />;
 
-  if (!ride) {
-    return (
-      <MapScreen map={<RouteMap />} topLeft={closeButton}>
-        <QueryState
-          query={rideQuery}
-          isCompact
-          skeleton={<TrackingSkeleton />}
-          empty={<MissingRide />}
-        />
-      </MapScreen>
-    );
-  }
+export function LiveTrackingScreen({ route }: ScreenProps<'LiveTracking'>) {
+  const rideQuery = useRide(route.params.rideId);
+  if (rideQuery.data) return <RideTracking ride={rideQuery.data} />;
+
+  return (
+    <MapScreen map={<RouteMap />} topLeft={closeButton}>
+      <QueryState
+        query={rideQuery}
+        isCompact
+        skeleton={<TrackingSkeleton />}
+        empty={<MissingRide />}
+      />
+    </MapScreen>
+  );
+}
+
+function RideTracking({ ride }: { ride: Ride }) {
+  const userId = useUserId();
+  useAnnouncement(useRideStatus(ride).label);
 
   const phase = getTripPhase(ride);
   const frame = { map: <TrackingMap key={ride.id} ride={ride} />, topLeft: closeButton };
