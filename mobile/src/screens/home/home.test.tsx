@@ -80,7 +80,10 @@ describe('starting a request', () => {
 describe('a member who has had no ride', () => {
   const renderNewMember = (paymentMode, documents) =>
     renderScreen(HomeScreen, {
-      api: { 'payments.getPaymentMode': () => paymentMode },
+      api: {
+        'addresses.listNotableDestinations': () => [],
+        'payments.getPaymentMode': () => paymentMode,
+      },
       documents: { users: [createUser({ rideCount: 0 })], ...documents },
     });
 
