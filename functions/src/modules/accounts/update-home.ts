@@ -2,7 +2,7 @@ import { getDistanceKm, type Waypoint } from '@liftgate/domain/geography';
 
 import { ApiError } from '../../api/api-error';
 import type { MemberContext } from '../../api/trpc';
-import { getCommunity } from '../rides/get-community';
+import { getCommunity } from '../communities/get-community';
 
 export async function updateHome(
   { services, userId, communityId }: MemberContext,

@@ -9,8 +9,8 @@ import { DateTime } from 'luxon';
 
 import type { MemberContext } from '../../api/trpc';
 import { iteratePages } from '../../database/iterate-pages';
-import { requireData } from '../../database/read-documents';
 import { translateText } from '../../locales/translate';
+import { getCommunity } from '../communities/get-community';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/consume-rate-limit';
 
 const STATEMENT_LIMIT: RateLimit = { name: 'statement', maxCount: 20, windowMs: HOUR_MS };
@@ -73,9 +73,7 @@ export async function createStatement(
 ) {
   const { services, userId, communityId } = context;
   await consumeRateLimit(services, STATEMENT_LIMIT, userId);
-  const community = requireData(
-    await services.database.collection('communities').doc(communityId).get(),
-  );
+  const community = await getCommunity(services, communityId);
   const range = getPeriodRange(period, services.clock.getTime(), community.timeZone);
   const payments = await listPayments(context, range);
   const names = await getMemberNames(

@@ -2,7 +2,7 @@ import type { Quote } from '@liftgate/domain/fare';
 import type { TripInput } from '@liftgate/domain/ride-inputs';
 
 import type { MemberContext } from '../../api/trpc';
-import { getCommunity } from './get-community';
+import { getCommunity } from '../communities/get-community';
 import { quoteTrip } from './price-trip';
 
 export async function getQuote(

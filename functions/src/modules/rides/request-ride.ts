@@ -5,10 +5,10 @@ import { DAY_MS, type EpochMs, HOUR_MS, MINUTE_MS } from '@liftgate/domain/time'
 
 import { ApiError } from '../../api/api-error';
 import type { MemberContext } from '../../api/trpc';
+import { getCommunity } from '../communities/get-community';
 import { requireActiveMember } from '../memberships/require-membership';
 import { requireRiderCanPay } from '../payments/payment-readiness';
 import { checkRateLimit } from '../rate-limits/consume-rate-limit';
-import { getCommunity } from './get-community';
 import { priceTrip, requireExpectedContribution } from './price-trip';
 import { readRide, requireOwnRide } from './read-rides';
 import { writeOpenRide } from './write-open-ride';

@@ -3,7 +3,7 @@ import { getScheduleOn, MAX_SERIES_CHANGES } from '@liftgate/domain/series-sched
 
 import { ApiError } from '../../api/api-error';
 import type { MemberContext } from '../../api/trpc';
-import { getCommunity } from '../rides/get-community';
+import { getCommunity } from '../communities/get-community';
 import { quoteTrip, requireExpectedContribution } from '../rides/price-trip';
 import { updateOwnSeries } from './update-own-series';
 

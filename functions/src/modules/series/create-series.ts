@@ -9,10 +9,10 @@ import { type EpochMs, toLocalDate } from '@liftgate/domain/time';
 
 import { ApiError } from '../../api/api-error';
 import type { MemberContext } from '../../api/trpc';
+import { getCommunity } from '../communities/get-community';
 import { requireActiveMember } from '../memberships/require-membership';
 import { requireRiderCanPay } from '../payments/payment-readiness';
 import { checkRateLimit } from '../rate-limits/consume-rate-limit';
-import { getCommunity } from '../rides/get-community';
 import { quoteTrip, requireExpectedContribution } from '../rides/price-trip';
 import { REQUEST_RATE_LIMIT } from '../rides/request-ride';
 import { queryActiveSeries, readSeries, requireOwnSeries } from './read-series';

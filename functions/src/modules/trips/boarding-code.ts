@@ -11,7 +11,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { requireData } from '../../database/read-documents';
 import type { Services } from '../../services/services';
-import { getCommunity } from '../rides/get-community';
+import { getCommunity } from '../communities/get-community';
 import { writeRideNotification } from '../rides/write-ride-notification';
 
 /** Every match gets a code, so that switching the setting on covers rides already matched. */
