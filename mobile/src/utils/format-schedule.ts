@@ -38,15 +38,19 @@ export function formatSchedule(weekdays: readonly number[], timeOfDay: string): 
 }
 
 /** "Thu 14 Jan". */
-export function formatShortDate(date: LocalDate): string {
+export function formatCalendarDate(date: LocalDate): string {
   return formatDate(Date.parse(date), 'UTC', { weekday: 'short', day: 'numeric', month: 'short' });
 }
 
 /** "Mon 15 Feb – Fri 19 Feb", or the one date of a one-day pause. */
 export function formatPause(pause: SeriesPause): string {
-  const startDate = formatShortDate(pause.startDate);
+  const startDate = formatCalendarDate(pause.startDate);
   if (pause.startDate === pause.endDate) return startDate;
-  return i18n.t('dateRange', { ns: 'series', startDate, endDate: formatShortDate(pause.endDate) });
+  return i18n.t('dateRange', {
+    ns: 'series',
+    startDate,
+    endDate: formatCalendarDate(pause.endDate),
+  });
 }
 
 /** "14 Jan 2027". */

@@ -8,7 +8,7 @@ import { useCommunity } from '../../contexts/session-context';
 import type { RideDraft } from '../../hooks/rides/use-ride-draft';
 import { PREVIEW_DATE_COUNT } from '../../hooks/series/use-series-plan';
 import { useNow } from '../../hooks/use-now';
-import { formatShortDate } from '../../utils/format-schedule';
+import { formatCalendarDate } from '../../utils/format-schedule';
 import { joinDetails } from '../../utils/format-text';
 import type { SeriesPlan } from '../../utils/plan-series';
 import { getSuggestedPickupTime } from '../rides/pickup-time-picker';
@@ -79,7 +79,7 @@ function DatePreview({ plan, firstDates }: { plan: SeriesPlan; firstDates: Local
     );
   }
 
-  const dates = joinDetails(...firstDates.slice(0, PREVIEW_DATE_COUNT).map(formatShortDate));
+  const dates = joinDetails(...firstDates.slice(0, PREVIEW_DATE_COUNT).map(formatCalendarDate));
   const hasMoreDates = firstDates.length > PREVIEW_DATE_COUNT;
   return <DetailLine icon="repeat" text={hasMoreDates ? t('repeat.preview', { dates }) : dates} />;
 }

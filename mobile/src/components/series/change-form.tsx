@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useChangeForm } from '../../hooks/series/use-change-form';
 import { useMemberName } from '../../hooks/use-member-name';
-import { formatShortDate } from '../../utils/format-schedule';
+import { formatCalendarDate } from '../../utils/format-schedule';
 import { QuoteSummary } from '../request-ride/quote-summary';
 import { SeatsRow } from '../request-ride/seats-row';
 import { Button } from '../shared/button';
@@ -67,12 +67,14 @@ export function ChangeForm({ series }: { series: RideSeries }) {
       ))}
       {replacedChange && (
         <Notice
-          message={t('change.replacesChange', { date: formatShortDate(replacedChange.fromDate) })}
+          message={t('change.replacesChange', {
+            date: formatCalendarDate(replacedChange.fromDate),
+          })}
         />
       )}
       <DetailLine
         icon="information-circle-outline"
-        text={t('change.effect', { date: formatShortDate(change.fromDate) })}
+        text={t('change.effect', { date: formatCalendarDate(change.fromDate) })}
       />
     </FormScreen>
   );

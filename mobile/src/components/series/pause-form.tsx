@@ -2,7 +2,7 @@ import type { RideSeries } from '@liftgate/domain/documents/series';
 import { useTranslation } from 'react-i18next';
 
 import { usePauseForm } from '../../hooks/series/use-pause-form';
-import { formatShortDate } from '../../utils/format-schedule';
+import { formatCalendarDate } from '../../utils/format-schedule';
 import { Button } from '../shared/button';
 import { DateRow } from '../shared/date-time-rows';
 import { FormScreen } from '../shared/form-screen';
@@ -49,7 +49,7 @@ export function PauseForm({ series }: { series: RideSeries }) {
       <Notice
         title={
           resumeDate
-            ? t('pause.resumes', { date: formatShortDate(resumeDate) })
+            ? t('pause.resumes', { date: formatCalendarDate(resumeDate) })
             : t('pause.neverResumes')
         }
         message={t('pause.effect')}

@@ -8,7 +8,7 @@ import { useToday } from '../../hooks/use-today';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { createRenewalDraft } from '../../utils/create-ride-draft';
 import { describeSeries, isSeriesEnded } from '../../utils/describe-series';
-import { formatShortDate } from '../../utils/format-schedule';
+import { formatCalendarDate } from '../../utils/format-schedule';
 import { PassengerCard } from '../safety/passenger-card';
 import { Card } from '../shared/card';
 import { DetailLine } from '../shared/detail-line';
@@ -47,7 +47,7 @@ function ActiveSeries({ series }: { series: RideSeries }) {
       icon="information-circle-outline"
       text={t('rides.horizon', {
         dayCount: SERIES_HORIZON_DAYS,
-        date: formatShortDate(laterOccurrence.localDate),
+        date: formatCalendarDate(laterOccurrence.localDate),
       })}
     />
   );
@@ -63,7 +63,7 @@ function ActiveSeries({ series }: { series: RideSeries }) {
       {!laterOccurrence && (
         <RenewalNotice
           series={series}
-          message={t('ending', { date: formatShortDate(series.endDate) })}
+          message={t('ending', { date: formatCalendarDate(series.endDate) })}
         />
       )}
       <SeriesPlans series={series} />

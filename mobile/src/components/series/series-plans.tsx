@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApi } from '../../contexts/api-context';
 import { useToday } from '../../hooks/use-today';
-import { formatPause, formatSchedule, formatShortDate } from '../../utils/format-schedule';
+import { formatPause, formatSchedule, formatCalendarDate } from '../../utils/format-schedule';
 import { joinDetails } from '../../utils/format-text';
 import { Button } from '../shared/button';
 import { ListGroup, ListRow } from '../shared/list-row';
@@ -29,7 +29,7 @@ export function SeriesPlans({ series }: { series: RideSeries }) {
           key={change.fromDate}
           icon="swap-horizontal"
           tone="info"
-          title={t('manage.plannedChange', { date: formatShortDate(change.fromDate) })}
+          title={t('manage.plannedChange', { date: formatCalendarDate(change.fromDate) })}
           subtitle={joinDetails(
             formatSchedule(listWeekdays(change), change.timeOfDay),
             t('common:seats', { count: change.seats }),
