@@ -29,6 +29,10 @@ export function getErrorReason(error: unknown): ErrorReason | null {
   return apiErrorSchema.safeParse(error).data?.data.reason ?? null;
 }
 
+export function getErrorDetails(error: unknown): Partial<Record<string, string | number>> {
+  return apiErrorSchema.safeParse(error).data?.data.details ?? {};
+}
+
 /** Returns text for the user. It never contains the error's own message. */
 export function getErrorMessage(error: unknown): string {
   const refusal = apiErrorSchema.safeParse(error).data?.data;

@@ -1,4 +1,9 @@
-import { MAX_BLOCK_COUNT, MAX_BLOCKS_PER_DAY } from '@liftgate/domain/blocks';
+import {
+  type BlockInput,
+  calculateBlockFee,
+  MAX_BLOCK_COUNT,
+  MAX_BLOCKS_PER_DAY,
+} from '@liftgate/domain/blocks';
 import { VERIFIED_STATUSES } from '@liftgate/domain/documents/community';
 import { getBlockId } from '@liftgate/domain/documents/moderation';
 import { getTrustedDriverId } from '@liftgate/domain/documents/ride';
@@ -6,14 +11,18 @@ import { DAY_MS } from '@liftgate/domain/time';
 
 import { ApiError } from '../../api/api-error';
 import type { MemberContext } from '../../api/trpc';
+import { readDocument, readDocuments } from '../../database/read-documents';
 import { readCommunityMembership } from '../admin/admin-transaction';
 import { checkRateLimit } from '../rate-limits/consume-rate-limit';
 import { writePairVisibility } from './hidden-members';
-import { releaseBlockedPair } from './release-blocked-pair';
+import { queryCommittedRides, releaseBlockedPair } from './release-blocked-pair';
 
 const BLOCK_LIMIT = { name: 'blocks', maxCount: MAX_BLOCKS_PER_DAY, windowMs: DAY_MS };
 
-export async function blockMember(context: MemberContext, blockedId: string): Promise<void> {
+export async function blockMember(
+  context: MemberContext,
+  { userId: blockedId, expectedFeeMinor }: BlockInput,
+): Promise<void> {
   const { services, userId: blockerId } = context;
   const { database, clock } = services;
   if (blockedId === blockerId) throw new ApiError('invalidInput', { fields: 'userId' });
@@ -21,8 +30,9 @@ export async function blockMember(context: MemberContext, blockedId: string): Pr
   const blocks = database.collection('blocks');
   const reference = blocks.doc(getBlockId(blockerId, blockedId));
 
-  await database.runTransaction(async (transaction) => {
-    if ((await transaction.get(reference)).exists) return;
+  const block = await database.runTransaction(async (transaction) => {
+    const existingBlock = await readDocument(transaction, reference);
+    if (existingBlock) return existingBlock;
     const { status } = await readCommunityMembership(transaction, context, blockedId);
     if (!VERIFIED_STATUSES.includes(status)) throw new ApiError('notFound');
     const recordUse = await checkRateLimit(transaction, services, BLOCK_LIMIT, blockerId);
@@ -30,13 +40,22 @@ export async function blockMember(context: MemberContext, blockedId: string): Pr
     if (ownBlocks.data().count >= MAX_BLOCK_COUNT) {
       throw new ApiError('tooManyBlocks', { maxCount: MAX_BLOCK_COUNT });
     }
+    const now = clock.getTime();
+    const rides = await readDocuments(
+      transaction,
+      queryCommittedRides(services, { riderId: blockerId, driverId: blockedId }),
+    );
+    const feeMinor = calculateBlockFee(rides, blockerId, now);
+    if (feeMinor > expectedFeeMinor) throw new ApiError('cancellationFeeChanged', { feeMinor });
 
     recordUse();
-    transaction.create(reference, { ...pair, isReleasePending: true, createdAt: clock.getTime() });
+    const newBlock = { ...pair, isReleasePending: true, createdAt: now };
+    transaction.create(reference, newBlock);
     writePairVisibility(transaction, services, pair, 'hidden');
     const trustedDrivers = database.collection('trustedDrivers');
     transaction.delete(trustedDrivers.doc(getTrustedDriverId(blockerId, blockedId)));
     transaction.delete(trustedDrivers.doc(getTrustedDriverId(blockedId, blockerId)));
+    return newBlock;
   });
-  await releaseBlockedPair(services, pair);
+  await releaseBlockedPair(services, block);
 }

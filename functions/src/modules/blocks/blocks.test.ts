@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MINUTE_MS } from '@liftgate/domain/time';
 import { expect, test } from 'vitest';
 
 import { expectRefusal } from '../../../../tests/support/applications';
@@ -18,8 +19,8 @@ import {
 import { alertDrivers } from '../commutes/alert-drivers';
 import { releaseBlockedPairs } from './release-blocked-pair';
 
-function blockMember(blocker, blocked) {
-  return blocker.api.blocks.blockMember({ userId: blocked.id });
+function blockMember(blocker, blocked, expectedFeeMinor = 0) {
+  return blocker.api.blocks.blockMember({ userId: blocked.id, expectedFeeMinor });
 }
 
 function unblockMember(blocker, blocked) {
@@ -84,16 +85,41 @@ test('ends an arrangement and posts its rides again', async () => {
   expect(await listDays('open')).toEqual(matchedDays);
 });
 
-test('cancels a matched ride with no fee, however late', async () => {
-  const { rider, driver, rideId, getRide } = await createMatchedRide({ minutesUntilPickup: 5 });
+test.each([
+  ['rider', 'driver', 10],
+  ['driver', 'rider', 5],
+])(
+  'the %s blocks the %s with no fee %i minutes before pickup',
+  async (blocker, blocked, minutes) => {
+    const scenario = await createMatchedRide({ minutesUntilPickup: minutes });
 
-  await blockMember(rider, driver);
+    await blockMember(scenario[blocker], scenario[blocked]);
 
-  expect(await getRide()).toMatchObject({
-    status: 'cancelled',
-    cancellationFeeMinor: 0,
-    replacedByRideId: `${rideId}_r`,
-  });
+    expect(await scenario.getRide()).toMatchObject({
+      status: 'cancelled',
+      cancellationFeeMinor: 0,
+      replacedByRideId: `${scenario.rideId}_r`,
+    });
+  },
+);
+
+test('charges a rider the late cancellation fee once', async () => {
+  const { backend, rider, driver } = await createMatchedRide({ minutesUntilPickup: 5 });
+
+  await blockMember(rider, driver, 310);
+  await blockMember(rider, driver, 310);
+
+  expect(await backend.listDocuments('transactions')).toMatchObject([
+    { kind: 'cancellationFee', amountMinor: 310, status: 'succeeded' },
+  ]);
+});
+
+test('refuses a fee that the rider has not seen', async () => {
+  const { rider, driver, getRide } = await createMatchedRide({ minutesUntilPickup: 5 });
+
+  await expectRefusal(blockMember(rider, driver), 'cancellationFeeChanged');
+
+  expect((await getRide()).status).toBe('matched');
 });
 
 test('lets a trip in progress finish, and its chat stays closed', async () => {
@@ -155,14 +181,19 @@ test("unblocking does not lift the other person's block", async () => {
   await expectRefusal(driver.api.offers.offerRide({ rideId }), 'requestUnavailable');
 });
 
-test('the job finishes an interrupted block', async () => {
-  const { backend, rider, driver, getRide } = await createMatchedRide();
-  const block = { blockerId: rider.id, blockedId: driver.id, isReleasePending: true };
-  await backend.database.doc(`blocks/${rider.id}_${driver.id}`).set(block);
+test('the job finishes an interrupted block, with the fee of the time of the block', async () => {
+  const { backend, rider, driver, getRide } = await createMatchedRide({ minutesUntilPickup: 12 });
+  await backend.database.doc(`blocks/${rider.id}_${driver.id}`).set({
+    blockerId: rider.id,
+    blockedId: driver.id,
+    isReleasePending: true,
+    createdAt: backend.clock.getTime(),
+  });
+  backend.clock.advanceTime(5 * MINUTE_MS);
 
   await releaseBlockedPairs(backend);
 
-  expect((await getRide()).status).toBe('cancelled');
+  expect(await getRide()).toMatchObject({ status: 'cancelled', cancellationFeeMinor: 0 });
   expect(await backend.listDocuments('blocks')).toMatchObject([{ isReleasePending: false }]);
 });
 

@@ -1,12 +1,15 @@
+import { calculateBlockFee } from '@liftgate/domain/blocks';
 import { type Block, getBlockId } from '@liftgate/domain/documents/moderation';
-import { COMMITTED_STATUSES } from '@liftgate/domain/ride-status';
+import { canTransition, COMMITTED_STATUSES } from '@liftgate/domain/ride-status';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { readDocuments } from '../../database/read-documents';
 import { processDocuments } from '../../jobs/process-documents';
 import type { Services } from '../../services/services';
 import { listAll, updateAll } from '../accounts/user-data-policy';
-import { cancelRideIf } from '../rides/write-cancellation';
+import { collectPayment } from '../payments/collect-payment';
+import { readRide } from '../rides/read-rides';
+import { writeCancellation } from '../rides/write-cancellation';
 import { writeSeriesOfferClosure } from '../series-offers/close-series-offers';
 import { queryLiveSeriesOffers } from '../series-offers/read-series-offers';
 
@@ -44,20 +47,45 @@ function closeOffers(services: Services, { riderId, driverId }: Parties, blocker
   });
 }
 
-async function closeRides(services: Services, { riderId, driverId }: Parties, blockerId: string) {
-  const rides = services.database.collection('rides');
-  const sharedRides = rides.where('riderId', '==', riderId).where('driverId', '==', driverId);
-  const now = services.clock.getTime();
+function querySharedRides({ database }: Services, { riderId, driverId }: Parties) {
+  return database
+    .collection('rides')
+    .where('riderId', '==', riderId)
+    .where('driverId', '==', driverId);
+}
 
-  for (const { id } of await listAll(sharedRides.where('status', 'in', COMMITTED_STATUSES))) {
-    await rides.doc(id).update({ chatClosesAt: now });
-    await cancelRideIf(services, id, () => true, {
+export function queryCommittedRides(services: Services, parties: Parties) {
+  return querySharedRides(services, parties).where('status', 'in', COMMITTED_STATUSES);
+}
+
+/** The fee is that of `createdAt`, which the blocker confirmed, however late the release runs. */
+async function cancelSharedRide(
+  services: Services,
+  rideId: string,
+  { blockerId, createdAt }: Block,
+) {
+  const isFeeDue = await services.database.runTransaction(async (transaction) => {
+    const ride = await readRide(transaction, services, rideId);
+    if (!ride || !canTransition(ride.status, 'cancelled')) return false;
+    const feeMinor = calculateBlockFee([ride], blockerId, createdAt);
+    await writeCancellation(transaction, services, ride, {
       cancelledBy: blockerId,
       reason: 'other',
+      feeMinor,
       shouldReplace: true,
     });
+    return feeMinor > 0;
+  });
+  if (isFeeDue) await collectPayment(services, rideId);
+}
+
+async function closeRides(services: Services, parties: Parties, block: Block) {
+  const now = services.clock.getTime();
+  for (const { id } of await listAll(queryCommittedRides(services, parties))) {
+    await services.database.collection('rides').doc(id).update({ chatClosesAt: now });
+    await cancelSharedRide(services, id, block);
   }
-  await updateAll(sharedRides.where('contactExpiresAt', '>', now), {
+  await updateAll(querySharedRides(services, parties).where('contactExpiresAt', '>', now), {
     chatClosesAt: now,
     contactExpiresAt: now,
     phones: null,
@@ -68,16 +96,14 @@ async function closeRides(services: Services, { riderId, driverId }: Parties, bl
  * Ends everything between the pair except a trip in progress, which loses only its chat. The
  * blocked person sees ordinary declines and cancellations. Idempotent.
  */
-export async function releaseBlockedPair(
-  services: Services,
-  { blockerId, blockedId }: Pick<Block, 'blockerId' | 'blockedId'>,
-): Promise<void> {
+export async function releaseBlockedPair(services: Services, block: Block): Promise<void> {
+  const { blockerId, blockedId } = block;
   for (const parties of [
     { riderId: blockerId, driverId: blockedId },
     { riderId: blockedId, driverId: blockerId },
   ]) {
     await closeOffers(services, parties, blockerId);
-    await closeRides(services, parties, blockerId);
+    await closeRides(services, parties, block);
   }
   const reference = services.database.collection('blocks').doc(getBlockId(blockerId, blockedId));
   await services.database.runTransaction(async (transaction) => {

@@ -1,3 +1,4 @@
+import { blockSchema } from '@liftgate/domain/blocks';
 import { memberReferenceSchema } from '@liftgate/domain/community-inputs';
 
 import { createRouter, memberProcedure } from '../../api/trpc';
@@ -6,8 +7,8 @@ import { unblockMember } from './unblock-member';
 
 export const blocksRouter = createRouter({
   blockMember: memberProcedure
-    .input(memberReferenceSchema)
-    .mutation(({ ctx, input }) => blockMember(ctx, input.userId)),
+    .input(blockSchema)
+    .mutation(({ ctx, input }) => blockMember(ctx, input)),
   unblockMember: memberProcedure
     .input(memberReferenceSchema)
     .mutation(({ ctx, input }) => unblockMember(ctx, input.userId)),

@@ -1,10 +1,13 @@
-import { MAX_BLOCK_COUNT } from '@liftgate/domain/blocks';
+import { calculateBlockFee, MAX_BLOCK_COUNT } from '@liftgate/domain/blocks';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from '../../components/shared/overlay-provider';
 import { useApi } from '../../contexts/api-context';
-import { useUserId } from '../../contexts/session-context';
+import { useServices } from '../../contexts/services-context';
+import { useCommunity, useUserId } from '../../contexts/session-context';
+import { getErrorDetails, getErrorReason } from '../../utils/error-message';
+import { formatMoney } from '../../utils/format-number';
 import { useLiveQuery } from '../data/use-live-query';
 import { useUpcomingRides } from '../rides/use-upcoming-rides';
 import { useMemberName } from '../use-member-name';
@@ -26,12 +29,19 @@ export function useBlockActions(userId: string) {
   const api = useApi();
   const { confirm, showToast, showError } = useOverlays();
   const name = useMemberName(userId);
+  const blockerId = useUserId();
+  const { currency } = useCommunity().pricing;
+  const { clock } = useServices();
   const { data: rides = [] } = useUpcomingRides();
+  const sharedRides = rides.filter(({ partyIds }) => partyIds.includes(userId));
 
   const blocking = useMutation(
     api.blocks.blockMember.mutationOptions({
       onSuccess: () => showToast(t('blocks.blocked', { name })),
-      onError: showError,
+      onError(error) {
+        if (getErrorReason(error) !== 'cancellationFeeChanged') showError(error);
+        else void confirmBlock(Number(getErrorDetails(error).feeMinor));
+      },
     }),
   );
   const unblocking = useMutation(
@@ -41,28 +51,29 @@ export function useBlockActions(userId: string) {
     }),
   );
 
-  function describeSharedRides(): string[] {
-    const sharedRides = rides.filter(({ partyIds }) => partyIds.includes(userId));
+  function describeSharedRides(fee: string | null): string[] {
     const count = sharedRides.filter(({ status }) => status !== 'inProgress').length;
     return [
       ...(count > 0 ? [t('blocks.rides', { count })] : []),
+      ...(fee === null ? [] : [t('blocks.fee', { name, fee })]),
       ...(count < sharedRides.length ? [t('blocks.trip')] : []),
     ];
   }
 
-  async function confirmBlock() {
+  async function confirmBlock(feeMinor: number): Promise<void> {
+    const fee = feeMinor > 0 ? formatMoney(feeMinor, currency) : null;
     const isConfirmed = await confirm({
       title: t('blocks.confirmTitle', { name }),
-      message: [t('blocks.confirmMessage', { name }), ...describeSharedRides()].join('\n\n'),
-      confirmLabel: t('blocks.confirm'),
+      message: [t('blocks.confirmMessage', { name }), ...describeSharedRides(fee)].join('\n\n'),
+      confirmLabel: fee === null ? t('blocks.confirm') : t('blocks.confirmWithFee', { fee }),
       isDestructive: true,
     });
-    if (isConfirmed) blocking.mutate({ userId });
+    if (isConfirmed) blocking.mutate({ userId, expectedFeeMinor: feeMinor });
   }
 
   return {
     name,
-    blockMember: () => void confirmBlock(),
+    blockMember: () => void confirmBlock(calculateBlockFee(sharedRides, blockerId, clock.getNow())),
     unblockMember: () => unblocking.mutate({ userId }),
     isPending: blocking.isPending || unblocking.isPending,
   };

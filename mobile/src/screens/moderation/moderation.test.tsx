@@ -141,10 +141,44 @@ describe('blocks', () => {
 
     await pressButton('More options');
     await pressButton(/^Block Jonas/);
-    expect(await screen.findByText(/ride together is cancelled with no fee/)).toBeOnTheScreen();
+    expect(await screen.findByText(/ride together is cancelled/)).toBeOnTheScreen();
     await pressButton('Block');
 
-    await waitFor(() => expect(blockMember).toHaveBeenCalledWith({ userId: DRIVER_ID }));
+    await waitFor(() =>
+      expect(blockMember).toHaveBeenCalledWith({ userId: DRIVER_ID, expectedFeeMinor: 0 }),
+    );
+  });
+
+  test('shows the late cancellation fee before blocking', async () => {
+    const blockMember = jest.fn();
+    const ride = createMatchedRide({ scheduledAt: NOW_MS, contributionMinor: 615 });
+    await renderScreen(MemberProfileScreen, {
+      params: { userId: DRIVER_ID },
+      documents: { rides: [ride] },
+      api: { 'blocks.blockMember': blockMember },
+    });
+
+    await pressButton('More options');
+    await pressButton(/^Block Jonas/);
+    await pressButton('Block and pay €3.10');
+
+    await waitFor(() =>
+      expect(blockMember).toHaveBeenCalledWith({ userId: DRIVER_ID, expectedFeeMinor: 310 }),
+    );
+  });
+
+  test('asks again when the fee started during the confirmation', async () => {
+    const refusal = createRefusal('cancellationFeeChanged', { feeMinor: 310 });
+    await renderScreen(MemberProfileScreen, {
+      params: { userId: DRIVER_ID },
+      api: { 'blocks.blockMember': jest.fn().mockRejectedValue(refusal) },
+    });
+
+    await pressButton('More options');
+    await pressButton(/^Block Jonas/);
+    await pressButton('Block');
+
+    expect(await screen.findByRole('button', { name: 'Block and pay €3.10' })).toBeOnTheScreen();
   });
 
   test("a hidden member's request leaves Drive", async () => {
