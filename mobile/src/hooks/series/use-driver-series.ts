@@ -25,7 +25,7 @@ export interface DriverSeries {
 /** `data` is `null` when the series has no open date and the user no current offer on it. */
 export function useDriverSeries(seriesId: string): LiveResult<DriverSeries | null> {
   const nowMs = useNow();
-  const { isHidden } = useHiddenMembers();
+  const { isHidden, isPending: isHiddenListPending } = useHiddenMembers();
   const offerResult = useSeriesOffers('driver', seriesId);
   const requestResult = useLiveQuery({
     collection: 'openRequests',
@@ -37,7 +37,7 @@ export function useDriverSeries(seriesId: string): LiveResult<DriverSeries | nul
     limit: MAX_REQUEST_COUNT,
   });
 
-  return combineResults(offerResult, requestResult, ([offer = null], allRequests) => {
+  const result = combineResults(offerResult, requestResult, ([offer = null], allRequests) => {
     const requests = allRequests.filter(
       ({ riderId, scheduledAt }) => !isHidden(riderId) && nowMs < scheduledAt + REQUEST_EXPIRY_MS,
     );
@@ -48,4 +48,5 @@ export function useDriverSeries(seriesId: string): LiveResult<DriverSeries | nul
         : (requests.at(-1) ?? offer?.request);
     return terms ? { id: seriesId, requests, offer, terms } : null;
   });
+  return isHiddenListPending ? { ...result, data: undefined, isPending: true } : result;
 }

@@ -135,6 +135,15 @@ describe('the driver’s series screen', () => {
     expect(operation).toHaveBeenCalledWith({ seriesId: SERIES_ID, driverId: DRIVER_ID });
   });
 
+  test('hides the dates of a rider with whom the driver has a block', async () => {
+    await renderAsDriver(DriveSeriesScreen, {
+      hiddenMembers: { [DRIVER_ID]: { userIds: [RIDER_ID] } },
+    });
+
+    expect(await screen.findByText('No driver needed right now')).toBeVisible();
+    expect(screen.queryByText(/07:40/)).toBeNull();
+  });
+
   test('says when no driver is needed', async () => {
     await renderAsDriver(DriveSeriesScreen, { openRequests: [] });
 
