@@ -7,8 +7,8 @@ export const MAX_REPORTS_PER_DAY = 10;
 export const REPORT_RETENTION_DAYS = 365;
 
 export const REPORT_CATEGORIES = {
-  ride: ['unsafeDriving', 'harassment', 'noShow', 'vehicle', 'payment', 'other'],
-  member: ['harassment', 'unsafeDriving', 'notResident', 'profile', 'other'],
+  ride: ['unsafeDriving', 'harassment', 'childSafety', 'noShow', 'vehicle', 'payment', 'other'],
+  member: ['harassment', 'unsafeDriving', 'childSafety', 'notResident', 'profile', 'other'],
   review: ['offensive', 'untrue', 'personalData', 'other'],
 } as const;
 

@@ -155,6 +155,18 @@ test('refuses a report on the only admin until the reporter has been told', asyn
   await expectRefusal(sendReport(rider, admin.id), 'reportHasNoReviewer');
 });
 
+test('a report outlasts the account of its subject, without its text', async () => {
+  const { backend, rider, driver, admin } = await addAdmin(await createRideScenario());
+  const reportId = await sendReport(rider, driver.id);
+
+  await driver.api.accounts.deleteAccount();
+  await resolveReport(admin, reportId);
+
+  expect(await backend.listDocuments('reports')).toMatchObject([
+    { status: 'resolved', details: '' },
+  ]);
+});
+
 test('deletes a resolved report after the retention period, and keeps an open one', async () => {
   const { backend, rider, driver, admin } = await addAdmin(await createRideScenario());
   await resolveReport(admin, await sendReport(rider, driver.id));

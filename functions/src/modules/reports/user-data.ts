@@ -1,6 +1,5 @@
 import {
   createOwnedDocumentsPolicy,
-  deleteAll,
   updateAll,
   type UserDataPolicies,
 } from '../accounts/user-data-policy';
@@ -9,11 +8,12 @@ export const reportUserData = {
   reports: {
     // Reports about the user are never exported.
     ...createOwnedDocumentsPolicy('reports', 'reporterId'),
-    // The user's own reports stay without their text, because the concern outlives the reporter.
+    // Reports stay without their text, so that deleting an account does not hide one from admins.
     async eraseData({ database }, userId) {
       const reports = database.collection('reports');
-      await deleteAll(reports.where('subjectId', '==', userId));
-      await updateAll(reports.where('reporterId', '==', userId), { details: '', reply: '' });
+      for (const field of ['subjectId', 'reporterId']) {
+        await updateAll(reports.where(field, '==', userId), { details: '', reply: '' });
+      }
     },
   },
 } satisfies Partial<UserDataPolicies>;
