@@ -55,6 +55,7 @@ export const NOTIFICATION_RULES: Record<NotificationType, NotificationRule> = {
   tripCompleted: { topic: 'rides', destination: 'ride', isImportant: false },
   tripOverdue: { topic: 'rides', destination: 'tracking', isImportant: true },
   passengerDriverArrived: { topic: 'rides', destination: 'tracking', isImportant: true },
+  passengerPickupOverdue: { topic: 'rides', destination: 'tracking', isImportant: true },
   passengerPickedUp: { topic: 'rides', destination: 'tracking', isImportant: true },
   passengerDroppedOff: { topic: 'rides', destination: 'ride', isImportant: true },
   passengerTripOverdue: { topic: 'rides', destination: 'tracking', isImportant: true },

@@ -59,12 +59,17 @@ export function hasTimeConflict(first: TimeSlot, second: TimeSlot): boolean {
   return gapMs <= DRIVER_CONFLICT_WINDOW_MS || gapMs < earlier.durationMin * MINUTE_MS;
 }
 
+/** Returns the time after which a driver matched at `matchedAt` counts as late. */
+export function getArrivalLimit(ride: Pick<Ride, 'scheduledAt'>, matchedAt: EpochMs): EpochMs {
+  return Math.max(ride.scheduledAt, matchedAt) + DRIVER_LATENESS_LIMIT_MS;
+}
+
 /** Returns the fee that `userId` pays for cancelling `ride` at `now`. */
 export function calculateCancellationFee(ride: Ride, userId: string, now: EpochMs): number {
   if (userId !== ride.riderId || ride.matchedAt === null) return 0;
   if (ride.scheduledAt - now >= LATE_CANCELLATION_WINDOW_MS) return 0;
 
-  const arrivalLimit = Math.max(ride.scheduledAt, ride.matchedAt) + DRIVER_LATENESS_LIMIT_MS;
+  const arrivalLimit = getArrivalLimit(ride, ride.matchedAt);
   const hasDriverArrivedInTime = ride.arrivedAt !== null && ride.arrivedAt <= arrivalLimit;
   if (now >= arrivalLimit && !hasDriverArrivedInTime) return 0;
 

@@ -160,7 +160,7 @@ export function createRide(overrides: Partial<Ride> = {}): Ride {
     deadlineAt: null,
     driverAlertAt: null,
     unmatchedWarningAt: null,
-    completionReminderAt: null,
+    overdueAt: null,
     contactExpiresAt: null,
     countDueAt: null,
     ...overrides,

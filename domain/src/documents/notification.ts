@@ -10,6 +10,7 @@ export type NotificationType =
   | 'tripCompleted'
   | 'tripOverdue'
   | 'passengerDriverArrived'
+  | 'passengerPickupOverdue'
   | 'passengerPickedUp'
   | 'passengerDroppedOff'
   | 'passengerTripOverdue'

@@ -81,8 +81,8 @@ export interface Ride extends PricedTrip {
   driverAlertAt: EpochMs | null;
   /** When the rider is next warned that the request has no driver. */
   unmatchedWarningAt: EpochMs | null;
-  /** When the driver is reminded to complete the trip. */
-  completionReminderAt: EpochMs | null;
+  /** When a passenger's pickup is overdue or, once the trip has started, its completion is. */
+  overdueAt: EpochMs | null;
   /** When the phone numbers, the boarding code and the last ping are deleted. */
   contactExpiresAt: EpochMs | null;
   /** Set when the ride ends, and cleared when it is added to the community's monthly totals. */

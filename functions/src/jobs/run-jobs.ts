@@ -22,7 +22,7 @@ import { deleteOldReports } from '../modules/reports/delete-old-reports';
 import { applyRideDeadlines } from '../modules/rides/apply-ride-deadlines';
 import {
   deleteExpiredContactData,
-  remindDriversToComplete,
+  warnOfOverdueRides,
   warnUnmatchedRiders,
 } from '../modules/rides/timer-jobs';
 import { releaseEndedArrangements } from '../modules/series-offers/release-arranged-rides';
@@ -35,7 +35,7 @@ const JOBS: Record<string, (services: Services) => Promise<void>> = {
   applyRideDeadlines,
   syncDueSeries,
   releaseEndedArrangements,
-  remindDriversToComplete,
+  warnOfOverdueRides,
   warnUnmatchedRiders,
   deleteExpiredContactData,
   runDuePaymentTasks,

@@ -1,5 +1,5 @@
 import type { Offer, Ride } from '@liftgate/domain/documents/ride';
-import { UNSTARTED_RIDE_TIMEOUT_MS } from '@liftgate/domain/ride-rules';
+import { getArrivalLimit, UNSTARTED_RIDE_TIMEOUT_MS } from '@liftgate/domain/ride-rules';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Services } from '../../services/services';
@@ -27,13 +27,15 @@ export async function writeMatch(
     status: 'accepted',
   });
   writeBoardingCode(transaction, services, ride);
+  const matchedAt = services.clock.getTime();
   writeRideStatus(transaction, services, ride, {
     status: 'matched',
     driverId,
     partyIds: [ride.riderId, driverId],
     vehicle,
     phones,
-    matchedAt: services.clock.getTime(),
+    matchedAt,
+    overdueAt: ride.passenger && getArrivalLimit(ride, matchedAt),
     deadlineAt: ride.scheduledAt + UNSTARTED_RIDE_TIMEOUT_MS,
   });
 }

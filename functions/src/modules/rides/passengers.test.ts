@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@liftgate/domain/time';
+import { HOUR_MS, MINUTE_MS } from '@liftgate/domain/time';
 import { describe, expect, test } from 'vitest';
 
 import { ADULT, CHILD } from '../../../../tests/support/passengers';
@@ -10,7 +10,7 @@ import {
 } from '../../../../tests/support/rides';
 import { createSeriesScenario, WEEKDAYS } from '../../../../tests/support/series';
 import { applyRideDeadlines } from './apply-ride-deadlines';
-import { remindDriversToComplete } from './timer-jobs';
+import { warnOfOverdueRides } from './timer-jobs';
 
 function trustDriver({ backend, rider, driver }, isTrustedWithChildren) {
   return backend.database
@@ -117,11 +117,24 @@ describe('the rider', () => {
     );
   });
 
+  test.each([
+    [14, []],
+    [15, ['passengerPickupOverdue']],
+  ])('%i minutes after a missed pickup time, is sent %j', async (minutes, expectedTypes) => {
+    const scenario = await createMatchedRide({ passenger: CHILD, minutesUntilPickup: 0 });
+    scenario.backend.clock.advanceTime(minutes * MINUTE_MS);
+
+    await warnOfOverdueRides(scenario.backend);
+
+    const types = (await listRiderNotifications(scenario)).map(({ type }) => type);
+    expect(types).toEqual(expectedTypes);
+  });
+
   test('is warned when the trip is overdue', async () => {
     const scenario = await createRideInProgress({ passenger: ADULT });
     scenario.backend.clock.advanceTime(HOUR_MS);
 
-    await remindDriversToComplete(scenario.backend);
+    await warnOfOverdueRides(scenario.backend);
 
     const types = (await listRiderNotifications(scenario)).map(({ type }) => type);
     expect(types).toContain('passengerTripOverdue');

@@ -5,7 +5,7 @@ import { processDocuments } from '../../jobs/process-documents';
 import type { Services } from '../../services/services';
 import { readRide } from './read-rides';
 
-type TimerField = 'unmatchedWarningAt' | 'completionReminderAt' | 'contactExpiresAt' | 'countDueAt';
+type TimerField = 'unmatchedWarningAt' | 'overdueAt' | 'contactExpiresAt' | 'countDueAt';
 
 /**
  * Calls `writeOutcome` in a transaction for each ride whose `timerField` is due. The changes that

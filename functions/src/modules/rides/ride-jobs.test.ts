@@ -11,11 +11,7 @@ import {
 } from '../../../../tests/support/rides';
 import { START_TIME } from '../../../../tests/support/test-backend';
 import { applyRideDeadlines } from './apply-ride-deadlines';
-import {
-  deleteExpiredContactData,
-  remindDriversToComplete,
-  warnUnmatchedRiders,
-} from './timer-jobs';
+import { deleteExpiredContactData, warnOfOverdueRides, warnUnmatchedRiders } from './timer-jobs';
 
 const TRIP_END_TIME = START_TIME + 20 * MINUTE_MS;
 
@@ -72,7 +68,7 @@ test('the driver is reminded 30 minutes after the trip should have ended', async
 
   const counts = await readAroundBoundary(
     backend,
-    remindDriversToComplete,
+    warnOfOverdueRides,
     TRIP_END_TIME + 30 * MINUTE_MS,
     countNotifications(backend, 'tripOverdue'),
   );

@@ -16,8 +16,12 @@ export function warnUnmatchedRiders(services: Services): Promise<void> {
   });
 }
 
-export function remindDriversToComplete(services: Services): Promise<void> {
-  return processDueRides(services, 'completionReminderAt', (transaction, ride) => {
+export function warnOfOverdueRides(services: Services): Promise<void> {
+  return processDueRides(services, 'overdueAt', (transaction, ride) => {
+    if (ride.status !== 'inProgress') {
+      notifyRiderOfTrip(transaction, services, ride, 'pickupOverdue');
+      return {};
+    }
     if (ride.driverId !== null) {
       writeRideNotification(transaction, services, ride, {
         userId: ride.driverId,

@@ -81,7 +81,7 @@ export function writeOpenRide(
     deadlineAt: newRide.scheduledAt + REQUEST_EXPIRY_MS,
     driverAlertAt: shouldAlertDrivers ? now : null,
     unmatchedWarningAt: getNextUnmatchedWarningTime(newRide, now),
-    completionReminderAt: null,
+    overdueAt: null,
     contactExpiresAt: null,
     countDueAt: null,
   };

@@ -12,7 +12,7 @@ function getEndFields(ride: Ride, now: EpochMs): Partial<Ride> {
   return {
     endedAt: now,
     deadlineAt: null,
-    completionReminderAt: null,
+    overdueAt: null,
     // A block closes the chat before the ride ends.
     chatClosesAt: ride.chatClosesAt ?? contactExpiresAt,
     contactExpiresAt,

@@ -8,6 +8,7 @@ import { writeNotification } from '../notifications/write-notification';
 /** The rider's notification types: for their own trip, and for their passenger's. */
 const NOTIFICATION_TYPES = {
   arrived: { own: 'driverArrived', passenger: 'passengerDriverArrived' },
+  pickupOverdue: { own: null, passenger: 'passengerPickupOverdue' },
   started: { own: 'tripStarted', passenger: 'passengerPickedUp' },
   overdue: { own: null, passenger: 'passengerTripOverdue' },
   completed: { own: 'tripCompleted', passenger: 'passengerDroppedOff' },

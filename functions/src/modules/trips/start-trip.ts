@@ -39,7 +39,7 @@ export async function startTrip(
       status: 'inProgress',
       arrivedAt: ride.arrivedAt ?? now,
       startedAt: now,
-      completionReminderAt: expectedEndAt + TRIP_REMINDER_DELAY_MS,
+      overdueAt: expectedEndAt + TRIP_REMINDER_DELAY_MS,
       deadlineAt: expectedEndAt + TRIP_TIMEOUT_MS,
     });
     notifyRiderOfTrip(transaction, services, ride, 'started');
