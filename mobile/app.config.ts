@@ -112,7 +112,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
 }
 
 /**
- * Expo applies two plugins unasked. expo-task-manager's adds the `fetch` background mode, and
+ * Expo applies two plugins automatically. expo-task-manager's adds the `fetch` background mode, and
  * expo-dev-client's, found in the workspace's shared node_modules, adds local network access.
  */
 export default withInfoPlist(createAppConfig('./assets'), (config) => {

@@ -33,7 +33,7 @@ export const reportSchema = reportTargetSchema
     reportId: clientIdSchema,
     category: z.enum(Object.values(REPORT_CATEGORIES).flat(), 'choiceRequired'),
     details: createTextSchema(MAX_REPORT_TEXT_LENGTH),
-    /** The reporter has been told that the subject is the only admin. */
+    /** The reporter has acknowledged that the subject is the only admin. */
     hasSeenSupportEmail: z.boolean(),
   })
   .refine(({ kind, category }) => REPORT_CATEGORIES[kind].some((name) => name === category), {

@@ -24,7 +24,7 @@ export interface UserDetails {
   email: string;
   /** E.164. */
   phone: string | null;
-  /** `null` until the member sets it; the community's gate stands in. */
+  /** `null` until the member sets it; the fallback is the community's gate. */
   home: Waypoint | null;
   /** The BCP 47 tag of the phone that last opened the app, such as `es-MX`. Mail follows it. */
   language: string;

@@ -35,7 +35,7 @@ async function listNotifiedUserIds(backend, type) {
   return (await backend.listDocuments('notifications', { type })).map(({ userId }) => userId);
 }
 
-test('a report on a ride is about its other party, and the admin is told', async () => {
+test('a report on a ride is about its other party, and the admin is notified', async () => {
   const { backend, rider, driver, admin, rideId } = await addAdmin(await createCompletedRide());
 
   const reportId = await sendReport(rider, rideId, { kind: 'ride', category: 'unsafeDriving' });
@@ -83,7 +83,7 @@ test('limits the reports of one member in a day', async () => {
   await expectRefusal(sendReport(rider, driver.id), 'rateLimited');
 });
 
-test('records the outcome and tells the reporter', async () => {
+test('records the outcome and notifies the reporter', async () => {
   const { backend, rider, driver, admin } = await addAdmin(await createRideScenario());
   const reportId = await sendReport(rider, driver.id);
 
@@ -134,7 +134,7 @@ test('a reported admin finds no trace in notifications, the audit log or their e
   expect((await admin.api.accounts.exportData()).json).not.toContain(reportId);
 });
 
-test('a reported admin who tries to resolve the report is told that it does not exist', async () => {
+test('a reported admin who tries to resolve the report gets notFound', async () => {
   const { rider, admin } = await addAdmin(await createRideScenario());
   const reportId = await sendReport(rider, admin.id, { hasSeenSupportEmail: true });
 
@@ -149,7 +149,7 @@ test('gives the support address only when the subject is the only admin', async 
   expect((await getRoute(driver)).supportEmail).toBeNull();
 });
 
-test('refuses a report on the only admin until the reporter has been told', async () => {
+test('refuses a report on the only admin until the reporter has acknowledged it', async () => {
   const { rider, admin } = await addAdmin(await createRideScenario());
 
   await expectRefusal(sendReport(rider, admin.id), 'reportHasNoReviewer');

@@ -140,7 +140,7 @@ describe('the rider', () => {
     expect(types).toContain('passengerTripOverdue');
   });
 
-  test('is told of no drop-off when the deadline completes the trip', async () => {
+  test('is notified of no drop-off when the deadline completes the trip', async () => {
     const scenario = await createRideInProgress({ passenger: ADULT });
     scenario.backend.clock.advanceTime(4 * HOUR_MS);
 

@@ -20,7 +20,7 @@ function getEndFields(ride: Ride, now: EpochMs): Partial<Ride> {
   };
 }
 
-/** The one place that changes a ride's status. It keeps `openRequests` and the timers in step. */
+/** The only writer of a ride's status. It keeps `openRequests` and the deadlines consistent. */
 export function writeRideStatus(
   transaction: Transaction,
   { database, clock }: Services,

@@ -100,7 +100,7 @@ describe('generation', () => {
     expect(await backend.listDocuments('rideSeries')).toMatchObject([{ endDate: '2027-02-01' }]);
   });
 
-  test('a rider who cannot pay gets no new rides, and is told once', async () => {
+  test('a rider who cannot pay gets no new rides, and is notified once', async () => {
     const { backend, rider, listDays, advanceDays } = await createSeriesScenario({ weekdays: [1] });
     await backend.database.doc(`paymentAccounts/${rider.id}`).delete();
 

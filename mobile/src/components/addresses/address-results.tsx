@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAddressSearch } from '../../hooks/addresses/use-address-search';
 import { useCoveredArea } from '../../hooks/addresses/use-covered-area';
-import { useAnnouncement } from '../../hooks/use-announcement';
+import { useScreenReaderMessage } from '../../hooks/use-screen-reader-message';
 import { Button } from '../shared/button';
 import { EmptyState } from '../shared/empty-state';
 import { ListGroup } from '../shared/list-row';
@@ -20,7 +20,7 @@ export function AddressResults({ query, onSelect, onChooseOnMap }: AddressResult
   const { t } = useTranslation('addresses');
   const search = useAddressSearch(query);
   const areaName = useCoveredArea().data?.name;
-  useAnnouncement(search.data && t('search.resultCount', { count: search.data.length }));
+  useScreenReaderMessage(search.data && t('search.resultCount', { count: search.data.length }));
 
   const mapAction = {
     label: t('chooseOnMap'),

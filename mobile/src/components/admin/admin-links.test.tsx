@@ -70,7 +70,7 @@ describe('Leave community', () => {
     return closeCommunity;
   }
 
-  test('tells the last admin what to do first', async () => {
+  test('shows the last admin the required step', async () => {
     await confirmLeaving('lastAdmin');
 
     expect(await screen.findByText(/Make someone else an admin first/)).toBeOnTheScreen();

@@ -12,7 +12,7 @@ import { Card, PressableCard } from '../shared/card';
 import { DetailLine } from '../shared/detail-line';
 import { Icon } from '../shared/icon';
 import { Notice } from '../shared/notice';
-import { StatusBadge } from '../shared/status-badge';
+import { StatusTag } from '../shared/status-tag';
 import { DecisionButtons } from './decision-buttons';
 import { PersonSummary } from './person-summary';
 import { ReasonSheet } from './reason-sheet';
@@ -26,8 +26,8 @@ function ApplicantSummary({ applicant, isOpen }: { applicant: Membership; isOpen
   const submitted = formatDayAndTime(submittedAt, community.timeZone, useNow());
 
   function renderTrailing() {
-    if (isResubmission) return <StatusBadge tone="info" label={t('applicants.resubmitted')} />;
-    if (isOpen) return <StatusBadge tone="warning" label={t('applicants.new')} />;
+    if (isResubmission) return <StatusTag tone="info" label={t('applicants.resubmitted')} />;
+    if (isOpen) return <StatusTag tone="warning" label={t('applicants.new')} />;
     return <Icon name="chevron-down" size={18} color="textSecondary" />;
   }
 

@@ -1,7 +1,7 @@
 import type { Membership } from '@liftgate/domain/documents/community';
 import { useTranslation } from 'react-i18next';
 
-import { StatusBadge } from '../shared/status-badge';
+import { StatusTag } from '../shared/status-tag';
 
 export function getMemberStanding({ role, status, isSuspensionPending }: Membership) {
   return status === 'suspended' || isSuspensionPending ? 'suspended' : role;
@@ -12,5 +12,5 @@ const TONES = { suspended: 'error', admin: 'primary', member: 'neutral' } as con
 export function MemberBadge({ member }: { member: Membership }) {
   const { t } = useTranslation('admin');
   const standing = getMemberStanding(member);
-  return <StatusBadge tone={TONES[standing]} label={t(`members.standings.${standing}`)} />;
+  return <StatusTag tone={TONES[standing]} label={t(`members.standings.${standing}`)} />;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDuration } from '../../utils/format-number';
 import { Row } from '../shared/stack';
-import { StatusBadge } from '../shared/status-badge';
+import { StatusTag } from '../shared/status-tag';
 import { Text } from '../shared/text';
 
 export function DetourLine({ detourMin }: { detourMin: number }) {
@@ -11,7 +11,7 @@ export function DetourLine({ detourMin }: { detourMin: number }) {
   const isOnTheWay = detourMin <= MAX_ALERT_DETOUR_MIN;
   return (
     <Row gap="sm" wrap>
-      <StatusBadge
+      <StatusTag
         icon="trail-sign-outline"
         tone={isOnTheWay ? 'info' : 'neutral'}
         label={t('drive.detour', { duration: formatDuration(detourMin) })}

@@ -14,7 +14,7 @@ import { Card, Divider } from '../shared/card';
 import { DetailLine } from '../shared/detail-line';
 import { RouteEndpoints } from '../shared/route-endpoints';
 import { Row, Stack } from '../shared/stack';
-import { StatusBadge } from '../shared/status-badge';
+import { StatusTag } from '../shared/status-tag';
 import { Text } from '../shared/text';
 import { OfferButton, SeriesOfferButton } from './offer-button';
 
@@ -63,7 +63,7 @@ export function RequestCard({
           <Text role="heading" variant="button">
             {time}
           </Text>
-          <StatusBadge
+          <StatusTag
             isLarge
             tone={isClosed ? 'neutral' : 'primary'}
             label={formatMoney(request.contributionMinor, request.currency)}
@@ -80,7 +80,7 @@ export function RequestCard({
             )}
           </Text>
           {offerStatus && (
-            <StatusBadge
+            <StatusTag
               label={t(`status.${offerStatus}`)}
               tone={isOffered ? 'primary' : 'neutral'}
               icon={isOffered ? 'checkmark' : undefined}

@@ -15,7 +15,7 @@ import { ReviewedDocument } from '../admin/reviewed-document';
 import { Card } from '../shared/card';
 import { DetailLine } from '../shared/detail-line';
 import { Notice } from '../shared/notice';
-import { StatusBadge } from '../shared/status-badge';
+import { StatusTag } from '../shared/status-tag';
 
 const SUGGESTED_REASONS = ['unreadable', 'dateMismatch', 'nameMismatch'] as const;
 
@@ -28,9 +28,9 @@ export function LicenceCard({ licence }: { licence: DriverLicence }) {
   const submitted = formatDayAndTime(licence.submittedAt, useCommunity().timeZone, useNow());
   const badge =
     licence.approvedExpiryDate === null ? (
-      <StatusBadge tone="warning" label={t('review.new')} />
+      <StatusTag tone="warning" label={t('review.new')} />
     ) : (
-      <StatusBadge tone="info" label={t('review.renewal')} />
+      <StatusTag tone="info" label={t('review.renewal')} />
     );
 
   return (

@@ -8,7 +8,7 @@ import { useNow } from '../../hooks/use-now';
 import { formatDayAndTime } from '../../utils/format-time';
 import { type IconName, IconTile } from '../shared/icon';
 import { Row, Stack } from '../shared/stack';
-import { StatusBadge } from '../shared/status-badge';
+import { StatusTag } from '../shared/status-tag';
 import { Text } from '../shared/text';
 
 const ICONS: Record<ReportKind, IconName> = {
@@ -19,9 +19,9 @@ const ICONS: Record<ReportKind, IconName> = {
 
 function ReportBadge({ outcome }: Pick<Report, 'outcome'>) {
   const { t } = useTranslation('moderation');
-  if (outcome === null) return <StatusBadge tone="warning" label={t('open')} />;
+  if (outcome === null) return <StatusTag tone="warning" label={t('open')} />;
   const tone = outcome === 'noAction' ? 'neutral' : 'primary';
-  return <StatusBadge tone={tone} label={t(`outcomes.${outcome}`)} />;
+  return <StatusTag tone={tone} label={t(`outcomes.${outcome}`)} />;
 }
 
 /** The content of a report's card. `lineCount` cuts the reporter's text short. */

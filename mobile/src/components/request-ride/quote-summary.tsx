@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { QuoteState } from '../../hooks/rides/use-quote';
-import { useAnnouncement } from '../../hooks/use-announcement';
+import { useScreenReaderMessage } from '../../hooks/use-screen-reader-message';
 import { getErrorMessage, getErrorReason } from '../../utils/error-message';
 import { formatDistance, formatDuration, formatMoney } from '../../utils/format-number';
 import { joinDetails } from '../../utils/format-text';
@@ -50,7 +50,7 @@ export function QuoteSummary({ state, isRepeating }: { state: QuoteState; isRepe
 function QuoteFigures({ quote, shareLabel }: { quote: Quote; shareLabel: string }) {
   const { t } = useTranslation('rides');
   const contribution = formatMoney(quote.contributionMinor, quote.currency);
-  useAnnouncement(joinDetails(shareLabel, contribution));
+  useScreenReaderMessage(joinDetails(shareLabel, contribution));
 
   return (
     <Row justify="space-between" align="flex-end" style={styles.summary}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { spacing } from '../../constants/theme';
 import { useRideStatus } from '../../hooks/rides/use-ride-status';
 import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
-import { useAnnouncement } from '../../hooks/use-announcement';
+import { useScreenReaderMessage } from '../../hooks/use-screen-reader-message';
 import {
   formatDistance,
   formatDuration,
@@ -18,13 +18,13 @@ import { StatRow } from '../shared/stat-row';
 import { Text } from '../shared/text';
 import { RideOutcomeNotice } from './ride-outcome-notice';
 import { RideProgress } from './ride-progress';
-import { RideStatusBadge } from './ride-status-badge';
+import { RideStatusTag } from './ride-status-tag';
 
 /** When, where and how much. */
 export function RideOverview({ ride, isDriver }: { ride: Ride; isDriver: boolean }) {
   const { t } = useTranslation('rides');
   const formatRideTime = useRideTimeFormatter();
-  useAnnouncement(useRideStatus(ride).label);
+  useScreenReaderMessage(useRideStatus(ride).label);
 
   const isCalledOff = ride.status === 'cancelled' || ride.status === 'expired';
   const shareLabel = isDriver ? t('detail.driverShare') : t('detail.riderShare');
@@ -35,7 +35,7 @@ export function RideOverview({ ride, isDriver }: { ride: Ride; isDriver: boolean
         <Text role="heading" variant="heading">
           {formatRideTime(ride.scheduledAt)}
         </Text>
-        <RideStatusBadge ride={ride} />
+        <RideStatusTag ride={ride} />
       </Row>
       <RideProgress status={ride.status} />
       {isCalledOff && <RideOutcomeNotice ride={ride} />}

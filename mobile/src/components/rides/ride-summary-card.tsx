@@ -19,7 +19,7 @@ import { Pressable } from '../shared/pressable';
 import { RouteEndpoints } from '../shared/route-endpoints';
 import { Row, Stack } from '../shared/stack';
 import { Text } from '../shared/text';
-import { RideStatusBadge } from './ride-status-badge';
+import { RideStatusTag } from './ride-status-tag';
 
 /** One of the user's own rides, as rider or driver. It opens Ride detail. */
 export function RideSummaryCard({ ride, action }: { ride: Ride; action?: ReactNode }) {
@@ -54,7 +54,7 @@ export function RideSummaryCard({ ride, action }: { ride: Ride; action?: ReactNo
     <Stack gap="sm">
       <Row gap="xs" justify="space-between" wrap>
         <Text variant="button">{time}</Text>
-        <RideStatusBadge ride={ride} />
+        <RideStatusTag ride={ride} />
       </Row>
       <RouteEndpoints pickup={pickup} destination={destination} numberOfLines={1} />
     </Stack>

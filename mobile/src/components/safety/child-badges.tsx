@@ -2,7 +2,7 @@ import type { OpenRequest } from '@liftgate/domain/documents/ride';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '../shared/stack';
-import { StatusBadge } from '../shared/status-badge';
+import { StatusTag } from '../shared/status-tag';
 
 /** All that a driver learns of the passenger before a match. */
 export function ChildBadges({ request }: { request: OpenRequest }) {
@@ -10,8 +10,8 @@ export function ChildBadges({ request }: { request: OpenRequest }) {
   if (!request.isForChild) return null;
   return (
     <Row gap="xs" wrap>
-      <StatusBadge tone="info" icon="happy-outline" label={t('passenger.forChild')} />
-      {request.needsChildSeat && <StatusBadge tone="warning" label={t('passenger.childSeat')} />}
+      <StatusTag tone="info" icon="happy-outline" label={t('passenger.forChild')} />
+      {request.needsChildSeat && <StatusTag tone="warning" label={t('passenger.childSeat')} />}
     </Row>
   );
 }

@@ -21,7 +21,7 @@ import { QueryState } from '../shared/query-state';
 import { SectionHeading } from '../shared/section-heading';
 import { CardSkeletons } from '../shared/skeleton';
 import { Row, Stack } from '../shared/stack';
-import { StatusBadge } from '../shared/status-badge';
+import { StatusTag } from '../shared/status-tag';
 import { EndArrangementButton } from './end-arrangement-button';
 
 /** The offers and arrangements on the rider's series. */
@@ -61,7 +61,7 @@ export function RegularDriverCard({ offer }: { offer: SeriesOffer }) {
     <Card isHighlighted={isPending} style={!isPending && styles.endsInTextButton}>
       <MemberRow
         userId={offer.driverId}
-        trailing={offer.status === 'accepted' && <StatusBadge label={t('drivers.agreed')} />}
+        trailing={offer.status === 'accepted' && <StatusTag label={t('drivers.agreed')} />}
       />
       <Stack gap="xs">
         <DetailLine icon="repeat" text={terms} />

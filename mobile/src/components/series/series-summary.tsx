@@ -2,7 +2,7 @@ import type { SeriesDescription } from '../../utils/describe-series';
 import { DetailLine } from '../shared/detail-line';
 import { RouteEndpoints } from '../shared/route-endpoints';
 import { Row, Stack } from '../shared/stack';
-import { StatusBadge } from '../shared/status-badge';
+import { StatusTag } from '../shared/status-tag';
 import { Text } from '../shared/text';
 
 export function SeriesSummary({ title, status, pickup, destination, details }: SeriesDescription) {
@@ -10,7 +10,7 @@ export function SeriesSummary({ title, status, pickup, destination, details }: S
     <Stack gap="sm">
       <Row gap="xs" justify="space-between" wrap>
         <Text variant="button">{title}</Text>
-        {status && <StatusBadge {...status} />}
+        {status && <StatusTag {...status} />}
       </Row>
       <RouteEndpoints pickup={pickup} destination={destination} />
       <DetailLine icon="repeat" text={details} />

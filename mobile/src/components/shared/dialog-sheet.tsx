@@ -4,7 +4,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/use-announcement';
+import { useScreenReaderMessage } from '../../hooks/use-screen-reader-message';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { Text } from './text';
 
@@ -20,7 +20,7 @@ interface DialogSheetProps {
 export function DialogSheet({ title, onDismiss, children }: DialogSheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useAnnouncement(title);
+  useScreenReaderMessage(title);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing, type Tone } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/use-announcement';
+import { useScreenReaderMessage } from '../../hooks/use-screen-reader-message';
 import { Button, type ButtonProps } from './button';
 import { IconTile, type IconName } from './icon';
 import { Stack } from './stack';
@@ -25,7 +25,7 @@ export function EmptyState({
   action,
   isCompact = false,
 }: EmptyStateProps) {
-  useAnnouncement(tone === 'error' ? title : null);
+  useScreenReaderMessage(tone === 'error' ? title : null);
   return (
     <Stack
       align="center"

@@ -1,10 +1,10 @@
-import { useAnnouncement } from '../../hooks/use-announcement';
+import { useScreenReaderMessage } from '../../hooks/use-screen-reader-message';
 import { Icon } from './icon';
 import { Row } from './stack';
 import { Text } from './text';
 
 export function FieldError({ message }: { message: string | null | undefined }) {
-  useAnnouncement(message);
+  useScreenReaderMessage(message);
   if (!message) return null;
   return (
     <Row gap="xs" align="flex-start" style={{ flexShrink: 1 }}>

@@ -5,7 +5,7 @@ import { radii, spacing } from '../../constants/theme';
 import { useScreenPadding } from '../../hooks/use-screen-padding';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { Landscape } from './artwork';
-import { BackButton } from './back-button';
+import { GoBackButton } from './go-back-button';
 import { Row, Stack } from './stack';
 import { Text } from './text';
 
@@ -35,7 +35,7 @@ export function HeroHeader({
     <View style={[styles.header, { paddingTop: padding.top }]}>
       {variant === 'illustrated' && <Landscape scene="header" />}
       <Row style={[styles.titleRow, styles[variant]]}>
-        {hasBackButton && <BackButton variant="onHeader" />}
+        {hasBackButton && <GoBackButton variant="onHeader" />}
         <Stack gap="none" fill>
           {subtitle ? (
             <Text variant="label" color="onHeaderSecondary" numberOfLines={2}>

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
 import { useRideBarClearance, useScreenPadding } from '../../hooks/use-screen-padding';
 import { createThemedStyles } from '../../hooks/use-theme';
-import { BackButton } from './back-button';
+import { GoBackButton } from './go-back-button';
 import { MapSheet } from './map-sheet';
 import { ScreenFooter } from './screen-footer';
 import { ScreenStatusBar } from './screen-status-bar';
@@ -28,7 +28,7 @@ interface MapScreenProps {
 
 export function MapScreen({
   map,
-  topLeft = <BackButton variant="floating" />,
+  topLeft = <GoBackButton variant="floating" />,
   topRight,
   maxSheetRatio = 0.66,
   sheetKey,

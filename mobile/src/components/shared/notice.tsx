@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing, tones, type Tone } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/use-announcement';
+import { useScreenReaderMessage } from '../../hooks/use-screen-reader-message';
 import { useTheme } from '../../hooks/use-theme';
 import { getErrorMessage } from '../../utils/error-message';
 import { Icon, type IconName } from './icon';
@@ -35,7 +35,7 @@ export function Notice({
 }: NoticeProps) {
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];
-  useAnnouncement(tone === 'error' ? message : null);
+  useScreenReaderMessage(tone === 'error' ? message : null);
 
   const style = [styles.notice, { backgroundColor: colors[background] }];
   const content = (

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { radii, spacing } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/use-announcement';
+import { useScreenReaderMessage } from '../../hooks/use-screen-reader-message';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { Icon } from './icon';
@@ -21,7 +21,7 @@ export function OfflineBanner({ message, isInset = false }: OfflineBannerProps) 
   const styles = useStyles();
   const isOnline = useIsOnline();
   const text = message ?? t('offline.banner');
-  useAnnouncement(useIsFocused() && !isOnline ? text : null);
+  useScreenReaderMessage(useIsFocused() && !isOnline ? text : null);
   if (isOnline) return null;
   return (
     <Row gap="sm" justify="center" style={[styles.banner, isInset && styles.inset]}>

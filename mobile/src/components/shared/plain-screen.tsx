@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
 import { useScreenPadding } from '../../hooks/use-screen-padding';
 import { createThemedStyles } from '../../hooks/use-theme';
-import { BackButton, type BackIcon } from './back-button';
+import { GoBackButton, type BackIcon } from './go-back-button';
 import { OfflineBanner } from './offline-banner';
 import { ScreenStatusBar } from './screen-status-bar';
 import { Row, Stack } from './stack';
@@ -43,7 +43,7 @@ export function PlainScreen({
           { paddingTop: padding.top },
         ]}
       >
-        <BackButton icon={backIcon} />
+        <GoBackButton icon={backIcon} />
         {headerLeading}
         <Stack gap="none" justify="center" fill style={styles.titles}>
           {title ? (

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { floatingShadow, radii, spacing } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/use-announcement';
+import { useScreenReaderMessage } from '../../hooks/use-screen-reader-message';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { Icon } from './icon';
 import { Row } from './stack';
@@ -20,7 +20,7 @@ export function Toast({ content, onExpire }: { content: ToastContent; onExpire: 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const color = content.isError ? 'onError' : 'background';
-  useAnnouncement(content.message);
+  useScreenReaderMessage(content.message);
 
   useEffect(() => {
     const timer = setTimeout(onExpire, content.isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS);

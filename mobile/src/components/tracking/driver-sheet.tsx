@@ -17,7 +17,7 @@ import { Card } from '../shared/card';
 import { IconButton } from '../shared/icon-button';
 import { Notice } from '../shared/notice';
 import { Row } from '../shared/stack';
-import { StatusBadge } from '../shared/status-badge';
+import { StatusTag } from '../shared/status-tag';
 import { DriverEstimate } from './trip-estimate';
 import { TripHeadline } from './trip-headline';
 
@@ -30,7 +30,7 @@ export function DriverSheet({ ride, phase }: { ride: Ride; phase: TripPhase }) {
   const callRider = useCallOtherParty(ride);
   const unreadCount = useUnreadMessageCount(ride.id);
   const fareBadge = (
-    <StatusBadge label={formatMoney(ride.contributionMinor, ride.currency)} isLarge />
+    <StatusTag label={formatMoney(ride.contributionMinor, ride.currency)} isLarge />
   );
 
   const contactButtons = (

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useCommunity } from '../../contexts/session-context';
 import { useTripProgress } from '../../hooks/tracking/use-trip-progress';
-import { useAnnouncement } from '../../hooks/use-announcement';
+import { useScreenReaderMessage } from '../../hooks/use-screen-reader-message';
 import { useNow } from '../../hooks/use-now';
 import { describeTripToDriver, describeTripToRider } from '../../utils/describe-trip';
 import { Notice } from '../shared/notice';
-import { StatusBadge } from '../shared/status-badge';
+import { StatusTag } from '../shared/status-tag';
 import { TripHeadline } from './trip-headline';
 
 const CLOCK_REFRESH_INTERVAL_MS = 15 * SECOND_MS;
@@ -32,12 +32,12 @@ export function RiderEstimate({ ride, name }: EstimateProps) {
   const nowMs = useNow(CLOCK_REFRESH_INTERVAL_MS);
   const trip = useTripProgress(ride);
   const status = t(`pingStatus.${trip.pingStatus}`);
-  useAnnouncement(trip.pingStatus === 'stale' ? status : null);
+  useScreenReaderMessage(trip.pingStatus === 'stale' ? status : null);
 
   return (
     <TripHeadline
       {...describeTripToRider({ ...trip, ride, name }, { nowMs, timeZone })}
-      badge={<StatusBadge label={status} {...PING_BADGES[trip.pingStatus]} />}
+      badge={<StatusTag label={status} {...PING_BADGES[trip.pingStatus]} />}
     />
   );
 }

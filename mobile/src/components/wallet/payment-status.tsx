@@ -9,7 +9,7 @@ import { formatMoney } from '../../utils/format-number';
 import { joinDetails } from '../../utils/format-text';
 import { PAYMENT_STATE_STYLES } from '../../utils/payment-state';
 import { ListGroup, ListRow } from '../shared/list-row';
-import { StatusBadge } from '../shared/status-badge';
+import { StatusTag } from '../shared/status-tag';
 
 /** The ride's payment in one row that opens its receipt. Renders nothing if nothing was owed. */
 export function PaymentStatus({ ride }: { ride: Ride }) {
@@ -33,7 +33,7 @@ function PaymentStatusRow({ payment }: { payment: RideTransaction }) {
         {...PAYMENT_STATE_STYLES[state]}
         title={t(`status.${role}.${state}.title`, { amount })}
         subtitle={joinDetails(feeLabel, t(`status.${role}.${state}.subtitle`, { name }))}
-        trailing={hasSaving ? <StatusBadge label={saving} /> : undefined}
+        trailing={hasSaving ? <StatusTag label={saving} /> : undefined}
         onPress={() => navigation.navigate('Receipt', { transactionId: payment.id })}
       />
     </ListGroup>

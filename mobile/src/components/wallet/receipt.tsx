@@ -10,7 +10,7 @@ import { Button } from '../shared/button';
 import { IconTile } from '../shared/icon';
 import { ErrorNotice, Notice } from '../shared/notice';
 import { Stack } from '../shared/stack';
-import { StatusBadge } from '../shared/status-badge';
+import { StatusTag } from '../shared/status-tag';
 import { Text } from '../shared/text';
 import { DirectPaymentCard } from './direct-payment-card';
 import { FailedChargeCard } from './failed-charge-card';
@@ -34,7 +34,7 @@ export function Receipt({ payment }: { payment: RideTransaction }) {
             {t(`kinds.${payment.kind}.${role}`, { name })}
           </Text>
         </Stack>
-        <StatusBadge label={t(`states.${state}`)} tone={tone} />
+        <StatusTag label={t(`states.${state}`)} tone={tone} />
       </Stack>
       {state === 'due' && <DirectPaymentCard payment={payment} />}
       {role === 'rider' && payment.status === 'failed' && <FailedChargeCard payment={payment} />}

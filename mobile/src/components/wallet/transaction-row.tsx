@@ -14,7 +14,7 @@ import { PAYMENT_STATE_STYLES } from '../../utils/payment-state';
 import { Avatar } from '../shared/avatar';
 import { ListRow } from '../shared/list-row';
 import { Stack } from '../shared/stack';
-import { StatusBadge } from '../shared/status-badge';
+import { StatusTag } from '../shared/status-tag';
 import { Text } from '../shared/text';
 
 export function TransactionRow({ payment }: { payment: RideTransaction }) {
@@ -51,7 +51,7 @@ export function TransactionRow({ payment }: { payment: RideTransaction }) {
             {signedAmount}
           </Text>
           {state !== 'paid' && (
-            <StatusBadge label={stateLabel} tone={PAYMENT_STATE_STYLES[state].tone} />
+            <StatusTag label={stateLabel} tone={PAYMENT_STATE_STYLES[state].tone} />
           )}
         </Stack>
       }

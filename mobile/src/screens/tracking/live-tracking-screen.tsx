@@ -4,7 +4,7 @@ import { getTripPhase } from '@liftgate/domain/tracking';
 import { MissingRide } from '../../components/rides/missing-ride';
 import { RouteMap } from '../../components/rides/route-map';
 import { SafetyButton } from '../../components/safety/safety-button';
-import { BackButton } from '../../components/shared/back-button';
+import { GoBackButton } from '../../components/shared/go-back-button';
 import { MapScreen } from '../../components/shared/map-screen';
 import { QueryState } from '../../components/shared/query-state';
 import { Row } from '../../components/shared/stack';
@@ -18,10 +18,10 @@ import { TrackingSkeleton } from '../../components/tracking/tracking-skeleton';
 import { useUserId } from '../../contexts/session-context';
 import { useRide } from '../../hooks/rides/use-ride';
 import { useRideStatus } from '../../hooks/rides/use-ride-status';
-import { useAnnouncement } from '../../hooks/use-announcement';
+import { useScreenReaderMessage } from '../../hooks/use-screen-reader-message';
 import type { ScreenProps } from '../../navigation/types';
 
-const closeButton = <BackButton icon="chevron-down" variant="floating" />;
+const closeButton = <GoBackButton icon="chevron-down" variant="floating" />;
 
 export function LiveTrackingScreen({ route }: ScreenProps<'LiveTracking'>) {
   const rideQuery = useRide(route.params.rideId);
@@ -41,7 +41,7 @@ export function LiveTrackingScreen({ route }: ScreenProps<'LiveTracking'>) {
 
 function RideTracking({ ride }: { ride: Ride }) {
   const userId = useUserId();
-  useAnnouncement(useRideStatus(ride).label);
+  useScreenReaderMessage(useRideStatus(ride).label);
 
   const phase = getTripPhase(ride);
   const frame = { map: <TrackingMap key={ride.id} ride={ride} />, topLeft: closeButton };

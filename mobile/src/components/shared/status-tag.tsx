@@ -6,7 +6,7 @@ import { Icon, type IconName } from './icon';
 import { Row } from './stack';
 import { Text } from './text';
 
-interface StatusBadgeProps {
+interface StatusTagProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
@@ -14,7 +14,7 @@ interface StatusBadgeProps {
   isLarge?: boolean;
 }
 
-export function StatusBadge({ label, tone = 'primary', icon, isLarge = false }: StatusBadgeProps) {
+export function StatusTag({ label, tone = 'primary', icon, isLarge = false }: StatusTagProps) {
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];
   return (

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Has the screen reader speak `message` when it appears or changes. */
-export function useAnnouncement(message: string | null | undefined): void {
+export function useScreenReaderMessage(message: string | null | undefined): void {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);

@@ -5,13 +5,13 @@ import { IconButton, type IconButtonVariant } from './icon-button';
 
 export type BackIcon = 'chevron-back' | 'chevron-down' | 'close';
 
-interface BackButtonProps {
+interface GoBackButtonProps {
   icon?: BackIcon;
   variant?: IconButtonVariant;
 }
 
 /** Renders nothing on the first screen of a stack. */
-export function BackButton({ icon = 'chevron-back', variant }: BackButtonProps) {
+export function GoBackButton({ icon = 'chevron-back', variant }: GoBackButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!navigation.canGoBack()) return null;
