@@ -2,11 +2,15 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, type Tone } from '../../constants/theme';
+import { useFontScale } from '../../hooks/use-font-scale';
 import { Card, Divider } from './card';
 import { Icon, IconTile, type IconName } from './icon';
 import { Pressable, type PressableProps } from './pressable';
 import { Row, Stack } from './stack';
 import { Text } from './text';
+
+/** From this text size, the decorative icon gives its width to the text. */
+const ICONLESS_FONT_SCALE = 1.6;
 
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
   title: string;
@@ -34,16 +38,17 @@ export function ListRow({
   subtitleLineCount,
   icon,
   tone,
-  leading = icon && <IconTile name={icon} tone={tone} />,
+  leading,
   onPress,
   trailing = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />,
   accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
   isDisabled = false,
   ...accessibilityProps
 }: ListRowProps) {
+  const hasRoomForIcon = useFontScale() < ICONLESS_FONT_SCALE;
   const content = (
     <>
-      {leading}
+      {leading ?? (icon && hasRoomForIcon && <IconTile name={icon} tone={tone} />)}
       <Stack gap="none" fill>
         <Text
           variant="bodyStrong"

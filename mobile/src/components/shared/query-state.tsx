@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { getErrorMessage } from '../../utils/error-message';
 import { EmptyState } from './empty-state';
+import { Notice } from './notice';
 import { RowSkeletons } from './skeleton';
 
 interface QueryStateProps<Data> {
@@ -12,6 +13,8 @@ interface QueryStateProps<Data> {
   /** Shown when the data is `null` or an empty array. */
   empty?: ReactNode;
   isCompact?: boolean;
+  /** For a secondary section: a failure shows as this one line, and offline shows nothing. */
+  failureNotice?: string;
   /** Omit when this is a list's `ListEmptyComponent`. */
   children?: (data: NonNullable<Data>) => ReactNode;
 }
@@ -22,6 +25,7 @@ export function QueryState<Data>({
   skeleton = <RowSkeletons />,
   empty,
   isCompact,
+  failureNotice,
   children,
 }: QueryStateProps<Data>) {
   const { t } = useTranslation();
@@ -32,6 +36,7 @@ export function QueryState<Data>({
     return empty;
   if (data !== undefined) return children?.(data);
   if (!isOnline) {
+    if (failureNotice) return null;
     return (
       <EmptyState
         icon="cloud-offline-outline"
@@ -43,13 +48,16 @@ export function QueryState<Data>({
     );
   }
   if (!error) return skeleton;
+
+  const retryAction = { label: t('actions.retry'), onPress: () => void refetch() };
+  if (failureNotice) return <Notice tone="error" message={failureNotice} action={retryAction} />;
   return (
     <EmptyState
       icon="alert-circle-outline"
       tone="error"
       title={t('loadFailed')}
       message={getErrorMessage(error)}
-      action={{ label: t('actions.retry'), onPress: () => void refetch() }}
+      action={retryAction}
       isCompact={isCompact}
     />
   );

@@ -1,5 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
@@ -7,6 +7,7 @@ import { Button } from './button';
 import { FormScreen } from './form-screen';
 import { useOverlays } from './overlay-provider';
 import { QueryState } from './query-state';
+import { SwitchRow } from './switch-row';
 import { Text } from './text';
 
 const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
@@ -19,6 +20,25 @@ test('a loading button cannot fire again', async () => {
   await pressButton('Save');
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+test('a press on a switch’s title toggles it', async () => {
+  const onChange = jest.fn();
+  await renderElement(<SwitchRow title="Messages" value={false} onChange={onChange} />);
+
+  await userEvent.press(screen.getByText('Messages'));
+
+  expect(onChange).toHaveBeenCalledWith(true);
+});
+
+test('going offline is announced', async () => {
+  const { setOnline } = await renderElement(<FormScreen title="Vehicle" />);
+
+  await setOnline(false);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'You’re offline. Reconnect to make changes.',
+  );
 });
 
 describe('QueryState', () => {
@@ -46,6 +66,15 @@ describe('QueryState', () => {
     await renderQuery({}, { isOnline: false });
 
     expect(screen.getByText('You’re offline')).toBeVisible();
+  });
+
+  test('retries a secondary section from its one-line notice', async () => {
+    const query = { error: new Error('Timeout'), refetch: jest.fn() };
+    await renderElement(<QueryState query={query} failureNotice="No totals" />);
+
+    await pressButton('Try again');
+
+    expect(query.refetch).toHaveBeenCalled();
   });
 
   test('keeps cached data readable after an error while offline', async () => {

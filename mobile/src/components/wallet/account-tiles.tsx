@@ -13,8 +13,13 @@ import { Row, Stack } from '../shared/stack';
 import { Text } from '../shared/text';
 
 export function AccountTiles() {
+  const { t } = useTranslation('wallet');
   return (
-    <QueryState query={usePaymentSettings()} skeleton={<RowSkeletons count={1} />} isCompact>
+    <QueryState
+      query={usePaymentSettings()}
+      skeleton={<RowSkeletons count={1} />}
+      failureNotice={t('tiles.loadFailed')}
+    >
       {(settings) => (
         <Row align="stretch">
           <CardTile settings={settings} />

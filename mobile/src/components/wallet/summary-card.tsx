@@ -15,8 +15,13 @@ import { Row, Stack } from '../shared/stack';
 import { Text } from '../shared/text';
 
 export function SummaryCard() {
+  const { t } = useTranslation('wallet');
   return (
-    <QueryState query={useWalletSummary()} skeleton={<CardSkeletons count={1} />} isCompact>
+    <QueryState
+      query={useWalletSummary()}
+      skeleton={<CardSkeletons count={1} />}
+      failureNotice={t('summary.loadFailed')}
+    >
       {(summary) => (
         <Card>
           <Earnings summary={summary} />
