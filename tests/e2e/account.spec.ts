@@ -4,10 +4,11 @@ import { addApplicant, addDriver, addRider } from '../../dev/seed/builders/commu
 import { createRide } from '../../dev/seed/builders/rides';
 import { addVirtualAuthenticator } from './support/authenticator';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { openLink } from './support/phone';
 
 function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
+  return getButton(page, name).click();
 }
 
 async function signOut(page) {

@@ -5,7 +5,7 @@ import { addDriver, addMember, addRider } from '../../dev/seed/builders/communit
 import { createRide } from '../../dev/seed/builders/rides';
 import { getField } from './support/communities';
 import { expect, test } from './support/fixtures';
-import { getButton, getShownText } from './support/rides';
+import { getButton, getShownText } from './support/locators';
 
 const TITLE = 'Gate closed <b>Friday</b> & $t(title) {{name}}';
 

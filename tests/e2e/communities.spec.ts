@@ -12,8 +12,8 @@ import {
 } from './support/communities';
 import { expect, test } from './support/fixtures';
 import { waitForSignInCode } from './support/inbox';
+import { getButton, getShownText } from './support/locators';
 import { openLink } from './support/phone';
-import { getButton, getShownText } from './support/rides';
 
 test('a new user creates a community, becomes its admin and sees an 8-character code', async ({
   openPhone,

@@ -7,7 +7,7 @@ import { addDriver, addRider } from '../../dev/seed/builders/communities';
 import { createRide, getRide } from '../../dev/seed/builders/rides';
 import { seedCommunity } from '../../dev/seed/seed';
 import { expect, test } from './support/fixtures';
-import { getButton, getShownText } from './support/rides';
+import { getButton, getShownText } from './support/locators';
 
 async function openWithPanel(openPhone, person, path = '') {
   const page = await openPhone(person, { path, isPanelVisible: true });

@@ -4,7 +4,7 @@ import { updateDevState } from '../../dev/functions/dev-state';
 import { addRider } from '../../dev/seed/builders/communities';
 import { expect, test } from './support/fixtures';
 import { waitForSignInCode } from './support/inbox';
-import { getButton, getShownText } from './support/rides';
+import { getButton, getShownText } from './support/locators';
 
 test('a Spanish phone gets its sign-in email and its fare in Spanish', async ({
   community,

@@ -2,8 +2,8 @@ import { addDriver, addRider } from '../../dev/seed/builders/communities';
 import { createRide } from '../../dev/seed/builders/rides';
 import { chooseFile, getField, SAMPLE_PDF } from './support/communities';
 import { expect, test } from './support/fixtures';
+import { getButton, getShownText } from './support/locators';
 import { openLink } from './support/phone';
-import { getButton, getShownText } from './support/rides';
 
 test('a report reaches the admin, and the outcome reaches the reporter', async ({
   community,

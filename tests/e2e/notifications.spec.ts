@@ -5,8 +5,8 @@ import { sendMessage } from '../../dev/seed/builders/messages';
 import { createRide } from '../../dev/seed/builders/rides';
 import { getLocalTime } from '../../dev/seed/builders/time';
 import { expect, test } from './support/fixtures';
+import { getButton, getShownText } from './support/locators';
 import { openLink } from './support/phone';
-import { getButton, getShownText } from './support/rides';
 
 const listAlertBodies = (page) =>
   page.evaluate(() => notificationCentre.alerts.map(({ body }) => body));

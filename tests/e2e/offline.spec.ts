@@ -4,9 +4,9 @@ import { createPastRide, createRide } from '../../dev/seed/builders/rides';
 import { getLocalTime } from '../../dev/seed/builders/time';
 import { PROFILES } from '../../dev/seed/profiles';
 import { expect, test } from './support/fixtures';
+import { getButton, getShownText } from './support/locators';
 import { openLink } from './support/phone';
 import { restartOffline, waitUntilStored } from './support/restart';
-import { getButton, getShownText } from './support/rides';
 
 test('delivers messages written offline once and in order, across a restart', async ({
   community,

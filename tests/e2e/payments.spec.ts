@@ -10,8 +10,8 @@ import { updateDevState } from '../../dev/functions/dev-state';
 import { addDriver, addRider } from '../../dev/seed/builders/communities';
 import { createRide } from '../../dev/seed/builders/rides';
 import { expect, test } from './support/fixtures';
+import { getButton, getShownText } from './support/locators';
 import { openLink } from './support/phone';
-import { getButton, getShownText } from './support/rides';
 
 /** On the routing fake, each ride costs 6.15. */
 async function addParties(community) {

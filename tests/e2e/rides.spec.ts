@@ -4,7 +4,8 @@ import { addDriver, addMember, addRider } from '../../dev/seed/builders/communit
 import { createRide } from '../../dev/seed/builders/rides';
 import { PROFILES } from '../../dev/seed/profiles';
 import { expect, test } from './support/fixtures';
-import { getButton, getShownText, openRequestForm } from './support/rides';
+import { getButton, getShownText } from './support/locators';
+import { openRequestForm } from './support/rides';
 
 test('quotes 24.50 and a fuel share of 6.15 for 10 km, 20 min and one seat', async ({
   community,

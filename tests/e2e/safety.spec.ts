@@ -2,8 +2,9 @@ import { addDriver, addRider } from '../../dev/seed/builders/communities';
 import { createRide } from '../../dev/seed/builders/rides';
 import { getDevServices } from '../../dev/functions/dev-services';
 import { expect, test } from './support/fixtures';
+import { getButton, getShownText } from './support/locators';
 import { openLink } from './support/phone';
-import { getButton, getShownText, openRequestForm } from './support/rides';
+import { openRequestForm } from './support/rides';
 
 test('a parent books for a child, whose trip starts with the boarding code', async ({
   community,

@@ -6,7 +6,8 @@ import { addDriver, addRider } from '../../dev/seed/builders/communities';
 import { createWeeklySeries } from '../../dev/seed/builders/series';
 import { SAMPLE_TIME_ZONE } from '../../dev/seed/builders/time';
 import { expect, test } from './support/fixtures';
-import { getButton, getShownText, openRequestForm } from './support/rides';
+import { getButton, getShownText } from './support/locators';
+import { openRequestForm } from './support/rides';
 
 /** Sets the server's clock to noon on the coming Saturday, and returns the Monday after it. */
 function startOnSaturday(): DateTime {

@@ -7,8 +7,9 @@ import { createRide } from '../../dev/seed/builders/rides';
 import { saveAddresses, saveCommute } from '../../dev/seed/builders/shortcuts';
 import { getLocalTime } from '../../dev/seed/builders/time';
 import { expect, test } from './support/fixtures';
+import { getButton, getShownText } from './support/locators';
 import { openLink } from './support/phone';
-import { getButton, getShownText, openRequestForm } from './support/rides';
+import { openRequestForm } from './support/rides';
 
 const { gate, home, school, station } = SAMPLE_WAYPOINTS;
 

@@ -1,7 +1,7 @@
 import { addRider } from '../../dev/seed/builders/communities';
 import { expect, test } from './support/fixtures';
 import { waitForSignInCode } from './support/inbox';
-import { getButton } from './support/rides';
+import { getButton } from './support/locators';
 
 test('signs in with an emailed code and stays signed in after a restart', async ({
   community,

@@ -2,7 +2,8 @@ import { SAMPLE_WAYPOINTS } from '../../dev/fakes/server/sample-waypoints';
 import { addRider } from '../../dev/seed/builders/communities';
 import { createRide } from '../../dev/seed/builders/rides';
 import { expect, test } from '../e2e/support/fixtures';
-import { getButton, getShownText, openRequestForm } from '../e2e/support/rides';
+import { getButton, getShownText } from '../e2e/support/locators';
+import { openRequestForm } from '../e2e/support/rides';
 import { capture } from './support/capture';
 
 const LAKE = { lat: 53.51, lng: 13.22 };

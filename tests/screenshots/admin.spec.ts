@@ -2,7 +2,7 @@ import { addApplicant, addMember, submitApplication } from '../../dev/seed/build
 import { PROFILES } from '../../dev/seed/profiles';
 import { getField } from '../e2e/support/communities';
 import { expect, test } from '../e2e/support/fixtures';
-import { getButton, getShownText } from '../e2e/support/rides';
+import { getButton, getShownText } from '../e2e/support/locators';
 import { capture } from './support/capture';
 
 function openTab(page, name: string) {

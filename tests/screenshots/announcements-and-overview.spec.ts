@@ -7,8 +7,8 @@ import { addMember } from '../../dev/seed/builders/communities';
 import { SAMPLE_TIME_ZONE } from '../../dev/seed/builders/time';
 import { getField } from '../e2e/support/communities';
 import { expect, test } from '../e2e/support/fixtures';
+import { getButton, getShownText } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
-import { getButton, getShownText } from '../e2e/support/rides';
 import { capture } from './support/capture';
 
 const { schoolRun, gateClosure } = SAMPLE_ANNOUNCEMENTS;

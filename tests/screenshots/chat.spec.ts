@@ -4,7 +4,7 @@ import { sendMessage } from '../../dev/seed/builders/messages';
 import { createRide } from '../../dev/seed/builders/rides';
 import { PROFILES } from '../../dev/seed/profiles';
 import { expect, test } from '../e2e/support/fixtures';
-import { getButton } from '../e2e/support/rides';
+import { getButton } from '../e2e/support/locators';
 import { capture } from './support/capture';
 
 test('chat', async ({ community, openPhone }) => {

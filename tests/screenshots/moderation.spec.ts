@@ -4,8 +4,8 @@ import { createRide } from '../../dev/seed/builders/rides';
 import { getDevServices } from '../../dev/functions/dev-services';
 import { getField } from '../e2e/support/communities';
 import { expect, test } from '../e2e/support/fixtures';
+import { getButton, getShownText } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
-import { getButton, getShownText } from '../e2e/support/rides';
 import { capture } from './support/capture';
 
 async function captureWithText(page, text: string | RegExp, name: string, options = {}) {

@@ -3,8 +3,8 @@ import { sendMessage } from '../../dev/seed/builders/messages';
 import { createPastRide, createRide } from '../../dev/seed/builders/rides';
 import { getLocalTime } from '../../dev/seed/builders/time';
 import { expect, test } from '../e2e/support/fixtures';
+import { getButton } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
-import { getButton } from '../e2e/support/rides';
 import { capture } from './support/capture';
 
 test('notifications', async ({ community, openPhone }) => {

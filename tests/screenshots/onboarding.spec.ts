@@ -9,7 +9,7 @@ import {
   SAMPLE_PDF,
 } from '../e2e/support/communities';
 import { expect, test } from '../e2e/support/fixtures';
-import { getButton, getShownText } from '../e2e/support/rides';
+import { getButton, getShownText } from '../e2e/support/locators';
 import { capture } from './support/capture';
 
 const SPECIMEN_CARD_HTML = `<body style="margin:0;padding:48px;background:#DDE7F5;font:28px sans-serif">

@@ -3,15 +3,11 @@ import { MAX_WRONG_BOARDING_CODES } from '@liftgate/domain/boarding';
 import { addDriver, addRider } from '../../dev/seed/builders/communities';
 import { createRide, getBoardingCode } from '../../dev/seed/builders/rides';
 import { expect, test } from '../e2e/support/fixtures';
+import { getButton } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
-import { getButton, getShownText, openRequestForm } from '../e2e/support/rides';
+import { openRequestForm } from '../e2e/support/rides';
 import { CHILD, listWrongCodes } from '../support/passengers';
-import { capture } from './support/capture';
-
-async function captureOnceShown(page, text, name, options) {
-  await expect(getShownText(page, text)).toBeVisible();
-  await capture(page, `safety-${name}`, options);
-}
+import { capture, captureWhenShown } from './support/capture';
 
 test('a child’s ride', async ({ community, openPhone }) => {
   const rider = await addRider(community);
@@ -19,7 +15,7 @@ test('a child’s ride', async ({ community, openPhone }) => {
   await community.admin.api.admin.updateSafetySettings({ gatehousePhone: '0171 3920099' });
   const { id: rideId } = await createRide({ rider, passenger: CHILD });
   const driverPhone = await openPhone(driver, { path: 'drive' });
-  await captureOnceShown(driverPhone, 'For a child', 'open-request');
+  await captureWhenShown(driverPhone, 'For a child', 'safety-open-request');
 
   await driver.api.offers.offerRide({ rideId });
   await rider.api.offers.acceptOffer({ rideId, driverId: driver.id });
@@ -31,8 +27,8 @@ test('a child’s ride', async ({ community, openPhone }) => {
   await openLink(driverPhone, `rides/${rideId}/tracking`);
   await getButton(driverPhone, 'Start driving').click();
   await getButton(driverPhone, 'Arrived').click();
-  await captureOnceShown(riderPhone, /^Waiting for Ada/, 'rider-code', { small: true });
-  await captureOnceShown(driverPhone, 'Start trip', 'driver-pickup', { small: true });
+  await captureWhenShown(riderPhone, /^Waiting for Ada/, 'safety-rider-code', { small: true });
+  await captureWhenShown(driverPhone, 'Start trip', 'safety-driver-pickup', { small: true });
 
   const [firstCode, ...otherCodes] = listWrongCodes(
     await getBoardingCode(rideId),
@@ -41,20 +37,20 @@ test('a child’s ride', async ({ community, openPhone }) => {
   await getButton(driverPhone, 'Start trip').click();
   await driverPhone.getByLabel('4-digit code').fill(firstCode);
   await getButton(driverPhone, 'Check code and start').click();
-  await captureOnceShown(driverPhone, '4 tries left', 'wrong-code');
+  await captureWhenShown(driverPhone, '4 tries left', 'safety-wrong-code');
 
   for (const boardingCode of otherCodes) {
     await expect(driver.api.trips.startTrip({ rideId, boardingCode })).rejects.toThrow(
       /boardingCode/,
     );
   }
-  await captureOnceShown(driverPhone, 'Too many wrong codes', 'driver-locked');
-  await captureOnceShown(riderPhone, 'Too many wrong codes', 'rider-locked');
+  await captureWhenShown(driverPhone, 'Too many wrong codes', 'safety-driver-locked');
+  await captureWhenShown(riderPhone, 'Too many wrong codes', 'safety-rider-locked');
 
   await rider.api.trips.confirmBoarding({ rideId });
   await getButton(driverPhone, 'Start trip').click();
   await getButton(riderPhone, 'Safety').click();
-  await captureOnceShown(riderPhone, 'Call the gatehouse', 'sheet');
+  await captureWhenShown(riderPhone, 'Call the gatehouse', 'safety-sheet');
 });
 
 test('choosing a passenger', async ({ community, openPhone }) => {
@@ -63,14 +59,14 @@ test('choosing a passenger', async ({ community, openPhone }) => {
   await getButton(page, 'For someone else').click();
   await page.getByLabel('Passenger’s name').fill('Ada');
   await page.getByRole('switch', { name: 'They’re a child' }).click();
-  await captureOnceShown(page, 'Needs a child seat', 'passenger');
+  await captureWhenShown(page, 'Needs a child seat', 'safety-passenger');
   await getButton(page, 'Done').click();
-  await captureOnceShown(page, 'For Ada', 'request');
+  await captureWhenShown(page, 'For Ada', 'safety-request');
 });
 
 test('the safety settings', async ({ community, openPhone }) => {
   const page = await openPhone(community.admin, { path: 'admin?tab=rules' });
-  await captureOnceShown(page, 'Children’s rides', 'admin');
+  await captureWhenShown(page, 'Children’s rides', 'safety-admin');
   await getButton(page, 'Edit safety settings').click();
-  await captureOnceShown(page, 'Who to call', 'settings');
+  await captureWhenShown(page, 'Who to call', 'safety-settings');
 });

@@ -5,19 +5,14 @@ import { createWeeklySeries, offerRegularDrive } from '../../dev/seed/builders/s
 import { getLocalDate } from '../../dev/seed/builders/time';
 import { PROFILES } from '../../dev/seed/profiles';
 import { expect, test } from '../e2e/support/fixtures';
+import { getButton } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
-import { getButton, getShownText, openRequestForm } from '../e2e/support/rides';
-import { capture } from './support/capture';
+import { openRequestForm } from '../e2e/support/rides';
+import { captureScrolledTo } from './support/capture';
 
 const SMALL = { small: true };
 const TRIP = { pickup: SAMPLE_WAYPOINTS.home, destination: SAMPLE_WAYPOINTS.school, seats: 2 };
 const SCHEDULE = { weekdays: [1, 2, 3, 4, 5], timeOfDay: '07:40' };
-
-async function captureAt(page, text, name, options?) {
-  await expect(getShownText(page, text)).toBeVisible();
-  await getShownText(page, text).scrollIntoViewIfNeeded();
-  await capture(page, name, options);
-}
 
 async function acceptRegularDriver(rider, driver, seriesId) {
   const offer = await getDevServices().database.doc(`seriesOffers/${seriesId}_${driver.id}`).get();
@@ -28,17 +23,17 @@ async function acceptRegularDriver(rider, driver, seriesId) {
 test('requesting a series', async ({ community, openPhone }) => {
   const page = await openPhone(await addRider(community));
   await openRequestForm(page, 'Flughafen Trollenhagen');
-  await captureAt(page, 'Your fuel share', 'series-request-once');
+  await captureScrolledTo(page, 'Your fuel share', 'series-request-once');
   await page.getByRole('tab', { name: 'Weekly' }).click();
   await page.getByRole('checkbox', { checked: false }).first().click();
-  await captureAt(page, 'Until', 'series-request-weekly', SMALL);
+  await captureScrolledTo(page, 'Until', 'series-request-weekly', SMALL);
   await getButton(page, 'Back').click();
 
   await openLink(page, 'history');
   await page.getByRole('tab', { name: 'Repeating' }).click();
-  await captureAt(page, 'No repeating rides', 'series-history-empty');
+  await captureScrolledTo(page, 'No repeating rides', 'series-history-empty');
   await openLink(page, 'series/unknown');
-  await captureAt(page, 'This repeating ride isn’t available', 'series-missing');
+  await captureScrolledTo(page, 'This repeating ride isn’t available', 'series-missing');
 });
 
 test('the rider’s series', async ({ community, openPhone }) => {
@@ -46,32 +41,32 @@ test('the rider’s series', async ({ community, openPhone }) => {
   const driver = await addDriver(community);
   const seriesId = await createWeeklySeries(rider, TRIP, SCHEDULE);
   const page = await openPhone(rider, { path: `series/${seriesId}` });
-  await captureAt(page, 'No regular driver yet', 'series-new');
+  await captureScrolledTo(page, 'No regular driver yet', 'series-new');
 
   await offerRegularDrive(driver, seriesId, [1, 2, 3]);
   await acceptRegularDriver(rider, driver, seriesId);
   await offerRegularDrive(await addDriver(community, PROFILES.longName), seriesId, [4, 5]);
-  await captureAt(page, PROFILES.longName.name, 'series-offers', SMALL);
+  await captureScrolledTo(page, PROFILES.longName.name, 'series-offers', SMALL);
   await getButton(page, /^Skip /)
     .last()
     .click();
-  await captureAt(page, 'Skip this ride?', 'series-skip');
+  await captureScrolledTo(page, 'Skip this ride?', 'series-skip');
   await getButton(page, 'Skip this ride').click();
-  await captureAt(page, 'End repeating ride', 'series-rides');
+  await captureScrolledTo(page, 'End repeating ride', 'series-rides');
 
   await getButton(page, /^Change time/).click();
   await getButton(page, 'Increase seats').click();
-  await captureAt(page, 'You’ll both need to agree again', 'series-change', SMALL);
+  await captureScrolledTo(page, 'You’ll both need to agree again', 'series-change', SMALL);
   await getButton(page, 'Back').click();
   await getButton(page, 'Discard').click();
   await getButton(page, /^Pause for a while/).click();
-  await captureAt(page, 'Pause rides', 'series-pause');
+  await captureScrolledTo(page, 'Pause rides', 'series-pause');
   await getButton(page, 'Back').click();
 
   await getButton(page, /Confirmed · Jonas/)
     .first()
     .click();
-  await captureAt(page, 'Part of a repeating ride', 'series-occurrence');
+  await captureScrolledTo(page, 'Part of a repeating ride', 'series-occurrence');
   await getButton(page, /^Part of a repeating ride/).click();
 
   await getDevServices().database.doc(`paymentAccounts/${rider.id}`).update({ card: null });
@@ -80,15 +75,15 @@ test('the rider’s series', async ({ community, openPhone }) => {
     startDate: getLocalDate(22),
     endDate: getLocalDate(26),
   });
-  await captureAt(page, 'On hold', 'series-on-hold');
+  await captureScrolledTo(page, 'On hold', 'series-on-hold');
   await getButton(page, 'End repeating ride').click();
-  await captureAt(page, 'End this repeating ride?', 'series-end');
+  await captureScrolledTo(page, 'End this repeating ride?', 'series-end');
   await getButton(page, /^End, but keep/).click();
-  await captureAt(page, 'Ended', 'series-ended');
+  await captureScrolledTo(page, 'Ended', 'series-ended');
 
   await openLink(page, 'history');
   await page.getByRole('tab', { name: 'Repeating' }).click();
-  await captureAt(page, 'Mon–Fri at 07:40', 'series-history');
+  await captureScrolledTo(page, 'Mon–Fri at 07:40', 'series-history');
 });
 
 test('the driver’s series', async ({ community, openPhone }) => {
@@ -96,16 +91,16 @@ test('the driver’s series', async ({ community, openPhone }) => {
   const driver = await addDriver(community);
   const seriesId = await createWeeklySeries(rider, TRIP, SCHEDULE);
   const page = await openPhone(driver, { path: 'drive' });
-  await captureAt(page, PROFILES.maya.name, 'series-drive-request');
+  await captureScrolledTo(page, PROFILES.maya.name, 'series-drive-request');
   await getButton(page, 'Offer to drive Maya’s repeating ride').click();
   await page.getByRole('checkbox', { name: 'Friday' }).click();
-  await captureAt(page, 'Drive every week', 'series-drive-offer', SMALL);
+  await captureScrolledTo(page, 'Drive every week', 'series-drive-offer', SMALL);
   await getButton(page, 'Offer every week').click();
-  await captureAt(page, 'Withdraw regular offer', 'series-drive-pending');
+  await captureScrolledTo(page, 'Withdraw regular offer', 'series-drive-pending');
 
   await acceptRegularDriver(rider, driver, seriesId);
   await expect(getButton(page, /^Skip /).nth(2)).toBeVisible();
-  await captureAt(page, 'Regular driver', 'series-drive-arrangement');
+  await captureScrolledTo(page, 'Regular driver', 'series-drive-arrangement');
 
   await rider.api.series.changeSeries({
     ...SCHEDULE,
@@ -116,10 +111,10 @@ test('the driver’s series', async ({ community, openPhone }) => {
     fromDate: getLocalDate(1),
     expectedContributionMinor: (await rider.api.rides.getQuote(TRIP)).contributionMinor,
   });
-  await captureAt(page, 'This ride has changed', 'series-drive-changed');
+  await captureScrolledTo(page, 'This ride has changed', 'series-drive-changed');
   await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'My offers' }).click();
-  await captureAt(page, 'Agree again', 'series-drive-offers');
+  await captureScrolledTo(page, 'Agree again', 'series-drive-offers');
   await openLink(page, 'series/unknown/drive');
-  await captureAt(page, 'No driver needed right now', 'series-drive-empty');
+  await captureScrolledTo(page, 'No driver needed right now', 'series-drive-empty');
 });

@@ -5,16 +5,11 @@ import { saveAddresses, trustDriver } from '../../dev/seed/builders/shortcuts';
 import { getLocalTime } from '../../dev/seed/builders/time';
 import { PROFILES } from '../../dev/seed/profiles';
 import { expect, test } from '../e2e/support/fixtures';
+import { getButton, getShownText } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
-import { getButton, getShownText } from '../e2e/support/rides';
-import { capture } from './support/capture';
+import { capture, captureScrolledTo } from './support/capture';
 
 const SMALL = { small: true };
-
-async function captureAt(page, text, name, options?) {
-  await getShownText(page, text).scrollIntoViewIfNeeded();
-  await capture(page, name, options);
-}
 
 async function pickAddress(page, address) {
   await page.getByLabel('Search for an address').fill(address);
@@ -26,7 +21,7 @@ async function pickAddress(page, address) {
 test('saved addresses', async ({ community, openPhone }) => {
   const rider = await addRider(community);
   const page = await openPhone(rider, { path: 'saved-places' });
-  await captureAt(page, 'No saved places yet', 'saved-addresses-empty');
+  await captureScrolledTo(page, 'No saved places yet', 'saved-addresses-empty');
 
   await saveAddresses(rider);
   await getButton(page, 'Back').click();
@@ -35,17 +30,17 @@ test('saved addresses', async ({ community, openPhone }) => {
   await getButton(page, 'Add a place').click();
   await pickAddress(page, 'Lindetalcenter');
   await page.getByRole('radio', { name: 'Shops' }).click();
-  await captureAt(page, 'Save this place', 'saved-address-new', SMALL);
+  await captureScrolledTo(page, 'Save this place', 'saved-address-new', SMALL);
   await getButton(page, 'Save place').click();
   await getButton(page, 'Where to?').click();
-  await captureAt(page, 'Saved', 'address-search-saved');
+  await captureScrolledTo(page, 'Saved', 'address-search-saved');
   await getButton(page, 'Back').click();
 
   await openLink(page, 'saved-places');
-  await captureAt(page, /^These appear on Home/, 'saved-addresses');
+  await captureScrolledTo(page, /^These appear on Home/, 'saved-addresses');
   await getButton(page, /^Shops, /).click();
   await page.context().setOffline(true);
-  await captureAt(page, /^You’re offline/, 'saved-address-edit-offline');
+  await captureScrolledTo(page, /^You’re offline/, 'saved-address-edit-offline');
   await page.context().setOffline(false);
 });
 
@@ -54,22 +49,22 @@ test('trusted drivers', async ({ community, openPhone }) => {
   const driver = await addDriver(community);
   const ride = await createPastRide({ rider, driver, scheduledAt: getLocalTime(-1, '07:40') });
   const page = await openPhone(rider, { path: 'trusted-drivers' });
-  await captureAt(page, 'No trusted drivers yet', 'trusted-drivers-empty');
+  await captureScrolledTo(page, 'No trusted drivers yet', 'trusted-drivers-empty');
 
   await openLink(page, `rides/${ride.id}`);
-  await captureAt(page, 'Add return trip', 'ride-rebooking');
+  await captureScrolledTo(page, 'Add return trip', 'ride-rebooking');
   await getButton(page, 'Rate this ride').click();
   await page.getByRole('radio', { name: /^5/ }).click();
-  await captureAt(page, 'Trust Jonas as a driver', 'rate-trust');
+  await captureScrolledTo(page, 'Trust Jonas as a driver', 'rate-trust');
   await page.getByRole('switch', { name: 'Trust Jonas as a driver' }).click();
 
   await openLink(page, `members/${driver.id}`);
-  await captureAt(page, 'Trust Jonas with children', 'member-trusted', SMALL);
+  await captureScrolledTo(page, 'Trust Jonas with children', 'member-trusted', SMALL);
   await trustDriver(rider, await addDriver(community, PROFILES.longName), true);
   await openLink(page, 'trusted-drivers');
-  await captureAt(page, PROFILES.longName.name, 'trusted-drivers', SMALL);
+  await captureScrolledTo(page, PROFILES.longName.name, 'trusted-drivers', SMALL);
   await openLink(page, 'profile');
-  await captureAt(page, 'Going my way', 'profile-shortcuts');
+  await captureScrolledTo(page, 'Going my way', 'profile-shortcuts');
 });
 
 test('rebooking', async ({ community, openPhone }) => {
@@ -78,10 +73,10 @@ test('rebooking', async ({ community, openPhone }) => {
   await createPastRide({ rider, driver, scheduledAt: getLocalTime(-1, '07:40') });
   const ride = await createRide({ rider, status: 'cancelled' });
   const page = await openPhone(rider, { path: `rides/${ride.id}` });
-  await captureAt(page, 'Request again', 'ride-request-again');
+  await captureScrolledTo(page, 'Request again', 'ride-request-again');
 
   await openLink(page, 'history');
-  await captureAt(page, 'Book again', 'history-book-again', SMALL);
+  await captureScrolledTo(page, 'Book again', 'history-book-again', SMALL);
 });
 
 test('commutes', async ({ community, openPhone }) => {
@@ -94,19 +89,19 @@ test('commutes', async ({ community, openPhone }) => {
     scheduledAt: getLocalTime(daysToMonday, '07:30'),
   });
   const page = await openPhone(await addDriver(community), { path: 'drive' });
-  await captureAt(page, 'See who’s going your way', 'drive-no-commute');
+  await captureScrolledTo(page, 'See who’s going your way', 'drive-no-commute');
   await getButton(page, 'See who’s going your way').click();
-  await captureAt(page, 'Where do you drive anyway?', 'commutes-empty');
+  await captureScrolledTo(page, 'Where do you drive anyway?', 'commutes-empty');
 
   await getButton(page, 'Add a commute').click();
   await getButton(page, 'Save commute').click();
-  await captureAt(page, /^Choose where you start/, 'commute-invalid', SMALL);
+  await captureScrolledTo(page, /^Choose where you start/, 'commute-invalid', SMALL);
   await getButton(page, 'Destination: Where to?').click();
   await pickAddress(page, 'Lindetalcenter');
   await getButton(page, 'Save commute').click();
-  await captureAt(page, 'Add the way back', 'commutes', SMALL);
+  await captureScrolledTo(page, 'Add the way back', 'commutes', SMALL);
   await getButton(page, /^Edit your commute, /).click();
-  await captureAt(page, 'Remove commute', 'commute-edit');
+  await captureScrolledTo(page, 'Remove commute', 'commute-edit');
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../e2e/support/fixtures';
 import { waitForSignInCode } from '../e2e/support/inbox';
+import { getButton } from '../e2e/support/locators';
 import { restartOffline } from '../e2e/support/restart';
-import { getButton } from '../e2e/support/rides';
 import { capture } from './support/capture';
 
 test('sign in', async ({ openPhone }) => {

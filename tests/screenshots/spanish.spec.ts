@@ -3,16 +3,15 @@ import { createPastRide, createRide } from '../../dev/seed/builders/rides';
 import { getLocalTime } from '../../dev/seed/builders/time';
 import { PROFILES } from '../../dev/seed/profiles';
 import { expect, test } from '../e2e/support/fixtures';
+import { getButton, getShownText } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
-import { getButton, getShownText } from '../e2e/support/rides';
-import { capture } from './support/capture';
+import { capture, captureWhenShown } from './support/capture';
 
 const SPANISH_PHONE = { locale: 'es-ES' };
 
 async function captureLink(page, path, text, name) {
   await openLink(page, path);
-  await expect(getShownText(page, text)).toBeVisible();
-  await capture(page, `spanish-${name}`, { small: true });
+  await captureWhenShown(page, text, `spanish-${name}`, { small: true });
 }
 
 test('a rider’s screens in Spanish', async ({ community, openPhone }) => {

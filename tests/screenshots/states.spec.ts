@@ -1,6 +1,6 @@
 import { expect, test } from '../e2e/support/fixtures';
+import { getButton } from '../e2e/support/locators';
 import { launchApp, openLink } from '../e2e/support/phone';
-import { getButton } from '../e2e/support/rides';
 import { capture } from './support/capture';
 
 /** Each screen that loads data, by its deep link. No read answers, so any id will do. */

@@ -18,7 +18,7 @@ import { writePing } from './support/pings';
 
 const getTrackingPath = (ride) => `rides/${ride.id}/tracking`;
 
-async function captureWithText(page, text, name, options) {
+async function captureTracking(page, text, name, options) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await capture(page, `tracking-${name}`, options);
 }
@@ -30,45 +30,45 @@ test('live tracking for the rider', async ({ community, openPhone }) => {
   const rideId = ride.id;
   const page = await openPhone(rider, { path: getTrackingPath(ride) });
   await expect(page.getByTestId('base-map').last()).toBeVisible();
-  await captureWithText(page, /once they set off/, 'rider-scheduled');
+  await captureTracking(page, /once they set off/, 'rider-scheduled');
 
   await driver.api.trips.startDriving({ rideId });
-  await captureWithText(page, /^Waiting for Jonas/, 'rider-waiting');
+  await captureTracking(page, /^Waiting for Jonas/, 'rider-waiting');
   const position = { ...SAMPLE_WAYPOINTS.station, heading: 250 };
   await writePing(ride, position);
-  await captureWithText(page, /reaches you at/, 'rider-to-pickup', { small: true });
+  await captureTracking(page, /reaches you at/, 'rider-to-pickup', { small: true });
 
   await page.getByRole('button', { name: 'Close' }).click();
   await writePing(ride, position);
-  await captureWithText(page, /^Jonas is \d+ min away/, 'ride-bar', { small: true });
+  await captureTracking(page, /^Jonas is \d+ min away/, 'ride-bar', { small: true });
   await page.getByTestId('active-ride-bar').click();
 
   await writePing(ride, position, 90_000);
-  await captureWithText(page, /was last seen/, 'rider-stale', { small: true });
+  await captureTracking(page, /was last seen/, 'rider-stale', { small: true });
 
   await writePing(ride, findPositionAlong(decodePolyline(ride.polyline), 0.03));
   await driver.api.trips.markArrived({ rideId });
-  await captureWithText(page, /^Meet at/, 'rider-at-pickup');
+  await captureTracking(page, /^Meet at/, 'rider-at-pickup');
 
   await driver.api.trips.startTrip({ rideId });
   await writePing(ride, findPositionAlong(decodePolyline(ride.polyline), 1.5));
-  await captureWithText(page, /to go$/, 'rider-to-destination');
+  await captureTracking(page, /to go$/, 'rider-to-destination');
 
   await page.getByRole('button', { name: 'Safety' }).click();
-  await captureWithText(page, 'Share this trip', 'safety');
+  await captureTracking(page, 'Share this trip', 'safety');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
   await page.context().setOffline(true);
-  await captureWithText(page, /You’re offline/, 'offline');
+  await captureTracking(page, /You’re offline/, 'offline');
   await page.context().setOffline(false);
 
   await driver.api.trips.completeTrip({ rideId });
-  await captureWithText(page, 'Rate Jonas', 'rider-completed');
+  await captureTracking(page, 'Rate Jonas', 'rider-completed');
 
   await openLink(page, getTrackingPath(await createRide({ rider, driver, status: 'cancelled' })));
-  await captureWithText(page, 'You cancelled this ride', 'cancelled');
+  await captureTracking(page, 'You cancelled this ride', 'cancelled');
   await openLink(page, getTrackingPath({ id: 'missing' }));
-  await captureWithText(page, 'This ride isn’t available', 'missing');
+  await captureTracking(page, 'This ride isn’t available', 'missing');
 });
 
 test('live tracking for the driver', async ({ community, openPhone }) => {
@@ -81,15 +81,15 @@ test('live tracking for the driver', async ({ community, openPhone }) => {
   const page = await openPhone(driver, { path: getTrackingPath(laterRide) });
   const pressButton = (name) => page.getByRole('button', { name, exact: true }).last().click();
   await expect(page.getByTestId('base-map').last()).toBeVisible();
-  await captureWithText(page, /^You can start at/, 'driver-too-early');
+  await captureTracking(page, /^You can start at/, 'driver-too-early');
 
   await openLink(page, getTrackingPath(ride));
-  await captureWithText(page, /will see your location/, 'driver-scheduled');
+  await captureTracking(page, /will see your location/, 'driver-scheduled');
   await setLocationPermission(page, 'undetermined', 'denied');
   await pressButton('Start driving');
-  await captureWithText(page, 'Share your location for this ride', 'driver-permission');
+  await captureTracking(page, 'Share your location for this ride', 'driver-permission');
   await pressButton('Continue');
-  await captureWithText(page, 'Open Settings', 'driver-denied', { small: true });
+  await captureTracking(page, 'Open Settings', 'driver-denied', { small: true });
 
   await setLocationPermission(page, 'granted');
   await setPosition(page, SAMPLE_WAYPOINTS.station);
@@ -97,27 +97,27 @@ test('live tracking for the driver', async ({ community, openPhone }) => {
     document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
   );
   await pressButton('Start driving');
-  await captureWithText(page, /^\d+ min · [\d.]+ km$/, 'driver-to-pickup', { small: true });
+  await captureTracking(page, /^\d+ min · [\d.]+ km$/, 'driver-to-pickup', { small: true });
 
   await setPosition(page, ride.pickup);
   await expect(page.getByText(/^1 min · 0\.0 km$/)).toBeVisible();
   await pressButton('Arrived');
-  await captureWithText(page, 'You’ve arrived', 'driver-at-pickup');
+  await captureTracking(page, 'You’ve arrived', 'driver-at-pickup');
 
   await followRoute(page, ride.polyline);
   await pressButton('Start trip');
-  await captureWithText(page, 'Complete trip', 'driver-to-destination');
+  await captureTracking(page, 'Complete trip', 'driver-to-destination');
   await page.context().setOffline(true);
   await pausePings(page);
-  await captureWithText(page, /You’re offline/, 'driver-offline');
+  await captureTracking(page, /You’re offline/, 'driver-offline');
   await page.context().setOffline(false);
   await writePing(ride, ride.pickup, 90_000);
-  await captureWithText(page, /can’t see you moving/, 'driver-stale');
+  await captureTracking(page, /can’t see you moving/, 'driver-stale');
 
   await pressButton('Complete trip');
-  await captureWithText(page, 'Complete the trip here?', 'driver-early-completion');
+  await captureTracking(page, 'Complete the trip here?', 'driver-early-completion');
   await pressButton('Yes, complete it');
-  await captureWithText(page, 'Rate Maya', 'driver-completed');
+  await captureTracking(page, 'Rate Maya', 'driver-completed');
 
   const longName = await addRider(community, PROFILES.longName);
   const address =
@@ -130,5 +130,5 @@ test('live tracking for the driver', async ({ community, openPhone }) => {
     status: 'inProgress',
   });
   await openLink(page, getTrackingPath(otherRide));
-  await captureWithText(page, 'Share location', 'driver-second-phone', { small: true });
+  await captureTracking(page, 'Share location', 'driver-second-phone', { small: true });
 });

@@ -5,9 +5,9 @@ import { createPastRide, createRide } from '../../dev/seed/builders/rides';
 import { getLocalTime } from '../../dev/seed/builders/time';
 import { PROFILES } from '../../dev/seed/profiles';
 import { expect, test } from '../e2e/support/fixtures';
+import { getButton, getShownText } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
-import { getButton, getShownText } from '../e2e/support/rides';
-import { capture } from './support/capture';
+import { capture, captureWhenShown } from './support/capture';
 
 const { airport, school, station, shoppingCentre } = SAMPLE_WAYPOINTS;
 const PAST_TRIPS = [
@@ -19,11 +19,6 @@ const PAST_TRIPS = [
   [-30, school],
   [-2, station],
 ];
-
-async function captureWhenShown(page, text, name, options) {
-  await expect(getShownText(page, text)).toBeVisible();
-  await capture(page, name, options);
-}
 
 test('a member with earnings and history', async ({ community, openPhone }) => {
   const member = await addDriver(community, PROFILES.maya);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createSamplePdf } from '../../../dev/seed/builders/sample-pdf';
-import { getButton } from './rides';
+import { getButton } from './locators';
 
 export const SAMPLE_PDF = {
   name: 'passport.pdf',

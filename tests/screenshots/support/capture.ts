@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { resolveFromRoot } from '../../../dev/scripts/paths';
+import { getShownText } from '../../e2e/support/locators';
 import { listAccessibilityViolations, listSmallTargets } from './accessibility';
 import { enlargeText } from './large-text';
 
@@ -78,4 +79,25 @@ export async function capture(page: Page, name: string, { small = false } = {}):
     await checkAccessibility(page, name);
     if (small) await saveVariants(page, name);
   }
+}
+
+export async function captureWhenShown(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+  options?,
+): Promise<void> {
+  await expect(getShownText(page, text)).toBeVisible();
+  await capture(page, name, options);
+}
+
+export async function captureScrolledTo(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+  options?,
+): Promise<void> {
+  await expect(getShownText(page, text)).toBeVisible();
+  await getShownText(page, text).scrollIntoViewIfNeeded();
+  await capture(page, name, options);
 }
