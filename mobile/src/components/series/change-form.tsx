@@ -51,7 +51,11 @@ export function ChangeForm({ series }: { series: RideSeries }) {
           value={change.timeOfDay}
           onChange={(timeOfDay) => updateChange({ timeOfDay })}
         />
-        <SeatsRow value={change.seats} onChange={(seats) => updateChange({ seats })} />
+        <SeatsRow
+          value={change.seats}
+          isForSomeoneElse={series.passenger !== null}
+          onChange={(seats) => updateChange({ seats })}
+        />
       </ListGroup>
       <Card>
         <Text variant="bodyStrong">{t('days')}</Text>
