@@ -33,7 +33,7 @@ test('reporting and blocking', async ({ community, openPhone }) => {
   await captureWithText(page, 'Block Jonas', 'moderation-member-menu');
   await getButton(page, /^Block Jonas/).click();
   await captureWithText(page, 'Block Jonas?', 'moderation-block-confirm', { small: true });
-  await getButton(page, 'Block').click();
+  await getButton(page, /^Block and pay/).click();
   await captureWithText(page, /^You’ve blocked Jonas/, 'moderation-member-blocked');
 
   await getButton(page, 'More options').click();

@@ -22,19 +22,23 @@ import { SeriesPlans } from './series-plans';
 import { SeriesSummary } from './series-summary';
 
 export function SeriesDetails({ series }: { series: RideSeries }) {
-  const { t } = useTranslation('series');
+  const { t } = useTranslation(['series', 'safety']);
   const today = useToday();
+  const { passenger } = series;
+  const isEnded = isSeriesEnded(series, today);
   return (
     <FormScreen title={t('title')}>
       <Card>
         <SeriesSummary {...describeSeries(series, today)} />
       </Card>
-      <PassengerCard passenger={series.passenger} />
-      {isSeriesEnded(series, today) ? (
-        <EndedSeries series={series} />
-      ) : (
-        <ActiveSeries series={series} />
+      <PassengerCard passenger={passenger} />
+      {passenger?.isChild && !isEnded && (
+        <DetailLine
+          icon="keypad-outline"
+          text={t('safety:boarding.seriesHint', { passenger: passenger.name })}
+        />
       )}
+      {isEnded ? <EndedSeries series={series} /> : <ActiveSeries series={series} />}
     </FormScreen>
   );
 }

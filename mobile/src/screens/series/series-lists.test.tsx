@@ -24,6 +24,7 @@ import { HistoryScreen } from '../history/history-screen';
 import { HomeScreen } from '../home/home-screen';
 import { RideDetailScreen } from '../rides/ride-detail-screen';
 import { DriveSeriesScreen } from './drive-series-screen';
+import { SeriesDetailScreen } from './series-detail-screen';
 
 const REQUESTS = [15, 18, 19].map((day) => createSeriesRequest(day));
 
@@ -239,6 +240,18 @@ describe('Home', () => {
 
     expect(await screen.findByText('Today, 23:00')).toBeVisible();
   });
+});
+
+test('a child’s series says that each ride has a new boarding code', async () => {
+  const passenger = { name: 'Ada', isChild: true, needsChildSeat: false };
+
+  await renderScreen(SeriesDetailScreen, {
+    params: { seriesId: SERIES_ID },
+    documents: { rideSeries: [createSeries({ passenger })] },
+    api: { 'payments.getPaymentMode': () => 'direct' },
+  });
+
+  expect(await screen.findByText(/^Each ride has a new boarding code.*Ada/)).toBeVisible();
 });
 
 test('Ride detail opens the series of an occurrence', async () => {
