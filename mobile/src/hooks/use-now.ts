@@ -1,9 +1,10 @@
+import { MINUTE_MS } from '@liftgate/domain/time';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../contexts/services-context';
 
 /** The server's time in epoch milliseconds. Renders the caller again every `intervalMs`. */
-export function useNow(intervalMs = 60_000): number {
+export function useNow(intervalMs = MINUTE_MS): number {
   const { clock } = useServices();
   const [nowMs, setNowMs] = useState(() => clock.getNow());
 

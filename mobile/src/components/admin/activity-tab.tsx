@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { spacing, type Tone } from '../../constants/theme';
 import { useCommunity } from '../../contexts/session-context';
-import { useAuditLog, useResidentName } from '../../hooks/admin/use-audit-log';
+import { useAuditLog } from '../../hooks/admin/use-audit-log';
+import { useResidentName } from '../../hooks/admin/use-resident-name';
 import { useNow } from '../../hooks/use-now';
 import { joinDetails } from '../../utils/format-text';
 import { formatDayAndTime } from '../../utils/format-time';

@@ -18,7 +18,7 @@ import { PersonSummary } from './person-summary';
 
 const FILTERS: MemberFilter[] = ['everyone', 'admins', 'suspended'];
 
-function MemberCard({ member }: { member: Membership }) {
+function MembershipCard({ member }: { member: Membership }) {
   const { t } = useTranslation('admin');
   const navigation = useAppNavigation();
   const { userId, name, unit } = member;
@@ -57,7 +57,7 @@ export function MembersTab() {
     <BodyList
       query={members}
       keyExtractor={({ userId }) => userId}
-      renderItem={(member) => <MemberCard member={member} />}
+      renderItem={(member) => <MembershipCard member={member} />}
       header={
         <>
           <SearchField

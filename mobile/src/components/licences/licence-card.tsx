@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCommunity } from '../../contexts/session-context';
-import { useResidentName } from '../../hooks/admin/use-audit-log';
+import { useResidentName } from '../../hooks/admin/use-resident-name';
 import { useLicenceDecision, useNeedsOtherReviewer } from '../../hooks/licences/use-licence-review';
 import { useNow } from '../../hooks/use-now';
 import { formatFullDate } from '../../utils/format-schedule';

@@ -2,7 +2,7 @@ import type { Report } from '@liftgate/domain/documents/moderation';
 import { useTranslation } from 'react-i18next';
 
 import { useCommunity } from '../../contexts/session-context';
-import { useResidentName } from '../../hooks/admin/use-audit-log';
+import { useResidentName } from '../../hooks/admin/use-resident-name';
 import { useLiveDocument } from '../../hooks/data/use-live-document';
 import { useNow } from '../../hooks/use-now';
 import { useAppNavigation } from '../../navigation/use-app-navigation';

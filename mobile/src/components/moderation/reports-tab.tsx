@@ -2,7 +2,7 @@ import type { Report } from '@liftgate/domain/documents/moderation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useResidentName } from '../../hooks/admin/use-audit-log';
+import { useResidentName } from '../../hooks/admin/use-resident-name';
 import { useReportQueue } from '../../hooks/moderation/use-reports';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { BodyList } from '../shared/body-list';

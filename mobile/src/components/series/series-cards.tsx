@@ -9,7 +9,10 @@ import { joinDetails } from '../../utils/format-text';
 import { Card, PressableCard } from '../shared/card';
 import { SeriesSummary } from './series-summary';
 
-function SummaryCard({ onPress, ...description }: SeriesDescription & { onPress: () => void }) {
+function SeriesSummaryCard({
+  onPress,
+  ...description
+}: SeriesDescription & { onPress: () => void }) {
   const { t } = useTranslation('rides');
   const { title, status, pickup, destination, details } = description;
   const label = t('summary.label', {
@@ -30,7 +33,7 @@ function SummaryCard({ onPress, ...description }: SeriesDescription & { onPress:
 export function SeriesCard({ series }: { series: RideSeries }) {
   const navigation = useAppNavigation();
   return (
-    <SummaryCard
+    <SeriesSummaryCard
       {...describeSeries(series, useToday())}
       onPress={() => navigation.navigate('SeriesDetail', { seriesId: series.id })}
     />
@@ -53,7 +56,7 @@ export function ArrangementCard({ offer }: { offer: SeriesOffer }) {
     );
   }
   return (
-    <SummaryCard
+    <SeriesSummaryCard
       {...description}
       details={details}
       onPress={() => navigation.navigate('DriveSeries', { seriesId: offer.seriesId })}
