@@ -12,7 +12,7 @@ export const WRONG_ATTEMPT_LIMIT = { name: 'signInAttempt', maxCount: 20, window
 
 const MAX_EMAIL_LENGTH = 254;
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .normalize('NFKC')
   .trim()
@@ -22,7 +22,7 @@ export const emailSchema = z
   .regex(z.regexes.html5Email, 'invalidEmail')
   .regex(/\.[^.@]{2,}$/, 'invalidEmail');
 
-export const signInCodeSchema = createDigitCodeSchema(SIGN_IN_CODE_LENGTH, 'invalidSignInCode');
+const signInCodeSchema = createDigitCodeSchema(SIGN_IN_CODE_LENGTH, 'invalidSignInCode');
 
 /** `Intl` throws for a tag such as `en-12`, which would fail each of the user's emails. */
 function isWellFormedLanguageTag(tag: string): boolean {
