@@ -5,6 +5,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderScreen } from '../../../tests/render-screen';
 import { createOpenRequest, DRIVER_ID, NOW_MS } from '../../../tests/sample-documents';
 import { createRefusal } from '../../../tests/test-api';
+import { pressButton } from '../../../tests/user-actions';
 import { settleAddressRequest } from '../../hooks/addresses/use-address-picker';
 import { DriveScreen } from '../drive/drive-screen';
 import { CommutesScreen } from './commutes-screen';
@@ -15,7 +16,6 @@ const STATION = { address: 'Neubrandenburg station', lat: 53.562, lng: 13.2614 }
 const DRAFT = { origin: GATE, destination: STATION, weekdays: [1, 2, 3, 4, 5], timeOfDay: '07:30' };
 const COMMUTE = { ...DRAFT, id: 'commute-1', durationMin: 6 };
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const pressRadio = async (name) => userEvent.press(await screen.findByRole('radio', { name }));
 const createPreferences = (commutes) => [{ userId: DRIVER_ID, requestAlerts: 'onMyWay', commutes }];
 

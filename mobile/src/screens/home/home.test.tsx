@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@liftgate/domain/time';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
 import {
@@ -9,6 +9,7 @@ import {
   DRIVER_ID,
   NOW_MS,
 } from '../../../tests/sample-documents';
+import { pressButton } from '../../../tests/user-actions';
 import { settleAddressRequest } from '../../hooks/addresses/use-address-picker';
 import { HomeScreen } from './home-screen';
 import { UpcomingRidesScreen } from './upcoming-rides-screen';
@@ -22,7 +23,6 @@ const NOTABLE_AIRPORT = {
   isApproximate: false,
 };
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const createRides = (count) =>
   Array.from({ length: count }, (_value, index) =>
     createRide({ id: `ride-${index}`, scheduledAt: NOW_MS + (index + 1) * HOUR_MS }),

@@ -1,9 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@liftgate/domain/time';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
 import { createMatchedRide, createRide, DRIVER_ID, NOW_MS } from '../../../tests/sample-documents';
 import { createRefusal } from '../../../tests/test-api';
+import { pressButton } from '../../../tests/user-actions';
 import { createReturnDraft } from '../../utils/create-ride-draft';
 import { toWaypoint } from '../../utils/to-waypoint';
 import { HistoryScreen } from '../history/history-screen';
@@ -17,8 +18,6 @@ const COMPLETED_RIDE = createMatchedRide({
   scheduledAt: NOW_MS - DAY_MS,
   endedAt: NOW_MS - DAY_MS,
 });
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderDetail(rides, requestRide = jest.fn()) {
   const testApp = await renderScreen(RideDetailScreen, {

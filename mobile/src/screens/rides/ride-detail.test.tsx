@@ -12,13 +12,13 @@ import {
   RIDER_ID,
 } from '../../../tests/sample-documents';
 import { createRefusal } from '../../../tests/test-api';
+import { pressButton } from '../../../tests/user-actions';
 import { CancelRideScreen } from './cancel-ride-screen';
 import { RideDetailScreen } from './ride-detail-screen';
 
 const RIDE_PARAMS = { rideId: 'ride-1' };
 
 const queryButton = (name) => screen.queryByRole('button', { name });
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderRide(Screen, ride, { documents, ...options } = {}) {
   return renderScreen(Screen, {

@@ -1,6 +1,6 @@
 import { createDefaultPricing, createQuote } from '@liftgate/domain/fare';
 import { MINUTE_MS } from '@liftgate/domain/time';
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
 import { createRide, DRIVER_ID, NOW_MS } from '../../../tests/sample-documents';
@@ -12,6 +12,7 @@ import {
   SERIES_ID,
 } from '../../../tests/sample-series';
 import { createRefusal } from '../../../tests/test-api';
+import { pickTime, pressButton, pressTab, toggleWeekday } from '../../../tests/user-actions';
 import { RequestRideScreen } from '../rides/request-ride-screen';
 import { RideDetailScreen } from '../rides/ride-detail-screen';
 import { ChangeSeriesScreen } from './change-series-screen';
@@ -20,19 +21,6 @@ import { SeriesDetailScreen } from './series-detail-screen';
 
 const ROUTE = { distanceKm: 5, durationMin: 7, polyline: createRide().polyline };
 const ARRANGEMENT = { seriesOffers: [createSeriesOffer({ status: 'accepted' })] };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const pressTab = (name) => userEvent.press(screen.getByRole('tab', { name }));
-const toggleWeekday = (name) => userEvent.press(screen.getByRole('checkbox', { name }));
-
-async function pickTime(rowName, localTime) {
-  await pressButton(rowName);
-  await fireEventAsync(
-    screen.getByTestId('date-time-picker'),
-    'confirm',
-    Date.parse(`${localTime}+01:00`),
-  );
-}
 
 /** `operation` is the mock that handles the procedure at `path`. */
 async function renderSeries(Screen, path, documents = {}, params = { seriesId: SERIES_ID }) {

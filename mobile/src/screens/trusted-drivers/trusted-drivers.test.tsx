@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Switch } from 'react-native';
 
 import { createFirestoreError } from '../../../tests/memory-store';
 import { renderScreen } from '../../../tests/render-screen';
 import { createMatchedRide, DRIVER_ID, NOW_MS, RIDER_ID } from '../../../tests/sample-documents';
+import { pressButton } from '../../../tests/user-actions';
 import { MemberProfileScreen } from '../profile/member-profile-screen';
 import { RateScreen } from '../ratings/rate-screen';
 import { TrustedDriversScreen } from './trusted-drivers-screen';
@@ -13,7 +14,6 @@ const TRUSTED = { trustedDrivers: { maya_jonas: TRUST } };
 const TRUST_LABEL = 'Trust Jonas as a driver';
 const CHILDREN_LABEL = 'Trust Jonas with children';
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const getTrust = ({ store }) => store.getDocument('trustedDrivers', 'maya_jonas');
 const renderProfile = (options) =>
   renderScreen(MemberProfileScreen, { params: { userId: DRIVER_ID }, ...options });

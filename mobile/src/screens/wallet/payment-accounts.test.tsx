@@ -5,11 +5,11 @@ import { renderScreen } from '../../../tests/render-screen';
 import { RIDER_ID } from '../../../tests/sample-documents';
 import { BANK_ACCOUNT, CARD, createFailedPayment } from '../../../tests/sample-payments';
 import { createRefusal } from '../../../tests/test-api';
+import { pressButton } from '../../../tests/user-actions';
 import { RiderPaymentNotice } from '../../components/wallet/readiness-notices';
 import { CardScreen } from './card-screen';
 import { PayoutAccountScreen } from './payout-account-screen';
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const CardCollector = (props) => <View testID="card-collector" {...props} />;
 
 function renderWith(Screen, { mode = 'card', account = null, api = {}, transactions = [] } = {}) {

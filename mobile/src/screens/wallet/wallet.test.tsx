@@ -12,11 +12,10 @@ import {
   createPayment,
 } from '../../../tests/sample-payments';
 import { createRefusal } from '../../../tests/test-api';
+import { pressButton } from '../../../tests/user-actions';
 import { RideDetailScreen } from '../rides/ride-detail-screen';
 import { ReceiptScreen } from './receipt-screen';
 import { WalletScreen } from './wallet-screen';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderWith(Screen, payment, { api = {}, documents = {}, ...options } = {}) {
   return renderScreen(Screen, {
