@@ -22,7 +22,7 @@ test('a Spanish phone gets its sign-in email and its fare in Spanish', async ({
   );
   await page.getByLabel('Código de acceso').fill(code);
 
-  await getButton(page, '¿Adónde vas?').click();
+  await getButton(page, '¿Adónde?').click();
   await page.getByLabel('Busca una dirección').fill('Flughafen');
   await getButton(page, /^Flughafen/)
     .first()
@@ -39,6 +39,6 @@ test('the language of mail follows a phone that is already signed in', async ({
 
   const page = await openPhone(rider, { locale: 'es-MX' });
 
-  await expect(getButton(page, '¿Adónde vas?')).toBeVisible();
+  await expect(getButton(page, '¿Adónde?')).toBeVisible();
   await expect.poll(async () => (await details.get()).data().language).toBe('es-MX');
 });

@@ -29,7 +29,7 @@ test('a rider’s screens in Spanish', async ({ community, openPhone }) => {
   await expect(getShownText(page, 'Tu aporte')).toBeVisible();
   await capture(page, 'spanish-request-ride', { small: true });
   await page.reload();
-  await expect(getButton(page, '¿Adónde vas?').or(getButton(page, 'Atrás')).first()).toBeVisible();
+  await expect(getButton(page, '¿Adónde?').or(getButton(page, 'Atrás')).first()).toBeVisible();
 
   await captureLink(page, `rides/${ride.id}`, 'Elige quién te lleva', 'ride-offers');
   await captureLink(page, 'history', 'Completado', 'history');
@@ -43,17 +43,17 @@ test('a driver’s screens in Spanish', async ({ community, openPhone }) => {
   const pastRide = await createPastRide({ rider, driver, scheduledAt: getLocalTime(-1, '07:40') });
   await createRide({ rider, seats: 2, scheduledAt: getLocalTime(1, '07:40') });
   const page = await openPhone(driver, SPANISH_PHONE);
-  await expect(getButton(page, '¿Adónde vas?')).toBeVisible();
+  await expect(getButton(page, '¿Adónde?')).toBeVisible();
 
   await captureLink(page, 'drive', 'Ofrecer', 'drive');
   await captureLink(page, 'wallet', /^Llevaste a/, 'wallet');
-  await captureLink(page, 'profile', 'Residencia verificada', 'profile');
+  await captureLink(page, 'profile', /^Residencia verificada/, 'profile');
   await captureLink(page, `rides/${pastRide.id}`, 'Valorar este viaje', 'ride-completed');
 });
 
 test('Admin in Spanish', async ({ community, openPhone }) => {
   const page = await openPhone(community.admin, SPANISH_PHONE);
-  await expect(getButton(page, '¿Adónde vas?')).toBeVisible();
+  await expect(getButton(page, '¿Adónde?')).toBeVisible();
 
   await captureLink(page, 'admin?tab=rules', 'Tarifas y reservas', 'admin-rules');
 });
