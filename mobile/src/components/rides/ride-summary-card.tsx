@@ -21,6 +21,9 @@ import { Row, Stack } from '../shared/stack';
 import { Text } from '../shared/text';
 import { RideStatusTag } from './ride-status-tag';
 
+/** Below this, the action wraps onto its own line. */
+const MIN_DETAILS_WIDTH = 140;
+
 /** One of the user's own rides, as rider or driver. It opens Ride detail. */
 export function RideSummaryCard({ ride, action }: { ride: Ride; action?: ReactNode }) {
   const { t } = useTranslation(['rides', 'common', 'safety']);
@@ -75,8 +78,10 @@ export function RideSummaryCard({ ride, action }: { ride: Ride; action?: ReactNo
   return (
     <Card style={{ gap: spacing.xs }}>
       <Pressable {...link}>{summary}</Pressable>
-      <Row gap="sm">
-        <Stack fill>{detailLine}</Stack>
+      <Row gap="sm" justify="flex-end" wrap>
+        <Stack fill style={{ minWidth: MIN_DETAILS_WIDTH }}>
+          {detailLine}
+        </Stack>
         {action}
       </Row>
     </Card>

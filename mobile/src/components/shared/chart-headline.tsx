@@ -19,7 +19,7 @@ export function ChartHeadline({ selected, total }: { selected: Figure; total: Fi
           {selected.value}
         </Text>
       </Stack>
-      <Stack accessible gap="none" align="flex-end">
+      <Stack accessible gap="none" align="flex-end" style={{ marginLeft: 'auto' }}>
         <Text variant="caption" color="textSecondary">
           {total.label}
         </Text>

@@ -9,8 +9,8 @@ import { Pressable, type PressableProps } from './pressable';
 import { Row, Stack } from './stack';
 import { Text } from './text';
 
-/** From this text size, the decorative icon gives its width to the text. */
-const ICONLESS_FONT_SCALE = 1.6;
+/** From this text size, the row drops its icon and wraps a wide trailing element. */
+const LARGE_FONT_SCALE = 1.6;
 
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
   title: string;
@@ -45,11 +45,12 @@ export function ListRow({
   isDisabled = false,
   ...accessibilityProps
 }: ListRowProps) {
-  const hasRoomForIcon = useFontScale() < ICONLESS_FONT_SCALE;
+  const hasLargeText = useFontScale() >= LARGE_FONT_SCALE;
+  const rowStyle = [styles.row, hasLargeText && styles.wrappingRow];
   const content = (
     <>
-      {leading ?? (icon && hasRoomForIcon && <IconTile name={icon} tone={tone} />)}
-      <Stack gap="none" fill>
+      {leading ?? (icon && !hasLargeText && <IconTile name={icon} tone={tone} />)}
+      <Stack gap="none" fill style={hasLargeText && styles.largeTitles}>
         <Text
           variant="bodyStrong"
           color={tone === 'error' ? 'error' : 'text'}
@@ -67,13 +68,13 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Pressable
       label={accessibilityLabel}
       onPress={onPress}
       disabled={isDisabled}
-      style={[styles.row, isDisabled && styles.disabled]}
+      style={[rowStyle, isDisabled && styles.disabled]}
       {...accessibilityProps}
     >
       {content}
@@ -117,6 +118,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  largeTitles: { minWidth: 150 },
   disabled: { opacity: 0.5 },
   valueRow: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
   value: { flexGrow: 1, flexBasis: '40%' },
