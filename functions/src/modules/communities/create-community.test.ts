@@ -89,5 +89,8 @@ test('suggests the currency of the country that the gate is in', async () => {
 test('lists currencies by code and name', async () => {
   const { api } = await createUser(createTestBackend());
 
-  expect(await api.communities.listCurrencies()).toContainEqual({ code: 'EUR', name: 'Euro' });
+  expect(await api.communities.listCurrencies({ language: 'en' })).toContainEqual({
+    code: 'EUR',
+    name: 'Euro',
+  });
 });

@@ -5,6 +5,7 @@ import {
 } from '@liftgate/domain/community-inputs';
 import { coordinatesSchema } from '@liftgate/domain/geography';
 import { languageSchema } from '@liftgate/domain/sign-in';
+import { z } from 'zod';
 
 import { createRouter, userProcedure } from '../../api/trpc';
 import { createCommunity } from './create-community';
@@ -15,7 +16,9 @@ import { submitApplication } from './submit-application';
 import { withdrawApplication } from './withdraw-application';
 
 export const communitiesRouter = createRouter({
-  listCurrencies: userProcedure.input(languageSchema).query(({ input }) => listCurrencies(input)),
+  listCurrencies: userProcedure
+    .input(z.strictObject({ language: languageSchema }))
+    .query(({ input }) => listCurrencies(input.language)),
   getGateLocale: userProcedure.input(coordinatesSchema).query(({ input }) => getGateLocale(input)),
   createCommunity: userProcedure
     .input(communityCreationSchema)

@@ -8,14 +8,17 @@ import { i18n } from '../../locales/i18n';
 export function useCurrencies(searchText = '') {
   const searchKey = createSearchKey(searchText);
   return useQuery(
-    useApi().communities.listCurrencies.queryOptions(i18n.language, {
-      staleTime: Infinity,
-      select: (currencies) =>
-        currencies.filter(({ code, name }) =>
-          [code, name, ...name.split(' ')].some((text) =>
-            createSearchKey(text).includes(searchKey),
+    useApi().communities.listCurrencies.queryOptions(
+      { language: i18n.language },
+      {
+        staleTime: Infinity,
+        select: (currencies) =>
+          currencies.filter(({ code, name }) =>
+            [code, name, ...name.split(' ')].some((text) =>
+              createSearchKey(text).includes(searchKey),
+            ),
           ),
-        ),
-    }),
+      },
+    ),
   );
 }
