@@ -11,6 +11,7 @@ export default defineConfig({
     setupFiles: ['tests/indexes/vitest-setup.ts'],
     // Each test has its own Firebase project, and loading the SDKs once saves seconds a file.
     isolate: false,
+    maxWorkers: '100%',
     env: { METADATA_SERVER_DETECTION: 'none' },
     // The jobs log each failure that a test inserts.
     silent: 'passed-only',

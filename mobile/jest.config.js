@@ -25,6 +25,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  maxWorkers: '100%',
   // A file's first test also pays for transforming the modules that React Native loads lazily.
   testTimeout: 60_000,
 };

@@ -1,4 +1,3 @@
-import { toDatabase } from '@liftgate/functions/src/database/database';
 import { createSmtpMailService } from '@liftgate/functions/src/services/mail/smtp-mail-service';
 import { directPaymentService } from '@liftgate/functions/src/services/payments/direct-payment-service';
 import { createRegionRoutingService } from '@liftgate/functions/src/services/routing/region-routing-service';
@@ -11,6 +10,7 @@ import { createFakePaymentService } from '../fakes/server/fake-payment-service';
 import { createFakeRoutingService } from '../fakes/server/fake-routing-service';
 import { devClock } from './dev-clock';
 import { readDevState, updateDevState } from './dev-state';
+import { toEmulatorDatabase } from './emulator-database';
 import { PROJECT_ID } from './project';
 import { getStackSettings } from './stack-settings';
 
@@ -34,7 +34,7 @@ function createDevServices(): Services {
   };
 
   return {
-    database: toDatabase(getFirestore(app)),
+    database: toEmulatorDatabase(getFirestore(app)),
     auth: getAuth(app),
     clock: devClock,
     get routing() {

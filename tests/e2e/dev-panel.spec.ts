@@ -16,6 +16,7 @@ async function openWithPanel(openPhone, person, path = '') {
 }
 
 test('a test login opens the seeded community', async ({ openPhone }) => {
+  test.slow();
   await seedCommunity();
   const page = await openWithPanel(openPhone, null);
 

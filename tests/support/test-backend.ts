@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { apiRouter } from '@liftgate/functions/src/api/router';
-import { toDatabase } from '@liftgate/functions/src/database/database';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -11,6 +10,7 @@ import { createFakeClock } from '../../dev/fakes/server/fake-clock';
 import { createFakeMailService } from '../../dev/fakes/server/fake-mail-service';
 import { createFakePaymentService } from '../../dev/fakes/server/fake-payment-service';
 import { createFakeRoutingService } from '../../dev/fakes/server/fake-routing-service';
+import { toEmulatorDatabase } from '../../dev/functions/emulator-database';
 
 /** Monday, 07:00 in Berlin. */
 export const START_TIME = Date.parse('2027-02-01T06:00:00Z');
@@ -24,7 +24,7 @@ export function createTestBackend(serviceOverrides = {}) {
   const app = initializeApp({ projectId }, projectId);
   const firestore = getFirestore(app);
   const services = {
-    database: toDatabase(firestore),
+    database: toEmulatorDatabase(firestore),
     auth: getAuth(app),
     clock: createFakeClock(START_TIME),
     routing: createFakeRoutingService(),
