@@ -1,0 +1,5 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const { withAppOptions } = require('./metro-options');
+
+module.exports = withAppOptions(getDefaultConfig(__dirname));
