@@ -8,6 +8,8 @@ export const POLYLINE_PRECISION = 6;
 const EARTH_RADIUS_KM = 6371.0088;
 const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
 const APPROXIMATION_GRID_KM = 0.2;
+/** The farthest that `approximateCoordinates` moves a point: half a cell's diagonal, rounded up. */
+export const MAX_APPROXIMATION_ERROR_KM = 0.15;
 
 export const coordinatesSchema = z.strictObject({
   lat: z.number().min(-90).max(90),

@@ -1,3 +1,4 @@
+import { approximateCoordinates } from '@liftgate/domain/geography';
 import type { Page } from '@playwright/test';
 
 import { SAMPLE_WAYPOINTS } from '../../dev/fakes/server/sample-waypoints';
@@ -94,8 +95,9 @@ test('shows the minutes that the road router adds to a commute', async ({
   });
   const getMinutes = async (from, to) =>
     (await getDevServices().routing.getRoute(from, to)).durationMin;
+  // The gate is within the approximation error of the pickup, so that leg adds nothing.
   const withRideMin =
-    (await getMinutes(gate, home)) + ride.durationMin + (await getMinutes(school, station));
+    ride.durationMin + (await getMinutes(approximateCoordinates(school), station));
   const expectedDetourMin = Math.round(withRideMin - (await getMinutes(gate, station)));
 
   const page = await openPhone(driver, { path: 'drive' });

@@ -1,23 +1,26 @@
 import { isNearCommuteTime } from '@liftgate/domain/commutes';
 import type { Commute } from '@liftgate/domain/documents/commute';
-import type { Ride } from '@liftgate/domain/documents/ride';
-import { type Coordinates, getDistanceKm } from '@liftgate/domain/geography';
+import type { OpenRequest, Ride } from '@liftgate/domain/documents/ride';
+import {
+  type Coordinates,
+  getDistanceKm,
+  MAX_APPROXIMATION_ERROR_KM,
+} from '@liftgate/domain/geography';
 
 import { ApiError } from '../../api/api-error';
 import type { Services } from '../../services/services';
+import { toOpenRequest } from '../rides/write-open-ride';
 
-/** Closer than this, two points count as one, and no route is computed between them. */
-const SAME_POINT_KM = 0.05;
-
+/** Two points within the approximation error count as one, and no route is computed. */
 async function getDrivingMinutes({ routing }: Services, from: Coordinates, to: Coordinates) {
-  if (getDistanceKm(from, to) < SAME_POINT_KM) return 0;
+  if (getDistanceKm(from, to) < MAX_APPROXIMATION_ERROR_KM) return 0;
   return (await routing.getRoute(from, to)).durationMin;
 }
 
-function getStraightLineGapKm(commute: Commute, ride: Ride): number {
+function getStraightLineGapKm(commute: Commute, request: OpenRequest): number {
   return (
-    getDistanceKm(commute.origin, ride.pickup) +
-    getDistanceKm(ride.destination, commute.destination)
+    getDistanceKm(commute.origin, request.pickup) +
+    getDistanceKm(request.destination, commute.destination)
   );
 }
 
@@ -30,18 +33,21 @@ export async function calculateDetourMin(
   commutes: Commute[],
   ride: Ride,
 ): Promise<number | null> {
+  // With exact coordinates, a driver could locate the house by varying their commute.
+  const request = toOpenRequest(ride);
   const [commute] = commutes
     .filter((candidate) => isNearCommuteTime(candidate, ride))
     .sort(
-      (first, second) => getStraightLineGapKm(first, ride) - getStraightLineGapKm(second, ride),
+      (first, second) =>
+        getStraightLineGapKm(first, request) - getStraightLineGapKm(second, request),
     );
   if (!commute) return null;
 
   try {
     const totalMin =
-      (await getDrivingMinutes(services, commute.origin, ride.pickup)) +
-      ride.durationMin +
-      (await getDrivingMinutes(services, ride.destination, commute.destination));
+      (await getDrivingMinutes(services, commute.origin, request.pickup)) +
+      request.durationMin +
+      (await getDrivingMinutes(services, request.destination, commute.destination));
     return Math.max(0, Math.round(totalMin - commute.durationMin));
   } catch (error) {
     if (error instanceof ApiError) return null;

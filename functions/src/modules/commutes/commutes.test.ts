@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { MAX_COMMUTES } from '@liftgate/domain/commutes';
+import { approximateCoordinates } from '@liftgate/domain/geography';
 import { describe, expect, test, vi } from 'vitest';
 
 import { SAMPLE_WAYPOINTS } from '../../../../dev/fakes/server/sample-waypoints';
@@ -36,6 +37,29 @@ async function listAlerts(backend) {
 describe('listDetours', () => {
   test('gives the minutes that a request adds to the commute', async () => {
     const { driver, rideId } = await createDetourScenario(4);
+
+    expect(await driver.api.commutes.listDetours({ rideIds: [rideId] })).toEqual([
+      { rideId, detourMin: 4 },
+    ]);
+  });
+
+  test("routes through the request's approximate coordinates only", async () => {
+    const { home, school, airport, station } = SAMPLE_WAYPOINTS;
+    const { backend, driver, rideId } = await createDetourScenario(4, { origin: airport });
+    const getRoute = vi.spyOn(backend.routing, 'getRoute');
+
+    await driver.api.commutes.listDetours({ rideIds: [rideId] });
+
+    expect(getRoute.mock.calls).toMatchObject([
+      [airport, approximateCoordinates(home)],
+      [approximateCoordinates(school), station],
+    ]);
+  });
+
+  test('adds no leg from an origin within the approximation error of the pickup', async () => {
+    const { lat, lng } = approximateCoordinates(SAMPLE_WAYPOINTS.home);
+    const origin = { address: '130 m north', lat: lat + 0.00117, lng };
+    const { driver, rideId } = await createDetourScenario(4, { origin });
 
     expect(await driver.api.commutes.listDetours({ rideIds: [rideId] })).toEqual([
       { rideId, detourMin: 4 },
