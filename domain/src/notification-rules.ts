@@ -69,6 +69,7 @@ export const NOTIFICATION_RULES: Record<NotificationType, NotificationRule> = {
   requestPosted: { topic: 'requests', destination: 'drive', isImportant: false },
   requestOnYourWay: { topic: 'requests', destination: 'drive', isImportant: false },
   seriesOnHold: { topic: 'rides', destination: 'series', isImportant: true },
+  seriesRouteUnavailable: { topic: 'rides', destination: 'series', isImportant: true },
   seriesEnding: { topic: 'rides', destination: 'series', isImportant: true },
   seriesOfferReceived: { topic: 'rides', destination: 'series', isImportant: true },
   seriesOfferAccepted: { topic: 'rides', destination: 'series', isImportant: true },

@@ -35,7 +35,7 @@ export function createSeries(overrides: Partial<RideSeries> = {}): RideSeries {
     changes: [],
     pauses: [],
     active: true,
-    isOnHold: false,
+    holdReason: null,
     shouldCancelMatchedRides: false,
     nextSyncAt: null,
     createdAt: NOW_MS - 4 * DAY_MS,

@@ -1,6 +1,6 @@
 import { apiRouter } from '@liftgate/functions/src/api/router';
 import { runJobs } from '@liftgate/functions/src/jobs/run-jobs';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { runProcess } from '../../benchmarks/simulation/run-process';
 import { createArrangedSeries, createSeriesScenario } from '../support/series';
@@ -37,10 +37,9 @@ test('a stored change succeeds while routing fails, and a job generates its ride
   const { backend, rider, seriesId, listDays } = await createSeriesScenario({ weekdays: [3] });
   const pause = { seriesId, startDate: '2027-02-01', endDate: '2027-02-07' };
   await rider.api.series.pauseSeries(pause);
-  backend.routing.isFailing = true;
+  vi.spyOn(backend.routing, 'getRoute').mockRejectedValueOnce(new Error('Tile read failed'));
 
   await rider.api.series.removePause(pause);
-  backend.routing.isFailing = false;
   await runJobs(backend);
 
   expect(await listDays('open')).toEqual([3]);

@@ -36,6 +36,16 @@ test('requesting a series', async ({ community, openPhone }) => {
   await captureScrolledTo(page, 'This repeating ride isn’t available', 'series-missing');
 });
 
+test('a series without a route', async ({ community, openPhone }) => {
+  const rider = await addRider(community);
+  const seriesId = await createWeeklySeries(rider, TRIP, SCHEDULE);
+  await getDevServices()
+    .database.doc(`rideSeries/${seriesId}`)
+    .update({ holdReason: 'pickupOffRoad' });
+  const page = await openPhone(rider, { path: `series/${seriesId}` });
+  await captureScrolledTo(page, 'No new rides for now', 'series-on-hold');
+});
+
 test('the rider’s series', async ({ community, openPhone }) => {
   const rider = await addRider(community);
   const driver = await addDriver(community);

@@ -25,6 +25,7 @@ export type NotificationType =
   | 'requestPosted'
   | 'requestOnYourWay'
   | 'seriesOnHold'
+  | 'seriesRouteUnavailable'
   | 'seriesEnding'
   | 'seriesOfferReceived'
   | 'seriesOfferAccepted'

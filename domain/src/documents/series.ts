@@ -4,6 +4,15 @@ import type { Recurrence } from '../recurrence';
 import type { EpochMs, LocalDate } from '../time';
 import type { Offer } from './ride';
 
+/** Why the region's map gives no price for a trip. Unlike a routing failure, a retry repeats it. */
+export const ROUTE_REFUSALS = [
+  'pickupOffRoad',
+  'destinationOffRoad',
+  'routeUnavailable',
+  'tripTooShort',
+] as const;
+export type RouteRefusal = (typeof ROUTE_REFUSALS)[number];
+
 export interface SeriesSchedule extends Pick<Recurrence, 'pattern' | 'weekdays' | 'timeOfDay'> {
   seats: number;
 }
@@ -36,8 +45,8 @@ export interface RideSeries extends SeriesSchedule {
   changes: SeriesChange[];
   pauses: SeriesPause[];
   active: boolean;
-  /** No rides are generated while the rider has no card or an overdue payment. */
-  isOnHold: boolean;
+  /** No rides are generated while it is set. `payment`: no card, or an overdue payment. */
+  holdReason: 'payment' | RouteRefusal | null;
   /** The rider's choice on ending the series. */
   shouldCancelMatchedRides: boolean;
   /** When the job next brings the rides in line with this document. */

@@ -37,7 +37,7 @@ const OFFER_TONES: Record<SeriesOfferStatus, Tone> = {
 
 function getSeriesStatus(series: RideSeries, today: LocalDate): keyof typeof SERIES_TONES {
   if (!series.active || today > series.endDate) return 'ended';
-  if (series.isOnHold) return 'onHold';
+  if (series.holdReason) return 'onHold';
   return isPausedOn(series, today) ? 'paused' : 'active';
 }
 

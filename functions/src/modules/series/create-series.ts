@@ -74,7 +74,7 @@ export async function createSeries(
       note: input.note,
       passenger: input.passenger,
       active: true,
-      isOnHold: false,
+      holdReason: null,
       shouldCancelMatchedRides: false,
       nextSyncAt: now,
       createdAt: now,

@@ -1,16 +1,23 @@
-import type { RideSeries } from '@liftgate/domain/documents/series';
+import {
+  type RideSeries,
+  ROUTE_REFUSALS,
+  type RouteRefusal,
+  type SeriesOffer,
+} from '@liftgate/domain/documents/series';
 import { SERIES_HORIZON_MS } from '@liftgate/domain/recurrence';
 import { listNextOccurrences, listSeriesOccurrences } from '@liftgate/domain/series-schedule';
 import { DAY_MS, type EpochMs, MINUTE_MS, toLocalDate } from '@liftgate/domain/time';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
+import { ApiError } from '../../api/api-error';
 import { processDocuments } from '../../jobs/process-documents';
 import { describeError } from '../../services/describe-error';
 import type { Services } from '../../services/services';
 import { getCommunity } from '../communities/get-community';
 import { writeNotification } from '../notifications/write-notification';
 import { findRiderPaymentRefusal } from '../payments/payment-readiness';
+import { quoteTrip } from '../rides/price-trip';
 import { closeSeriesOffers } from '../series-offers/close-series-offers';
 import { matchRegularDriver } from '../series-offers/match-regular-driver';
 import { listArrangements } from '../series-offers/read-series-offers';
@@ -20,7 +27,7 @@ import { generateOccurrence } from './generate-occurrence';
 
 const HOLD_CHECK_INTERVAL_MS = 15 * MINUTE_MS;
 
-type SyncOutcome = Pick<RideSeries, 'active' | 'isOnHold' | 'nextSyncAt'>;
+type SyncOutcome = Pick<RideSeries, 'active' | 'holdReason' | 'nextSyncAt'>;
 
 /** Returns when the next occurrence comes within the horizon, or else when to check for the end. */
 function getNextSyncTime(series: RideSeries, now: EpochMs): EpochMs {
@@ -28,12 +35,36 @@ function getNextSyncTime(series: RideSeries, now: EpochMs): EpochMs {
   return next ? next.scheduledAt.getTime() - SERIES_HORIZON_MS : now + DAY_MS;
 }
 
+/** Returns the route's refusal, if any. Any other error is thrown, so that the job retries it. */
+async function generateRides(
+  services: Services,
+  series: RideSeries,
+  arrangements: SeriesOffer[],
+  now: EpochMs,
+): Promise<RouteRefusal | null> {
+  const community = await getCommunity(services, series.communityId);
+  try {
+    for (const occurrence of listSeriesOccurrences(series, now)) {
+      const rides = await generateOccurrence(services, series, occurrence, community);
+      await matchRegularDriver(services, arrangements, occurrence, rides);
+    }
+    // During a pause the loop routes nothing, which must not end the hold.
+    if (series.holdReason) await quoteTrip(services, series, community.pricing);
+    return null;
+  } catch (error) {
+    const refusal =
+      error instanceof ApiError && ROUTE_REFUSALS.find((reason) => reason === error.reason);
+    if (!refusal) throw error;
+    return refusal;
+  }
+}
+
 async function syncRides(services: Services, series: RideSeries): Promise<SyncOutcome> {
   const now = services.clock.getTime();
   await cancelObsoleteRides(services, series);
   if (!series.active || toLocalDate(now, series.timeZone) > series.endDate) {
     await closeSeriesOffers(services, 'seriesId', series.id, series.riderId);
-    return { active: false, isOnHold: false, nextSyncAt: null };
+    return { active: false, holdReason: null, nextSyncAt: null };
   }
 
   const arrangements = await listArrangements(services, series.id);
@@ -44,16 +75,11 @@ async function syncRides(services: Services, series: RideSeries): Promise<SyncOu
     (transaction) => findRiderPaymentRefusal(transaction, services, series.riderId),
     { readOnly: true },
   );
-  if (paymentRefusal) {
-    return { active: true, isOnHold: true, nextSyncAt: now + HOLD_CHECK_INTERVAL_MS };
-  }
-
-  const community = await getCommunity(services, series.communityId);
-  for (const occurrence of listSeriesOccurrences(series, now)) {
-    const rides = await generateOccurrence(services, series, occurrence, community);
-    await matchRegularDriver(services, arrangements, occurrence, rides);
-  }
-  return { active: true, isOnHold: false, nextSyncAt: getNextSyncTime(series, now) };
+  const holdReason = paymentRefusal
+    ? 'payment'
+    : await generateRides(services, series, arrangements, now);
+  const nextSyncAt = holdReason ? now + HOLD_CHECK_INTERVAL_MS : getNextSyncTime(series, now);
+  return { active: true, holdReason, nextSyncAt };
 }
 
 function recordOutcome(
@@ -72,10 +98,10 @@ function recordOutcome(
     }
 
     transaction.update(synced.ref, outcome);
-    if (outcome.isOnHold && !series.isOnHold) {
+    if (outcome.holdReason && outcome.holdReason !== series.holdReason) {
       writeNotification(transaction, services, {
         userId: series.riderId,
-        type: 'seriesOnHold',
+        type: outcome.holdReason === 'payment' ? 'seriesOnHold' : 'seriesRouteUnavailable',
         params: { seriesId: series.id },
       });
     }

@@ -31,6 +31,7 @@ const TONES: Partial<Record<NotificationType, Tone>> = {
   tripOverdue: 'warning',
   paymentDue: 'warning',
   seriesOnHold: 'warning',
+  seriesRouteUnavailable: 'warning',
   messageReceived: 'info',
 };
 

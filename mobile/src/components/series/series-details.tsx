@@ -46,7 +46,7 @@ export function SeriesDetails({ series }: { series: RideSeries }) {
 function ActiveSeries({ series }: { series: RideSeries }) {
   const { t } = useTranslation('series');
   const [laterOccurrence] = listNextOccurrences(series, useNow() + SERIES_HORIZON_MS, 1);
-  const footnote = laterOccurrence && !series.isOnHold && (
+  const footnote = laterOccurrence && !series.holdReason && (
     <DetailLine
       icon="information-circle-outline"
       text={t('rides.horizon', {
@@ -58,9 +58,13 @@ function ActiveSeries({ series }: { series: RideSeries }) {
 
   return (
     <>
-      {series.isOnHold && (
+      {series.holdReason && (
         <>
-          <Notice tone="neutral" title={t('onHold.title')} message={t('onHold.message')} />
+          <Notice
+            tone="neutral"
+            title={t('onHold.title')}
+            message={t(`onHold.reasons.${series.holdReason}`)}
+          />
           <RiderPaymentNotice />
         </>
       )}

@@ -190,10 +190,13 @@ describe('the series screen', () => {
     expect(operation).toHaveBeenCalledWith({ seriesId: SERIES_ID, shouldCancelMatchedRides });
   });
 
-  test('explains a series that is on hold', async () => {
-    await renderDetail({ rideSeries: [createSeries({ isOnHold: true })] });
+  test.each([
+    ['payment', /^Add a card or settle your last ride/],
+    ['pickupOffRoad', /the pickup is no longer near a road/],
+  ])('explains a series that is on hold for %s', async (holdReason, expectedText) => {
+    await renderDetail({ rideSeries: [createSeries({ holdReason })] });
 
-    expect(await screen.findByText('No new rides for now')).toBeVisible();
+    expect(await screen.findByText(expectedText)).toBeVisible();
   });
 
   test('offers no changes to an ended series', async () => {
