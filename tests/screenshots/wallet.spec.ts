@@ -123,9 +123,13 @@ test('direct payment', async ({ community, openPhone }) => {
   await captureWhenShown(riderPage, 'Jonas Keller', 'wallet-direct-rider', { small: true });
   await openLink(riderPage, 'card');
   await captureWhenShown(riderPage, 'You pay your driver directly', 'card-direct');
+  await openLink(riderPage, 'home');
+  await captureWhenShown(riderPage, 'How to pay', 'home-payment-rider', { small: true });
 
   const driverPage = await openPhone(driver, { path: 'wallet' });
   await captureWhenShown(driverPage, 'Mark as received', 'wallet-direct-driver');
   await openLink(driverPage, 'payout-account');
   await captureWhenShown(driverPage, 'Bank transfer', 'payout-account-direct');
+  await openLink(driverPage, 'home');
+  await captureWhenShown(driverPage, 'Confirm payment', 'home-payment-driver');
 });

@@ -9,6 +9,7 @@ import { UpcomingRides } from '../../components/home/upcoming-rides';
 import { NotificationBell } from '../../components/notifications/notification-bell';
 import { RatingPrompt } from '../../components/ratings/rating-prompt';
 import { MapScreen } from '../../components/shared/map-screen';
+import { DirectPaymentNotices } from '../../components/wallet/direct-payment-notices';
 
 export function HomeScreen() {
   return (
@@ -22,6 +23,7 @@ export function HomeScreen() {
       <DestinationBar />
       <DestinationChips />
       <UpcomingRides>
+        <DirectPaymentNotices />
         <AnnouncementBanner />
         <AdminCard />
         <RulesChangedNotice />

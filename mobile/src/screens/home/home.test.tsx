@@ -8,7 +8,9 @@ import {
   createUser,
   DRIVER_ID,
   NOW_MS,
+  RIDER_ID,
 } from '../../../tests/sample-documents';
+import { createDirectPayment, createPayment } from '../../../tests/sample-payments';
 import { pressButton } from '../../../tests/user-actions';
 import { settleAddressRequest } from '../../hooks/addresses/use-address-picker';
 import { HomeScreen } from './home-screen';
@@ -165,4 +167,30 @@ test('offers Settings when the position cannot be read', async () => {
   await pressButton('Open Settings');
 
   expect(services.links.openSettings).toHaveBeenCalled();
+});
+
+describe('a pending direct payment', () => {
+  test.each([
+    ['rider', {}, 'How to pay'],
+    ['driver', { riderId: DRIVER_ID, driverId: RIDER_ID }, 'Confirm payment'],
+  ])('opens its receipt for the %s', async (_role, parties, label) => {
+    const { navigate } = await renderHome({
+      documents: { transactions: [{ ...createDirectPayment(), ...parties }] },
+    });
+
+    await pressButton(label);
+
+    expect(navigate).toHaveBeenCalledWith('Receipt', { transactionId: 'ride-1' });
+  });
+
+  test('is no longer shown once it is confirmed', async () => {
+    const { putDocuments } = await renderHome({
+      documents: { transactions: [createDirectPayment()] },
+    });
+    await screen.findByText('How to pay');
+
+    await putDocuments({ transactions: [createPayment({ mode: 'direct' })] });
+
+    expect(screen.queryByText('How to pay')).toBeNull();
+  });
 });
