@@ -29,7 +29,8 @@ export function findLicenceRefusal(
   return licence.approvedExpiryDate < date ? 'licenceExpired' : null;
 }
 
-export type LicenceState = 'missing' | 'pending' | 'rejected' | 'expired' | 'expiring' | 'valid';
+export type LicenceState =
+  'missing' | 'pending' | 'rejected' | 'revoked' | 'expired' | 'expiring' | 'valid';
 
 export function getLicenceState(licence: DriverLicence | null, today: LocalDate): LicenceState {
   if (licence === null) return 'missing';

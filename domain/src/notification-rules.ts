@@ -95,6 +95,7 @@ export const NOTIFICATION_RULES: Record<NotificationType, NotificationRule> = {
   licenceReceived: { topic: 'community', destination: 'adminLicences', isImportant: true },
   licenceApproved: { topic: 'community', destination: 'licence', isImportant: true },
   licenceRejected: { topic: 'community', destination: 'licence', isImportant: true },
+  licenceRevoked: { topic: 'community', destination: 'licence', isImportant: true },
   licenceExpiring: { topic: 'community', destination: 'licence', isImportant: true },
   membershipSuspended: { topic: 'community', destination: 'home', isImportant: true },
   membershipReinstated: { topic: 'community', destination: 'home', isImportant: true },

@@ -102,4 +102,13 @@ test('licence checks', async ({ community, openPhone }) => {
   await driver.api.offers.offerRide({ rideId: ride.id });
   const riderPage = await openPhone(rider, { path: `rides/${ride.id}` });
   await captureWithText(riderPage, 'Licence checked', 'licence-badge');
+
+  await openLink(adminPage, 'admin?tab=members');
+  await getButton(adminPage, new RegExp(`^${driver.name}`)).click();
+  await captureWithText(adminPage, 'Revoke licence check', 'licence-member');
+  await getButton(adminPage, 'Revoke licence check').click();
+  await getButton(adminPage, 'It’s no longer valid').click();
+  await capture(adminPage, 'licence-revoke');
+  await getButton(adminPage, /^Revoke$/).click();
+  await captureWithText(page, 'Licence check revoked', 'licence-revoked');
 });

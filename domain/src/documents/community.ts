@@ -71,6 +71,7 @@ export type AuditAction =
   | 'applicationRejected'
   | 'licenceApproved'
   | 'licenceRejected'
+  | 'licenceRevoked'
   | 'documentViewed'
   | 'memberPromoted'
   | 'memberDemoted'

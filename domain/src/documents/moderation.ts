@@ -47,7 +47,7 @@ export interface HiddenMembers {
 export interface DriverLicence {
   userId: string;
   communityId: string;
-  status: 'pending' | 'approved' | 'rejected';
+  status: 'pending' | 'approved' | 'rejected' | 'revoked';
   document: IdentityDocumentSummary;
   /** As entered by the driver. Inclusive. */
   expiryDate: LocalDate;
@@ -55,6 +55,7 @@ export interface DriverLicence {
   approvedExpiryDate: LocalDate | null;
   /** Also identifies the submission that an admin decides on. */
   submittedAt: EpochMs;
+  /** The admin's reason for a rejection or a revocation. */
   rejectReason: string | null;
   reviewedBy: string | null;
   reviewedAt: EpochMs | null;

@@ -51,6 +51,7 @@ export type NotificationType =
   | 'licenceReceived'
   | 'licenceApproved'
   | 'licenceRejected'
+  | 'licenceRevoked'
   | 'licenceExpiring'
   | 'membershipSuspended'
   | 'membershipReinstated'

@@ -17,6 +17,7 @@ import { adminProcedure, createRouter } from '../../api/trpc';
 import { postAnnouncement } from '../announcements/post-announcement';
 import { removeAnnouncement } from '../announcements/remove-announcement';
 import { decideLicence } from '../licences/decide-licence';
+import { revokeLicence } from '../licences/revoke-licence';
 import { resolveReport } from '../reports/resolve-report';
 import { changeRole } from './change-role';
 import { decideApplication } from './decide-application';
@@ -47,6 +48,9 @@ export const adminRouter = createRouter({
     .mutation(({ ctx, input }) =>
       decideLicence(ctx, input, { status: 'rejected', rejectReason: input.reason }),
     ),
+  revokeLicence: adminProcedure
+    .input(rejectionSchema)
+    .mutation(({ ctx, input }) => revokeLicence(ctx, input)),
   resolveReport: adminProcedure
     .input(reportResolutionSchema)
     .mutation(({ ctx, input }) => resolveReport(ctx, input)),

@@ -21,6 +21,7 @@ const ICONS: Record<AuditAction, { name: IconName; tone: Tone }> = {
   applicationRejected: { name: 'close', tone: 'error' },
   licenceApproved: { name: 'card-outline', tone: 'primary' },
   licenceRejected: { name: 'card-outline', tone: 'error' },
+  licenceRevoked: { name: 'card-outline', tone: 'error' },
   documentViewed: { name: 'eye-outline', tone: 'neutral' },
   memberPromoted: { name: 'shield-checkmark-outline', tone: 'info' },
   memberDemoted: { name: 'shield-outline', tone: 'neutral' },

@@ -7,6 +7,7 @@ import { useNow } from '../../hooks/use-now';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { formatDay } from '../../utils/format-time';
 import { ResidentDetails } from '../communities/resident-details';
+import { MemberLicence } from '../licences/member-licence';
 import { Avatar } from '../shared/avatar';
 import { EmptyState } from '../shared/empty-state';
 import { ListGroup, ListRow } from '../shared/list-row';
@@ -69,6 +70,7 @@ export function MemberDetails({ userId }: { userId: string }) {
             />
           )}
           <ResidentDetails membership={member} />
+          <MemberLicence member={member} />
           <ListGroup>
             <ListRow
               icon="star-outline"

@@ -13,6 +13,7 @@ const APPEARANCES: Record<LicenceState, { icon: IconName; tone: Tone }> = {
   missing: { icon: 'id-card-outline', tone: 'warning' },
   pending: { icon: 'hourglass-outline', tone: 'info' },
   rejected: { icon: 'close-circle-outline', tone: 'error' },
+  revoked: { icon: 'close-circle-outline', tone: 'error' },
   expired: { icon: 'calendar-outline', tone: 'error' },
   expiring: { icon: 'calendar-outline', tone: 'warning' },
   valid: { icon: 'shield-checkmark-outline', tone: 'primary' },

@@ -70,6 +70,11 @@ export function useLicenceDecision(
       onSuccess: () => showToast(t('review.rejected', { name })),
     }),
   );
+  const revocation = useMutation(
+    api.admin.revokeLicence.mutationOptions({
+      onSuccess: () => showToast(t('review.rejected', { name })),
+    }),
+  );
 
   async function confirmApproval() {
     const isConfirmed = await confirm({
@@ -84,5 +89,24 @@ export function useLicenceDecision(
     approve: () => void confirmApproval(),
     isApproving: approval.isPending,
     reject: (reason: string) => rejection.mutateAsync({ userId, submittedAt, reason }),
+    revoke: (reason: string) => revocation.mutateAsync({ userId, submittedAt, reason }),
   };
+}
+
+/** The member's licence while checks are on. A query, as the rules deny a missing document. */
+export function useMemberLicence(userId: string): DriverLicence | undefined {
+  const { id: communityId, safety } = useCommunity();
+  const { data } = useLiveQuery(
+    safety.isLicenceCheckRequired
+      ? {
+          collection: 'driverLicences',
+          where: [
+            ['communityId', '==', communityId],
+            ['userId', '==', userId],
+          ],
+          limit: 1,
+        }
+      : null,
+  );
+  return data?.[0];
 }

@@ -16,6 +16,7 @@ import { createRating } from '../../../tests/sample-payments';
 import { createRefusal } from '../../../tests/test-api';
 import { fillField, pressButton } from '../../../tests/user-actions';
 import { AdminScreen } from '../admin/admin-screen';
+import { ManageMemberScreen } from '../admin/manage-member-screen';
 import { DriveScreen } from '../drive/drive-screen';
 import { SubmitLicenceScreen } from '../licences/submit-licence-screen';
 import { MemberProfileScreen } from '../profile/member-profile-screen';
@@ -199,6 +200,7 @@ describe('licences', () => {
     ['Licence check needed', null],
     ['Waiting for an admin', createLicence()],
     ['The admin wrote: “Blurred”', createLicence({ status: 'rejected', rejectReason: 'Blurred' })],
+    ['Licence check revoked', createLicence({ status: 'revoked', rejectReason: 'Banned' })],
     ['Licence expired', createLicence({ status: 'approved', expiryDate: '2027-01-13' })],
     ['Licence expires soon', createLicence({ status: 'approved', expiryDate: '2027-02-13' })],
   ])('Drive says "%s"', async (expectedText, licence) => {
@@ -216,6 +218,35 @@ describe('licences', () => {
 
     expect(await screen.findByText('Add a photo or PDF of your licence.')).toBeOnTheScreen();
     expect(screen.getByText('Please choose the date.')).toBeOnTheScreen();
+  });
+
+  test('an admin revokes an approved licence with a reason', async () => {
+    const revokeLicence = jest.fn();
+    await renderScreen(ManageMemberScreen, {
+      params: { userId: DRIVER_ID },
+      documents: {
+        communities: [CHECKED_COMMUNITY],
+        memberships: [ADMIN, createMembership({ userId: DRIVER_ID })],
+        driverLicences: [
+          createLicence({
+            userId: DRIVER_ID,
+            status: 'approved',
+            approvedExpiryDate: '2030-05-31',
+          }),
+        ],
+      },
+      api: { 'admin.revokeLicence': revokeLicence },
+    });
+
+    await pressButton('Revoke licence check');
+    await pressButton('Approved by mistake');
+    await pressButton('Revoke');
+
+    expect(revokeLicence).toHaveBeenCalledWith({
+      userId: DRIVER_ID,
+      submittedAt: NOW_MS,
+      reason: 'Approved by mistake',
+    });
   });
 
   test('an admin cannot decide on their own licence while another admin exists', async () => {

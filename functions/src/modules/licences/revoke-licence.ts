@@ -1,0 +1,51 @@
+import type { ApplicationReference } from '@liftgate/domain/community-inputs';
+import { DOCUMENT_RETENTION_DAYS } from '@liftgate/domain/identity-document';
+import { DAY_MS } from '@liftgate/domain/time';
+
+import { ApiError } from '../../api/api-error';
+import type { MemberContext } from '../../api/trpc';
+import { readCommunityMembership, runAdminTransaction } from '../admin/admin-transaction';
+import { writeAuditEntry } from '../admin/write-audit-entry';
+import { prepareDocumentExpiry } from '../identity-documents/document-lifecycle';
+import { writeNotification } from '../notifications/write-notification';
+import { readLicence } from './read-licence';
+
+/** Ends the approval that is in force, and closes a pending renewal with it. */
+export function revokeLicence(
+  context: MemberContext,
+  { userId, submittedAt, reason }: ApplicationReference & { reason: string },
+): Promise<void> {
+  const { services, userId: adminId } = context;
+
+  return runAdminTransaction(context, async (transaction) => {
+    await readCommunityMembership(transaction, context, userId);
+    const licence = await readLicence(transaction, services, userId);
+    if (licence?.submittedAt !== submittedAt) throw new ApiError('licenceChanged');
+    if (licence.status === 'revoked') return;
+    if (licence.approvedExpiryDate === null) throw new ApiError('licenceChanged');
+    const now = services.clock.getTime();
+    // A decided submission's document already has its expiry.
+    const scheduleDocumentExpiry = await prepareDocumentExpiry(
+      transaction,
+      services,
+      { ownerId: userId, summary: licence.status === 'pending' ? licence.document : null },
+      now + DOCUMENT_RETENTION_DAYS * DAY_MS,
+    );
+
+    scheduleDocumentExpiry();
+    transaction.update(services.database.collection('driverLicences').doc(userId), {
+      status: 'revoked',
+      approvedExpiryDate: null,
+      rejectReason: reason,
+      reviewedBy: adminId,
+      reviewedAt: now,
+      reminderAt: null,
+    });
+    writeAuditEntry(transaction, context, {
+      action: 'licenceRevoked',
+      subjectId: userId,
+      note: reason,
+    });
+    writeNotification(transaction, services, { userId, type: 'licenceRevoked' });
+  });
+}
