@@ -17,6 +17,7 @@ const SERVER_DOCUMENT = { communityId: COMMUNITY_ID, authorId: 'admin' };
 const READERS = [
   ['announcements', APPROVED_MEMBERS],
   ['announcementTasks', []],
+  ['licenceNoticeTasks', []],
   ['monthlyTotals', ['admin']],
 ];
 

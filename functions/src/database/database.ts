@@ -4,6 +4,7 @@ import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import type { DataFormat } from '../migrations/migrate-data';
 import type { AccountDeletion } from '../modules/accounts/erase-account';
 import type { AnnouncementTask } from '../modules/announcements/announcement-tasks';
+import type { LicenceNoticeTask } from '../modules/licences/licence-notice-tasks';
 import type { SignInCode } from '../modules/auth/sign-in-code';
 import type { CommunityClosure } from '../modules/communities/finish-closures';
 import type {
@@ -19,6 +20,7 @@ import type { RateLimitWindow } from '../modules/rate-limits/consume-rate-limit'
 /** Adds the collections that only the server can read. */
 export interface ServerDocuments extends DocumentsByCollection {
   announcementTasks: AnnouncementTask;
+  licenceNoticeTasks: LicenceNoticeTask;
   communityClosures: CommunityClosure;
   dataFormats: DataFormat;
   identityDocumentChunks: IdentityDocumentChunk;

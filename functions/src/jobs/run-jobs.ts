@@ -9,6 +9,7 @@ import { notifyMissedMessages } from '../modules/chat/notify-message';
 import { finishClosures } from '../modules/communities/finish-closures';
 import { alertDrivers } from '../modules/commutes/alert-drivers';
 import { deleteExpiredDocuments } from '../modules/identity-documents/delete-documents';
+import { runLicenceNoticeTasks } from '../modules/licences/licence-notice-tasks';
 import { remindLicenceHolders } from '../modules/licences/remind-licence-holders';
 import { applyPendingSuspensions } from '../modules/memberships/apply-suspension';
 import { finishRideReleases } from '../modules/memberships/ride-releases';
@@ -56,6 +57,7 @@ const JOBS: Record<string, (services: Services) => Promise<void>> = {
   notifyMissedMessages,
   alertDrivers,
   runAnnouncementTasks,
+  runLicenceNoticeTasks,
   migrateData,
   // Last, so that a slow mail server delays no other job.
   emailUnreadNotifications,

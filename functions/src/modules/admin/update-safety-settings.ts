@@ -7,6 +7,7 @@ import {
 import { ApiError } from '../../api/api-error';
 import type { MemberContext } from '../../api/trpc';
 import { requireData } from '../../database/read-documents';
+import { writeLicenceNoticeTask } from '../licences/licence-notice-tasks';
 import { runAdminTransaction } from './admin-transaction';
 import { writeAuditEntry } from './write-audit-entry';
 
@@ -31,6 +32,9 @@ export function updateSafetySettings(
     if (changedSettings.length === 0) return;
 
     transaction.update(reference, { safety });
+    if (safety.isLicenceCheckRequired && !current.isLicenceCheckRequired) {
+      writeLicenceNoticeTask(transaction, context.services, context.communityId);
+    }
     writeAuditEntry(transaction, context, { action: 'safetySettingsChanged', changedSettings });
   });
 }

@@ -1,9 +1,10 @@
 import type { Announcement } from '@liftgate/domain/documents/announcement';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { readDocument, readDocuments } from '../../database/read-documents';
+import { readDocument } from '../../database/read-documents';
 import { processDocuments } from '../../jobs/process-documents';
 import type { Services } from '../../services/services';
+import { readMemberPage } from '../memberships/read-member-page';
 import { createNotification } from '../notifications/write-notification';
 
 export const DELIVERY_PAGE_SIZE = 200;
@@ -37,16 +38,11 @@ async function deliverPage(
   { lastUserId }: AnnouncementTask,
 ): Promise<number> {
   const { database, clock } = services;
-  const members = await readDocuments(
-    transaction,
-    database
-      .collection('memberships')
-      .where('communityId', '==', communityId)
-      .where('status', '==', 'approved')
-      .where('userId', '>', lastUserId)
-      .orderBy('userId')
-      .limit(DELIVERY_PAGE_SIZE),
-  );
+  const members = await readMemberPage(transaction, services, {
+    communityId,
+    lastUserId,
+    pageSize: DELIVERY_PAGE_SIZE,
+  });
   for (const { userId } of members.filter((member) => member.userId !== authorId)) {
     const notification = createNotification(`${announcementId}_${userId}`, clock.getTime(), {
       userId,

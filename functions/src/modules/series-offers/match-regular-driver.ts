@@ -65,9 +65,11 @@ async function writeRegularMatch(
       pendingOfferCount: ride.pendingOfferCount - 1,
     });
   }
+  const isLicenceRefusal =
+    pairing.refusal === 'licenceUnchecked' || pairing.refusal === 'licenceExpired';
   for (const [party, type] of [
     ['rider', 'regularDriverUnavailable'],
-    ['driver', 'regularRideSkipped'],
+    ['driver', isLicenceRefusal ? 'regularRideNeedsLicence' : 'regularRideSkipped'],
   ] as const) {
     writeSeriesOfferNotification(transaction, services, arrangement, party, type, {
       scheduledAt: ride.scheduledAt,
