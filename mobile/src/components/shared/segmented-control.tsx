@@ -49,10 +49,11 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createThemedStyles((colors) => ({
   track: {
     flexDirection: 'row',
-    borderRadius: radii.full,
+    flexWrap: 'wrap',
+    borderRadius: radii.sheet,
     backgroundColor: colors.primaryContainer,
   },
-  // Sized by content, so that large text does not break the longest label mid-word.
+  // Sized by content, so that large text wraps whole segments and breaks no word.
   segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   thumb: {
     flexGrow: 1,
