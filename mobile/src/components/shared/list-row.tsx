@@ -122,6 +122,6 @@ const styles = StyleSheet.create({
   largeTitles: { minWidth: 150 },
   disabled: { opacity: 0.5 },
   valueRow: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
-  value: { flexGrow: 1, flexBasis: '40%' },
+  value: { flexGrow: 1, flexBasis: '40%', minWidth: '40%' },
   group: { gap: 0, paddingVertical: spacing.xs },
 });
