@@ -1,10 +1,9 @@
-import { spacing } from '../../constants/theme';
 import { Skeleton, SkeletonGroup } from '../shared/skeleton';
 import { Row, Stack } from '../shared/stack';
 
 export function ChatSkeleton() {
   return (
-    <Stack fill justify="flex-end" style={{ padding: spacing.screen }}>
+    <Stack fill justify="flex-end">
       <SkeletonGroup>
         <Skeleton width="65%" height={56} radius="card" />
         <Row justify="flex-end">

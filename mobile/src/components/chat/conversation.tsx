@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { spacing } from '../../constants/theme';
 import { useChatMessages } from '../../hooks/chat/use-chat-messages';
 import { useRideStatus } from '../../hooks/rides/use-ride-status';
 import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
@@ -87,5 +88,5 @@ export function Conversation({ ride }: { ride: Ride }) {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  placeholder: { flexGrow: 1, justifyContent: 'center' },
+  placeholder: { flexGrow: 1, justifyContent: 'center', padding: spacing.screen },
 });

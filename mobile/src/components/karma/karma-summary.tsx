@@ -1,6 +1,7 @@
 import { KARMA_POINTS } from '@liftgate/domain/documents/user';
 import { useTranslation } from 'react-i18next';
 
+import { spacing } from '../../constants/theme';
 import { useUserId } from '../../contexts/session-context';
 import { useMember } from '../../hooks/use-member';
 import { formatInteger } from '../../utils/format-number';
@@ -23,7 +24,9 @@ export function KarmaSummary() {
             {formatInteger(user.karma)}
           </Text>
         ) : (
-          <Skeleton width={96} height={46} radius="input" />
+          <Stack style={{ paddingVertical: spacing.sm }}>
+            <Skeleton width={96} height={30} radius="input" />
+          </Stack>
         )}
         <Text color="textSecondary" align="center">
           {t('karma.total')}

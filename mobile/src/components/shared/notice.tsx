@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.input,
   },
-  body: { columnGap: spacing.sm },
+  body: { alignSelf: 'center', columnGap: spacing.sm },
   text: { flexShrink: 1 },
 });

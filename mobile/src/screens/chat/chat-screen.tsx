@@ -6,6 +6,8 @@ import { MissingRide } from '../../components/rides/missing-ride';
 import { EmptyState } from '../../components/shared/empty-state';
 import { PlainScreen } from '../../components/shared/plain-screen';
 import { QueryState } from '../../components/shared/query-state';
+import { Stack } from '../../components/shared/stack';
+import { spacing } from '../../constants/theme';
 import { useRide } from '../../hooks/rides/use-ride';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -19,16 +21,18 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
   const openRide = () => navigation.popTo('RideDetail', { rideId });
   return (
     <PlainScreen title={t('title')}>
-      <QueryState query={ride} skeleton={<ChatSkeleton />} empty={<MissingRide />}>
-        {() => (
-          <EmptyState
-            icon="chatbubbles-outline"
-            title={t('unmatched.title')}
-            message={t('unmatched.message')}
-            action={{ label: t('unmatched.action'), onPress: openRide }}
-          />
-        )}
-      </QueryState>
+      <Stack fill style={{ padding: spacing.screen }}>
+        <QueryState query={ride} skeleton={<ChatSkeleton />} empty={<MissingRide />}>
+          {() => (
+            <EmptyState
+              icon="chatbubbles-outline"
+              title={t('unmatched.title')}
+              message={t('unmatched.message')}
+              action={{ label: t('unmatched.action'), onPress: openRide }}
+            />
+          )}
+        </QueryState>
+      </Stack>
     </PlainScreen>
   );
 }
