@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { spacing } from '../../constants/theme';
 import { useServices } from '../../contexts/services-context';
 import { useDocumentPicker } from '../../hooks/documents/use-document-picker';
+import { useFontScale } from '../../hooks/use-font-scale';
 import {
   CameraPermissionError,
   FileTooLargeError,
@@ -16,6 +17,7 @@ import { Notice } from '../shared/notice';
 import { Row } from '../shared/stack';
 import { Text } from '../shared/text';
 
+const MIN_CARD_WIDTH = 80;
 const SOURCES = [
   { source: 'camera', icon: 'camera-outline' },
   { source: 'library', icon: 'images-outline' },
@@ -48,6 +50,7 @@ function PickerError({ error }: { error: Error }) {
 export function DocumentSources({ onPick }: { onPick: (file: PickedFile) => void }) {
   const { t } = useTranslation('communities');
   const picker = useDocumentPicker(onPick);
+  const flexBasis = MIN_CARD_WIDTH * useFontScale();
   return (
     <>
       <Row gap="sm" align="stretch" wrap>
@@ -58,7 +61,7 @@ export function DocumentSources({ onPick }: { onPick: (file: PickedFile) => void
             onPress={() => !picker.isPending && picker.mutate(source)}
             style={{
               flexGrow: 1,
-              flexBasis: 80,
+              flexBasis,
               alignItems: 'center',
               paddingHorizontal: spacing.sm,
             }}

@@ -30,7 +30,9 @@ export function DestinationBar() {
     <View style={styles.bar}>
       <Pressable label={t('whereTo')} onPress={() => void startRequest()} style={styles.search}>
         <Icon name="search-outline" size={22} color="primary" />
-        <Text variant="subheading">{t('whereTo')}</Text>
+        <Text variant="subheading" maxFontSizeMultiplier={1.5}>
+          {t('whereTo')}
+        </Text>
       </Pressable>
       <Chip
         icon="time-outline"

@@ -2,6 +2,7 @@ import type { Rating } from '@liftgate/domain/documents/rating';
 import { useTranslation } from 'react-i18next';
 
 import { useCommunity, useUserId } from '../../contexts/session-context';
+import { useFontScale } from '../../hooks/use-font-scale';
 import { useMember } from '../../hooks/use-member';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { joinDetails } from '../../utils/format-text';
@@ -14,6 +15,9 @@ import { Skeleton } from '../shared/skeleton';
 import { Row, Stack } from '../shared/stack';
 import { Text } from '../shared/text';
 
+/** Below this width at the default font scale, the stars wrap onto their own line. */
+const MIN_NAME_WIDTH = 92;
+
 export function ReviewCard({ rating, canReport = true }: { rating: Rating; canReport?: boolean }) {
   const { t } = useTranslation(['profile', 'common', 'moderation']);
   const navigation = useAppNavigation();
@@ -23,12 +27,13 @@ export function ReviewCard({ rating, canReport = true }: { rating: Rating; canRe
   // The month only: exact dates would show every neighbour when the two people travel.
   const month = formatDate(rating.createdAt, timeZone, { month: 'short', year: 'numeric' });
   const authorRole = t(rating.toRole === 'driver' ? 'member.byRider' : 'member.byDriver');
+  const minWidth = MIN_NAME_WIDTH * useFontScale();
 
   return (
     <Card>
-      <Row>
+      <Row wrap>
         <Avatar name={author?.name ?? null} photoUrl={author?.photoUrl} size="small" />
-        <Stack gap="none" fill>
+        <Stack gap="none" fill style={{ minWidth }}>
           {author === undefined ? (
             <Skeleton width="60%" />
           ) : (

@@ -1,7 +1,7 @@
-import { typography, type ColorName } from '../../constants/theme';
-import { useFontScale } from '../../hooks/use-font-scale';
-import { Icon, type IconName } from './icon';
-import { Row, Stack } from './stack';
+import type { ColorName } from '../../constants/theme';
+import type { IconName } from './icon';
+import { LineIcon } from './line-icon';
+import { Row } from './stack';
 import { Text } from './text';
 
 interface DetailLineProps {
@@ -18,12 +18,9 @@ export function DetailLine({
   iconColor = 'textSecondary',
   accessibilityLabel,
 }: DetailLineProps) {
-  const lineHeight = typography.caption.lineHeight * useFontScale();
   return (
     <Row gap="xs" align="flex-start">
-      <Stack justify="center" style={{ minHeight: lineHeight }}>
-        <Icon name={icon} size={14} color={iconColor} />
-      </Stack>
+      <LineIcon textVariant="caption" name={icon} size={14} color={iconColor} />
       <Text variant="caption" color="textSecondary" accessibilityLabel={accessibilityLabel}>
         {text}
       </Text>

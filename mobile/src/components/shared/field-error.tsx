@@ -1,5 +1,5 @@
 import { useScreenReaderMessage } from '../../hooks/use-screen-reader-message';
-import { Icon } from './icon';
+import { LineIcon } from './line-icon';
 import { Row } from './stack';
 import { Text } from './text';
 
@@ -8,7 +8,7 @@ export function FieldError({ message }: { message: string | null | undefined }) 
   if (!message) return null;
   return (
     <Row gap="xs" align="flex-start" style={{ flexShrink: 1 }}>
-      <Icon name="alert-circle" size={16} color="error" />
+      <LineIcon textVariant="caption" name="alert-circle" size={16} color="error" />
       <Text role="alert" variant="caption" color="error">
         {message}
       </Text>

@@ -44,6 +44,7 @@ export function MonthChart({ label, bars, timeZone, selectedIndex, onSelect }: M
               align="center"
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.5}
             >
               {formatDate(startMs, timeZone, AXIS_FORMAT)}
             </Text>

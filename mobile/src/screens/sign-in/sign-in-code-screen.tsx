@@ -35,7 +35,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
       <Stack align="center">
         <IconTile name="mail-open-outline" size={72} isRound />
       </Stack>
-      <Stack align="center" gap="xs">
+      <Stack gap="xs">
         <Text role="heading" variant="headline" align="center">
           {t('code.title')}
         </Text>
