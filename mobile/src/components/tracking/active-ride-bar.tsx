@@ -74,7 +74,7 @@ function RideBar({ rideId, title, subtitle }: { rideId: string; title: string; s
         <Text variant="bodyStrong" color="onHeader" numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="caption" color="onHeaderSecondary" numberOfLines={1}>
+        <Text variant="caption" color="onHeaderSecondary" numberOfLines={2}>
           {subtitle}
         </Text>
       </Stack>
