@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 
-import { createApp } from './src/app/create-app';
+import { createApp } from './src/root/create-app';
 import { createBackendServices, createFirebaseClients } from './src/services/firebase-backend';
 import { createNativeLocationService } from './src/services/location/native-location-service';
 import {

@@ -1,4 +1,4 @@
-import { createApp } from '@liftgate/mobile/src/app/create-app';
+import { createApp } from '@liftgate/mobile/src/root/create-app';
 import { ServicesContext } from '@liftgate/mobile/src/contexts/services-context';
 import { useAppFonts } from '@liftgate/mobile/src/hooks/use-app-fonts';
 import type { AppServices } from '@liftgate/mobile/src/services/app-services';

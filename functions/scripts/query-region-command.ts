@@ -5,7 +5,7 @@ import { MAX_ROAD_DISTANCE_M } from '@liftgate/domain/address-search';
 import type { ErrorReason } from '@liftgate/domain/error-reasons/error-reason';
 import { type Coordinates, coordinatesSchema } from '@liftgate/domain/geography';
 
-import { ApiError } from '../src/api/api-error';
+import { ProcedureError } from '../src/api/procedure-error';
 import { ADDRESS_FILE_NAME } from '../src/services/routing/region-files';
 import { createRegionRoutingService } from '../src/services/routing/region-routing-service';
 import type { RoutingService } from '../src/services/routing/routing-service';
@@ -42,7 +42,7 @@ async function queryRoute(routing: RoutingService, operands: string[]) {
     const { distanceKm, durationMin } = await routing.getRoute(from, to);
     return { distanceKm, durationMin: Number(durationMin.toFixed(2)) };
   } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
+    if (!(error instanceof ProcedureError)) throw error;
     const cause = ROUTE_ERROR_MESSAGES[error.reason] ?? 'no road connects the two points';
     throw new CommandError(`Route unavailable: ${cause}.`);
   }

@@ -1,7 +1,7 @@
 import { act, renderAsync } from '@testing-library/react-native';
 
-import { AppProviders } from '../src/app/app-providers';
-import { SessionRoot } from '../src/app/session-root';
+import { AppProviders } from '../src/root/app-providers';
+import { SessionRoot } from '../src/root/session-root';
 import { setUpServices, type TestAppOptions } from './render-screen';
 
 /** The calls that the app and its Home screen make at launch. */

@@ -4,9 +4,9 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, renderAsync } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 
-import { AppProviders } from '../src/app/app-providers';
-import { DataProvider } from '../src/app/data-provider';
-import { SessionProvider } from '../src/app/session-provider';
+import { AppProviders } from '../src/root/app-providers';
+import { DataProvider } from '../src/root/data-provider';
+import { SessionProvider } from '../src/root/session-provider';
 import { UserScopeContext } from '../src/contexts/session-context';
 import type { AppServices } from '../src/services/app-services';
 import type { CollectionName } from '../src/services/document-store';

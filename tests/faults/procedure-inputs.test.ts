@@ -1,6 +1,6 @@
 import { HOUR_MS, SECOND_MS } from '@liftgate/domain/time';
 import { apiRouter } from '@liftgate/functions/src/api/router';
-import { toApiError } from '@liftgate/functions/src/api/trpc';
+import { toProcedureError } from '@liftgate/functions/src/api/trpc';
 import { describe, expect, test } from 'vitest';
 
 import { TEST_CARDS } from '../../dev/fakes/server/test-cards';
@@ -15,7 +15,7 @@ import {
   listVariants,
 } from './generate-inputs';
 
-const TIMEOUT_MS = 180_000;
+const TEST_TIMEOUT_MS = 180_000;
 
 /** Longer than a chunk of an ID document, which is the longest text that the API takes. */
 const OVER_LONG_LENGTH = 600_000;
@@ -51,7 +51,7 @@ async function createScenario() {
     const procedure = path.split('.').reduce((router, name) => router[name], rider.api);
     return procedure(input).then(
       () => 'accepted',
-      (error) => toApiError(error).reason,
+      (error) => toProcedureError(error).reason,
     );
   }
   return { backend, knownValues, callProcedure };
@@ -65,7 +65,7 @@ async function listUpdateTimes({ database }) {
   );
 }
 
-describe('every procedure', { timeout: TIMEOUT_MS }, () => {
+describe('every procedure', { timeout: TEST_TIMEOUT_MS }, () => {
   test('refuses each invalid value, and changes nothing', async () => {
     const { backend, knownValues, callProcedure } = await createScenario();
     const initialUpdateTimes = await listUpdateTimes(backend);

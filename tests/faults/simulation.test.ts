@@ -6,7 +6,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { runSimulation } from '../../benchmarks/simulation/run-simulation';
 import { createTestBackend } from '../support/test-backend';
 
-const TIMEOUT_MS = 180_000;
+const TEST_TIMEOUT_MS = 180_000;
 
 test.each([
   { mode: 'card', seed: 1, stepCount: 200 },
@@ -21,7 +21,7 @@ test.each([
 
     expect(counts.get('ride completed')).toBeGreaterThan(0);
   },
-  TIMEOUT_MS,
+  TEST_TIMEOUT_MS,
 );
 
 test(
@@ -36,7 +36,7 @@ test(
 
     await expect(simulation).rejects.toThrow('was charged 2 times');
   },
-  TIMEOUT_MS,
+  TEST_TIMEOUT_MS,
 );
 
 test('catches a listing that outlives its open ride', async () => {

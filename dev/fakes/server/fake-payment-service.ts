@@ -1,4 +1,4 @@
-import { ApiError } from '@liftgate/functions/src/api/api-error';
+import { ProcedureError } from '@liftgate/functions/src/api/procedure-error';
 import type {
   ChargeRequest,
   ChargeResult,
@@ -60,7 +60,7 @@ export function createFakePaymentService({
     nextFault: null,
     async saveCard({ token }) {
       const card = findTestCard(token);
-      if (!card || card.behaviour === 'rejectedOnSave') throw new ApiError('cardRejected');
+      if (!card || card.behaviour === 'rejectedOnSave') throw new ProcedureError('cardRejected');
       return { providerRef: token, brand: card.brand, lastFourDigits: card.lastFourDigits };
     },
     chargeCard: (request) =>

@@ -1,6 +1,6 @@
 import type { AddressSuggestion } from '@liftgate/domain/address-search';
 import { getDistanceKm, POLYLINE_PRECISION } from '@liftgate/domain/geography';
-import { ApiError } from '@liftgate/functions/src/api/api-error';
+import { ProcedureError } from '@liftgate/functions/src/api/procedure-error';
 import type { RoutingService } from '@liftgate/functions/src/services/routing/routing-service';
 import polyline from '@mapbox/polyline';
 
@@ -44,7 +44,7 @@ export function createFakeRoutingService(): FakeRoutingService {
       return byDistance[0] ?? null;
     },
     async getRoute(from, to) {
-      if (service.isFailing) throw new ApiError('routeUnavailable');
+      if (service.isFailing) throw new ProcedureError('routeUnavailable');
       const points = [from, to].map(({ lat, lng }): [number, number] => [lat, lng]);
       return {
         distanceKm: service.distanceKm,

@@ -3,7 +3,7 @@ import type { Request } from 'express';
 import { FirebaseAuthError } from 'firebase-admin/auth';
 
 import type { Services } from '../services/services';
-import { ApiError } from './api-error';
+import { ProcedureError } from './procedure-error';
 import type { ApiContext } from './trpc';
 
 /** Twice the largest input, which is one chunk of an ID document. */
@@ -42,13 +42,15 @@ async function getRequestUserId({ auth }: Services, request: Request): Promise<s
 
 /** Cloud Functions has read the body into `rawBody` already, so tRPC's own limit never applies. */
 function requireAllowedSize({ rawBody }: Request & { rawBody?: Buffer }): void {
-  if (rawBody && rawBody.length > MAX_REQUEST_SIZE_BYTES) throw new ApiError('requestTooLarge');
+  if (rawBody && rawBody.length > MAX_REQUEST_SIZE_BYTES)
+    throw new ProcedureError('requestTooLarge');
 }
 
 /** An outdated app can still query the minimum version, which shows its update screen. */
 function requireSupportedApp(request: Request): void {
   const isOutdated = Number(request.get(API_VERSION_HEADER)) < MINIMUM_API_VERSION;
-  if (isOutdated && request.path !== VERSION_PROCEDURE_PATH) throw new ApiError('appOutdated');
+  if (isOutdated && request.path !== VERSION_PROCEDURE_PATH)
+    throw new ProcedureError('appOutdated');
 }
 
 export async function createContext(services: Services, request: Request): Promise<ApiContext> {

@@ -8,7 +8,7 @@ import { describeError } from '../services/describe-error';
 import type { Services } from '../services/services';
 import { createContext } from './create-context';
 import { apiRouter } from './router';
-import { toApiError } from './trpc';
+import { toProcedureError } from './trpc';
 
 const SERVER_TIME_HEADER = 'x-server-time';
 
@@ -45,7 +45,7 @@ export function createHttpApp(services: Services): Express {
       allowMethodOverride: true,
       createContext: ({ req }) => createContext(services, req),
       onError({ error, path }) {
-        const { reason } = toApiError(error);
+        const { reason } = toProcedureError(error);
         if (reason !== 'internal') return logger.info('Procedure refused', { path, reason });
         logger.error('Procedure failed', { path, error: describeError(error.cause ?? error) });
       },

@@ -3,7 +3,7 @@ import { ZodError } from 'zod';
 
 import { requireApproved } from '../modules/memberships/require-membership';
 import type { Services } from '../services/services';
-import { ApiError } from './api-error';
+import { ProcedureError } from './procedure-error';
 
 const MAX_REPORTED_FIELDS = 20;
 
@@ -24,14 +24,14 @@ export interface MemberContext extends UserContext {
 }
 
 /** Replaces any other error, whose message could describe the server's internals. */
-export function toApiError(error: TRPCError): ApiError {
-  if (error instanceof ApiError) return error;
+export function toProcedureError(error: TRPCError): ProcedureError {
+  if (error instanceof ProcedureError) return error;
   // Checked first, because a schema also throws when a service's response is not as expected.
-  if (error.code === 'INTERNAL_SERVER_ERROR') return new ApiError('internal');
-  if (!(error.cause instanceof ZodError)) return new ApiError('invalidInput');
+  if (error.code === 'INTERNAL_SERVER_ERROR') return new ProcedureError('internal');
+  if (!(error.cause instanceof ZodError)) return new ProcedureError('invalidInput');
 
   const issues = error.cause.issues.slice(0, MAX_REPORTED_FIELDS);
-  return new ApiError('invalidInput', {
+  return new ProcedureError('invalidInput', {
     fields: issues.map(({ path }) => path.join('.')).join(', '),
   });
 }
@@ -39,7 +39,7 @@ export function toApiError(error: TRPCError): ApiError {
 const trpc = initTRPC.context<ApiContext>().create({
   isDev: false,
   errorFormatter({ shape, error }) {
-    const { message, reason, details } = toApiError(error);
+    const { message, reason, details } = toProcedureError(error);
     return { ...shape, message, data: { ...shape.data, reason, details } };
   },
 });
@@ -48,14 +48,14 @@ export const createRouter = trpc.router;
 export const publicProcedure = trpc.procedure;
 
 const tokenProcedure = publicProcedure.use(({ ctx, next }) => {
-  if (ctx.userId === null) throw new ApiError('signedOut');
+  if (ctx.userId === null) throw new ProcedureError('signedOut');
   return next({ ctx: { userId: ctx.userId } });
 });
 
 /** An ID token outlives its account by up to an hour, so the user document decides. */
 export const userProcedure = tokenProcedure.use(async ({ ctx, next }) => {
   const user = (await ctx.services.database.collection('users').doc(ctx.userId).get()).data();
-  if (!user || user.deletedAt !== null) throw new ApiError('signedOut');
+  if (!user || user.deletedAt !== null) throw new ProcedureError('signedOut');
   return next();
 });
 
@@ -66,7 +66,7 @@ export const memberProcedure = tokenProcedure.use(async ({ ctx, next }) => {
 });
 
 export const adminProcedure = memberProcedure.use(({ ctx, next }) => {
-  if (ctx.membership.role !== 'admin') throw new ApiError('notAdmin');
-  if (ctx.membership.isSuspensionPending) throw new ApiError('suspensionPending');
+  if (ctx.membership.role !== 'admin') throw new ProcedureError('notAdmin');
+  if (ctx.membership.isSuspensionPending) throw new ProcedureError('suspensionPending');
   return next();
 });

@@ -6,11 +6,11 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 
-import { ApiError } from '../api/api-error';
+import { ProcedureError } from '../api/procedure-error';
 
 export function requireData<Data>(snapshot: DocumentSnapshot<Data>): Data {
   const data = snapshot.data();
-  if (!data) throw new ApiError('notFound', { collection: snapshot.ref.parent.id });
+  if (!data) throw new ProcedureError('notFound', { collection: snapshot.ref.parent.id });
   return data;
 }
 

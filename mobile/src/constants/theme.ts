@@ -32,9 +32,9 @@ const lightColors = {
 };
 
 export type ColorName = keyof typeof lightColors;
-export type Colors = Record<ColorName, string>;
+export type ThemeColors = Record<ColorName, string>;
 
-const darkColors: Colors = {
+const darkColors: ThemeColors = {
   ...lightColors,
   background: '#07110F',
   surface: '#0E1C19',
@@ -62,7 +62,7 @@ export type MapColors = Record<'land' | 'water' | 'park' | 'road' | 'mainRoad', 
 
 export interface Theme {
   isDark: boolean;
-  colors: Colors;
+  colors: ThemeColors;
   mapColors: MapColors;
 }
 

@@ -1,7 +1,7 @@
 import { HomeAddressScreen } from '../screens/profile/home-address-screen';
 import { MemberProfileScreen } from '../screens/profile/member-profile-screen';
 import { PersonalDetailsScreen } from '../screens/profile/personal-details-screen';
-import { ProfileScreen } from '../screens/profile/profile-screen';
+import { OwnProfileScreen } from '../screens/profile/own-profile-screen';
 import { VehicleScreen } from '../screens/profile/vehicle-screen';
 import type { ScreenDefinition, TabDefinition } from './types';
 
@@ -13,7 +13,7 @@ export type ProfileParams = {
 };
 
 export const profileTabs: TabDefinition[] = [
-  { name: 'Profile', getComponent: () => ProfileScreen },
+  { name: 'Profile', getComponent: () => OwnProfileScreen },
 ];
 
 export const profileScreens: ScreenDefinition[] = [

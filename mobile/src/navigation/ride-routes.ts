@@ -7,7 +7,7 @@ import { HomeScreen } from '../screens/home/home-screen';
 import { UpcomingRidesScreen } from '../screens/home/upcoming-rides-screen';
 import { CancelRideScreen } from '../screens/rides/cancel-ride-screen';
 import { RequestRideScreen } from '../screens/rides/request-ride-screen';
-import { RideDetailScreen } from '../screens/rides/ride-detail-screen';
+import { RideScreen } from '../screens/rides/ride-screen';
 import type { ScreenDefinition, TabDefinition } from './types';
 
 export type RideParams = {
@@ -33,7 +33,7 @@ export const rideTabs: TabDefinition[] = [
 
 export const rideScreens: ScreenDefinition[] = [
   { name: 'RequestRide', getComponent: () => RequestRideScreen },
-  { name: 'RideDetail', getComponent: () => RideDetailScreen, path: 'rides/:rideId' },
+  { name: 'RideDetail', getComponent: () => RideScreen, path: 'rides/:rideId' },
   { name: 'CancelRide', getComponent: () => CancelRideScreen },
   { name: 'UpcomingRides', getComponent: () => UpcomingRidesScreen },
 ];

@@ -1,4 +1,4 @@
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { UserContext } from '../../api/trpc';
 import { prepareMembershipEnd } from '../memberships/end-membership';
 import { applyMemberRideDeadlines } from '../rides/apply-ride-deadlines';
@@ -15,7 +15,7 @@ export async function deleteAccount({ services, userId }: UserContext): Promise<
   await database.runTransaction(async (transaction) => {
     await requireActiveUser(transaction, services, userId);
     if (await hasCommittedRide(transaction, services, userId)) {
-      throw new ApiError('deletionBlockedByRide');
+      throw new ProcedureError('deletionBlockedByRide');
     }
     const endMembership = await prepareMembershipEnd(transaction, services, userId);
 

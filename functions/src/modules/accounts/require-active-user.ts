@@ -1,7 +1,7 @@
 import type { User } from '@liftgate/domain/documents/user';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import { readDocument } from '../../database/read-documents';
 import type { Services } from '../../services/services';
 
@@ -12,6 +12,6 @@ export async function requireActiveUser(
   userId: string,
 ): Promise<User> {
   const user = await readDocument(transaction, database.collection('users').doc(userId));
-  if (!user || user.deletedAt !== null) throw new ApiError('signedOut');
+  if (!user || user.deletedAt !== null) throw new ProcedureError('signedOut');
   return user;
 }

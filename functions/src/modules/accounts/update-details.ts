@@ -2,7 +2,7 @@ import { normalizePhoneNumber } from '@liftgate/domain/phone-number';
 import type { PersonalDetailsInput } from '@liftgate/domain/profile';
 import { COMMITTED_STATUSES } from '@liftgate/domain/ride-status';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { prepareMemberUpdate } from '../memberships/prepare-member-update';
 import { requireActiveMember } from '../memberships/require-membership';
@@ -16,7 +16,7 @@ export function updateDetails(context: MemberContext, input: PersonalDetailsInpu
   return database.runTransaction(async (transaction) => {
     const membership = await requireActiveMember(transaction, services, context);
     const phone = normalizePhoneNumber(input.phone, membership.community.countryCode);
-    if (phone === null) throw new ApiError('phoneInvalid');
+    if (phone === null) throw new ProcedureError('phoneInvalid');
     const rides = await transaction.get(queryMemberRides(services, userId, COMMITTED_STATUSES));
     const updateMember = await prepareMemberUpdate(transaction, services, membership, {
       name,

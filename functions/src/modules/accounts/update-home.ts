@@ -1,6 +1,6 @@
 import { getDistanceKm, type Waypoint } from '@liftgate/domain/geography';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { getCommunity } from '../communities/get-community';
 
@@ -10,7 +10,7 @@ export async function updateHome(
 ): Promise<void> {
   const { gate, radiusKm } = await getCommunity(services, communityId);
   if (home && getDistanceKm(gate, home) > radiusKm) {
-    throw new ApiError('homeOutsideCommunity', { radiusKm });
+    throw new ProcedureError('homeOutsideCommunity', { radiusKm });
   }
   await services.database.collection('userDetails').doc(userId).update({ home });
 }

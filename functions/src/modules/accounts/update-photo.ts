@@ -1,12 +1,12 @@
 import { fileTypeFromBuffer } from 'file-type';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { requireActiveMember } from '../memberships/require-membership';
 
 async function toPhotoUrl(jpegBase64: string): Promise<string> {
   const fileType = await fileTypeFromBuffer(Buffer.from(jpegBase64, 'base64'));
-  if (fileType?.mime !== 'image/jpeg') throw new ApiError('photoInvalid');
+  if (fileType?.mime !== 'image/jpeg') throw new ProcedureError('photoInvalid');
   return `data:image/jpeg;base64,${jpegBase64}`;
 }
 

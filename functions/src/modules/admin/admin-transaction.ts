@@ -1,7 +1,7 @@
 import type { Membership } from '@liftgate/domain/documents/community';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { requireActiveMember } from '../memberships/require-membership';
@@ -13,7 +13,7 @@ export function runAdminTransaction<Result>(
 ): Promise<Result> {
   return context.services.database.runTransaction(async (transaction) => {
     const { role } = await requireActiveMember(transaction, context.services, context);
-    if (role !== 'admin') throw new ApiError('notAdmin');
+    if (role !== 'admin') throw new ProcedureError('notAdmin');
     return operation(transaction);
   });
 }
@@ -26,6 +26,6 @@ export async function readCommunityMembership(
 ): Promise<Membership> {
   const reference = services.database.collection('memberships').doc(userId);
   const membership = await readDocument(transaction, reference);
-  if (membership?.communityId !== communityId) throw new ApiError('notFound');
+  if (membership?.communityId !== communityId) throw new ProcedureError('notFound');
   return membership;
 }

@@ -1,6 +1,6 @@
 import type { Membership } from '@liftgate/domain/documents/community';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { requireAnotherAdmin } from '../memberships/active-admins';
 import { writeNotification } from '../notifications/write-notification';
@@ -24,7 +24,7 @@ export function changeRole(
     if (role === 'member') {
       await requireAnotherAdmin(transaction, services, member);
     } else if (member.status !== 'approved' || member.isSuspensionPending) {
-      throw new ApiError('memberChanged');
+      throw new ProcedureError('memberChanged');
     }
 
     const { action, type } = EVENTS_BY_ROLE[role];

@@ -3,7 +3,7 @@ import { DOCUMENT_RETENTION_DAYS } from '@liftgate/domain/identity-document';
 import { DAY_MS } from '@liftgate/domain/time';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { prepareDocumentExpiry } from '../identity-documents/document-lifecycle';
 import { writeNotification } from '../notifications/write-notification';
@@ -24,9 +24,9 @@ export function decideApplication(
 
   return runAdminTransaction(context, async (transaction) => {
     const application = await readCommunityMembership(transaction, context, userId);
-    if (application.submittedAt !== submittedAt) throw new ApiError('applicationChanged');
+    if (application.submittedAt !== submittedAt) throw new ProcedureError('applicationChanged');
     if (application.status === decision.status && application.reviewedBy === adminId) return;
-    if (application.status !== 'pending') throw new ApiError('applicationChanged');
+    if (application.status !== 'pending') throw new ProcedureError('applicationChanged');
     const now = clock.getTime();
     const scheduleDocumentExpiry = await prepareDocumentExpiry(
       transaction,

@@ -1,4 +1,4 @@
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { finishRideRelease } from '../memberships/ride-releases';
 import { getSuspensionReference } from '../memberships/suspension-records';
@@ -13,7 +13,7 @@ export async function reinstateMember(context: MemberContext, userId: string): P
   await runAdminTransaction(context, async (transaction) => {
     const member = await readCommunityMembership(transaction, context, userId);
     if (member.status !== 'suspended' && member.status !== 'approved') {
-      throw new ApiError('memberChanged');
+      throw new ProcedureError('memberChanged');
     }
     if (member.status === 'approved' && !member.isSuspensionPending) return;
 

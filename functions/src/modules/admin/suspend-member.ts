@@ -1,4 +1,4 @@
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { requireAnotherAdmin } from '../memberships/active-admins';
 import { writeSuspendedStatus } from '../memberships/apply-suspension';
@@ -18,7 +18,7 @@ export async function suspendMember(
   await runAdminTransaction(context, async (transaction) => {
     const member = await readCommunityMembership(transaction, context, userId);
     if (member.status === 'suspended' || member.isSuspensionPending) return;
-    if (member.status !== 'approved') throw new ApiError('memberChanged');
+    if (member.status !== 'approved') throw new ProcedureError('memberChanged');
     await requireAnotherAdmin(transaction, services, member);
     const isSuspensionPending = await isOnTrip(transaction, services, userId);
 

@@ -4,7 +4,7 @@ import {
   safetyInputSchema,
 } from '@liftgate/domain/safety-settings';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { requireData } from '../../database/read-documents';
 import { writeLicenceNoticeTask } from '../licences/licence-notice-tasks';
@@ -24,7 +24,7 @@ export function updateSafetySettings(
     const changes = createSafetySettingsSchema(countryCode).partial().safeParse(input);
     if (!changes.success) {
       const fields = changes.error.issues.map(({ path }) => path.join('.')).join();
-      throw new ApiError('invalidInput', { fields });
+      throw new ProcedureError('invalidInput', { fields });
     }
 
     const safety = { ...current, ...changes.data };

@@ -1,7 +1,7 @@
 import { type AnnouncementInput, MAX_ANNOUNCEMENTS_PER_DAY } from '@liftgate/domain/announcements';
 import { DAY_MS } from '@liftgate/domain/time';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { runAdminTransaction } from '../admin/admin-transaction';
@@ -22,7 +22,7 @@ export function postAnnouncement(
   return runAdminTransaction(context, async (transaction) => {
     const existing = await readDocument(transaction, reference);
     if (existing && (existing.authorId !== authorId || existing.communityId !== communityId)) {
-      throw new ApiError('invalidInput', { fields: 'announcementId' });
+      throw new ProcedureError('invalidInput', { fields: 'announcementId' });
     }
     if (existing?.title === title && existing.body === body) return;
 

@@ -9,7 +9,7 @@ import {
 import { MINUTE_MS } from '@liftgate/domain/time';
 import * as logger from 'firebase-functions/logger';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import { translateText } from '../../locales/translate';
 import { describeError } from '../../services/describe-error';
 import type { Services } from '../../services/services';
@@ -26,7 +26,7 @@ async function sendCode({ mail }: Services, { email, language }: SignInCodeReque
     });
   } catch (error) {
     logger.error('Sending a sign-in code failed', { error: describeError(error) });
-    throw new ApiError('mailUnavailable');
+    throw new ProcedureError('mailUnavailable');
   }
 }
 

@@ -6,7 +6,7 @@ import {
   WRONG_ATTEMPT_LIMIT,
 } from '@liftgate/domain/sign-in';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import { readDocument } from '../../database/read-documents';
 import type { Services } from '../../services/services';
 import { checkRateLimit } from '../rate-limits/consume-rate-limit';
@@ -32,7 +32,7 @@ function consumeCode(services: Services, { email, code }: SignInCodeVerification
       stored.expiresAt <= clock.getTime() ||
       stored.wrongAttemptCount >= MAX_WRONG_ATTEMPTS_PER_CODE
     ) {
-      throw new ApiError('signInCodeExpired');
+      throw new ProcedureError('signInCodeExpired');
     }
 
     const codeHash = hashSignInCode(config, email, code);
@@ -48,7 +48,7 @@ function consumeCode(services: Services, { email, code }: SignInCodeVerification
 
 export async function verifySignInCode(services: Services, input: SignInCodeVerification) {
   const isCorrect = await consumeCode(services, input);
-  if (!isCorrect) throw new ApiError('signInCodeInvalid');
+  if (!isCorrect) throw new ProcedureError('signInCodeInvalid');
 
   const userId = await findOrCreateUser(services, input.email, input.language);
   return { customToken: await services.auth.createCustomToken(userId) };

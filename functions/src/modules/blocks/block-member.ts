@@ -9,7 +9,7 @@ import { getBlockId } from '@liftgate/domain/documents/moderation';
 import { getTrustedDriverId } from '@liftgate/domain/documents/ride';
 import { DAY_MS } from '@liftgate/domain/time';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument, readDocuments } from '../../database/read-documents';
 import { readCommunityMembership } from '../admin/admin-transaction';
@@ -25,7 +25,7 @@ export async function blockMember(
 ): Promise<void> {
   const { services, userId: blockerId } = context;
   const { database, clock } = services;
-  if (blockedId === blockerId) throw new ApiError('invalidInput', { fields: 'userId' });
+  if (blockedId === blockerId) throw new ProcedureError('invalidInput', { fields: 'userId' });
   const pair = { blockerId, blockedId };
   const blocks = database.collection('blocks');
   const reference = blocks.doc(getBlockId(blockerId, blockedId));
@@ -34,11 +34,11 @@ export async function blockMember(
     const existingBlock = await readDocument(transaction, reference);
     if (existingBlock) return existingBlock;
     const { status } = await readCommunityMembership(transaction, context, blockedId);
-    if (!VERIFIED_STATUSES.includes(status)) throw new ApiError('notFound');
+    if (!VERIFIED_STATUSES.includes(status)) throw new ProcedureError('notFound');
     const recordUse = await checkRateLimit(transaction, services, BLOCK_LIMIT, blockerId);
     const ownBlocks = await transaction.get(blocks.where('blockerId', '==', blockerId).count());
     if (ownBlocks.data().count >= MAX_BLOCK_COUNT) {
-      throw new ApiError('tooManyBlocks', { maxCount: MAX_BLOCK_COUNT });
+      throw new ProcedureError('tooManyBlocks', { maxCount: MAX_BLOCK_COUNT });
     }
     const now = clock.getTime();
     const rides = await readDocuments(
@@ -46,7 +46,8 @@ export async function blockMember(
       queryCommittedRides(services, { riderId: blockerId, driverId: blockedId }),
     );
     const feeMinor = calculateBlockFee(rides, blockerId, now);
-    if (feeMinor > expectedFeeMinor) throw new ApiError('cancellationFeeChanged', { feeMinor });
+    if (feeMinor > expectedFeeMinor)
+      throw new ProcedureError('cancellationFeeChanged', { feeMinor });
 
     recordUse();
     const newBlock = { ...pair, isReleasePending: true, createdAt: now };

@@ -2,7 +2,7 @@ import type { Message } from '@liftgate/domain/documents/message';
 import { getOtherPartyId } from '@liftgate/domain/ride-rules';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { processDocuments } from '../../jobs/process-documents';
@@ -46,7 +46,8 @@ function notifyRecipientOnce(services: Services, messageId: string, senderId: st
   return services.database.runTransaction(async (transaction) => {
     const reference = services.database.collection('messages').doc(messageId);
     const message = await readDocument(transaction, reference);
-    if (message?.senderId !== senderId) throw new ApiError('notFound', { collection: 'messages' });
+    if (message?.senderId !== senderId)
+      throw new ProcedureError('notFound', { collection: 'messages' });
     if (message.isNotified) return;
 
     await writeMessageNotification(transaction, services, message);

@@ -8,7 +8,7 @@ import { createDefaultPricing } from '@liftgate/domain/fare';
 import { createDefaultSafetySettings } from '@liftgate/domain/safety-settings';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { UserContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { writeAuditEntry } from '../admin/write-audit-entry';
@@ -30,7 +30,7 @@ async function buildCommunity(
   { services, userId }: UserContext,
   { communityName, gate, radiusKm, currency, rulesText }: CommunityCreationInput,
 ): Promise<Community> {
-  if (!isKnownCurrency(currency)) throw new ApiError('invalidInput', { fields: 'currency' });
+  if (!isKnownCurrency(currency)) throw new ProcedureError('invalidInput', { fields: 'currency' });
   const { countryCode, timeZone } = await getGateLocale(gate);
   return {
     id: services.database.collection('communities').doc().id,

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@liftgate/domain/geography';
 import countryToCurrency from 'country-to-currency';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 
 const CURRENCY_BY_COUNTRY: Record<string, string> = countryToCurrency;
 const CURRENCY_CODES = [...new Set(Object.values(CURRENCY_BY_COUNTRY))].sort();
@@ -12,7 +12,7 @@ export async function getGateLocale({ lat, lng }: Coordinates) {
   const { default: lookUpTimeZone } = await import('@photostructure/tz-lookup');
   // A territory can have its own calling code and currency.
   const countryCode = iso1A2Code([lng, lat], { level: 'territory' });
-  if (countryCode === null) throw new ApiError('gateOutsideCountry');
+  if (countryCode === null) throw new ProcedureError('gateOutsideCountry');
   return {
     countryCode,
     timeZone: lookUpTimeZone(lat, lng),

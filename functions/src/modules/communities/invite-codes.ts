@@ -9,7 +9,7 @@ import {
 import { HOUR_MS } from '@liftgate/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { UserContext } from '../../api/trpc';
 import { readDocuments } from '../../database/read-documents';
 import type { Services } from '../../services/services';
@@ -68,6 +68,6 @@ export async function requireInvitedCommunityId(
     inviteCode === null
       ? await findAppliedCommunityId(context)
       : await lookUpInviteCode(context, inviteCode);
-  if (communityId === null) throw new ApiError('inviteCodeUnknown');
+  if (communityId === null) throw new ProcedureError('inviteCodeUnknown');
   return communityId;
 }

@@ -1,4 +1,4 @@
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { UserContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { deleteExpiredUserDocuments } from '../identity-documents/delete-documents';
@@ -19,13 +19,13 @@ export async function leaveCommunity(
     const membership = await readDocument(transaction, reference);
     if (!membership || membership.status === 'left') return;
     if ((await isSoleMember(transaction, services, membership)) !== isClosing) {
-      throw new ApiError(isClosing ? 'communityHasMembers' : 'soleMember');
+      throw new ProcedureError(isClosing ? 'communityHasMembers' : 'soleMember');
     }
     if (await hasCommittedRide(transaction, services, userId)) {
-      throw new ApiError('leaveBlockedByRide');
+      throw new ProcedureError('leaveBlockedByRide');
     }
     if (await hasUnsettledPayment(transaction, services, userId)) {
-      throw new ApiError('leaveBlockedByPayment');
+      throw new ProcedureError('leaveBlockedByPayment');
     }
     const endMembership = await prepareMembershipEnd(transaction, services, userId);
 

@@ -1,7 +1,7 @@
 import type { Community } from '@liftgate/domain/documents/community';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { UserContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { getSuspensionReference } from '../memberships/suspension-records';
@@ -14,10 +14,10 @@ export async function readJoinableCommunity(
 ): Promise<Community> {
   const reference = services.database.collection('communities').doc(communityId);
   const community = await readDocument(transaction, reference);
-  if (!community) throw new ApiError('inviteCodeUnknown');
+  if (!community) throw new ProcedureError('inviteCodeUnknown');
   const suspension = await transaction.get(
     getSuspensionReference(services, { communityId, userId }),
   );
-  if (suspension.exists) throw new ApiError('suspendedFromCommunity');
+  if (suspension.exists) throw new ProcedureError('suspendedFromCommunity');
   return community;
 }

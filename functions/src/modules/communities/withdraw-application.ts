@@ -1,6 +1,6 @@
 import { VERIFIED_STATUSES } from '@liftgate/domain/documents/community';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { UserContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { deleteExpiredUserDocuments } from '../identity-documents/delete-documents';
@@ -11,7 +11,8 @@ export async function withdrawApplication({ services, userId }: UserContext): Pr
     const reference = services.database.collection('memberships').doc(userId);
     const membership = await readDocument(transaction, reference);
     if (!membership) return;
-    if (VERIFIED_STATUSES.includes(membership.status)) throw new ApiError('applicationChanged');
+    if (VERIFIED_STATUSES.includes(membership.status))
+      throw new ProcedureError('applicationChanged');
     const removeMembership = await prepareMembershipRemoval(transaction, services, membership);
     removeMembership();
   });

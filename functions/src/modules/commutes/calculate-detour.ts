@@ -7,7 +7,7 @@ import {
   MAX_APPROXIMATION_ERROR_KM,
 } from '@liftgate/domain/geography';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { Services } from '../../services/services';
 import { toOpenRequest } from '../rides/write-open-ride';
 
@@ -50,7 +50,7 @@ export async function calculateDetourMin(
       (await getDrivingMinutes(services, request.destination, commute.destination));
     return Math.max(0, Math.round(totalMin - commute.durationMin));
   } catch (error) {
-    if (error instanceof ApiError) return null;
+    if (error instanceof ProcedureError) return null;
     throw error;
   }
 }

@@ -5,7 +5,7 @@ import {
 } from '@liftgate/domain/commutes';
 import type { DriverPreferences, RequestAlertMode } from '@liftgate/domain/documents/commute';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { requireActiveMember } from '../memberships/require-membership';
@@ -35,7 +35,7 @@ export async function saveCommute(context: MemberContext, input: CommuteInput): 
   await updatePreferences(context, ({ commutes }) => {
     const otherCommutes = commutes.filter(({ id }) => id !== input.id);
     if (otherCommutes.length >= MAX_COMMUTES) {
-      throw new ApiError('tooManyCommutes', { maxCount: MAX_COMMUTES });
+      throw new ProcedureError('tooManyCommutes', { maxCount: MAX_COMMUTES });
     }
     return {
       commutes: [...otherCommutes, { ...input, durationMin }].sort((first, second) =>

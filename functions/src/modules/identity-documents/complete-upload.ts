@@ -1,6 +1,6 @@
 import type { IdentityDocumentSummary } from '@liftgate/domain/identity-document';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { UserContext } from '../../api/trpc';
 import { requireData } from '../../database/read-documents';
 import { detectContentType } from './detect-content-type';
@@ -20,7 +20,7 @@ export function completeUpload(
     const chunks = await transaction.getAll(...listChunkReferences(services, document), {
       fieldMask: [],
     });
-    if (!chunks.every((chunk) => chunk.exists)) throw new ApiError('documentIncomplete');
+    if (!chunks.every((chunk) => chunk.exists)) throw new ProcedureError('documentIncomplete');
     const firstChunk = await transaction.get(getChunkReference(services, documentId, 0));
     const contentType = await detectContentType(requireData(firstChunk).bytes);
 

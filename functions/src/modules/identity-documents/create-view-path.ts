@@ -1,4 +1,4 @@
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { UserContext } from '../../api/trpc';
 import { writeAuditEntry } from '../admin/write-audit-entry';
 import { DOCUMENT_ROUTE } from './document-routes';
@@ -12,7 +12,7 @@ export async function createViewPath(
 ): Promise<{ path: string }> {
   const grant = { documentId, viewerId: userId };
   const document = await findViewableDocument(services, grant);
-  if (!document) throw new ApiError('documentUnavailable');
+  if (!document) throw new ProcedureError('documentUnavailable');
 
   const { communityId, ownerId } = document;
   if (communityId !== null && ownerId !== userId) {

@@ -2,7 +2,7 @@ import type { IdentityDocumentSummary } from '@liftgate/domain/identity-document
 import type { EpochMs } from '@liftgate/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { UserContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import type { Services } from '../../services/services';
@@ -16,7 +16,7 @@ export async function prepareDocumentAttachment(
 ): Promise<{ summary: IdentityDocumentSummary; attach: () => void }> {
   const document = await requireOwnDocument(transaction, context, documentId);
   const { id, fileName, contentType, sizeBytes } = document;
-  if (contentType === null) throw new ApiError('documentIncomplete');
+  if (contentType === null) throw new ProcedureError('documentIncomplete');
   const reference = context.services.database.collection('identityDocuments').doc(id);
   return {
     summary: { id, fileName, contentType, sizeBytes },

@@ -2,7 +2,7 @@ import { type DocumentContentType, getChunkCount } from '@liftgate/domain/identi
 import type { EpochMs } from '@liftgate/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { UserContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import type { Services } from '../../services/services';
@@ -48,7 +48,7 @@ export async function requireOwnDocument(
   const reference = services.database.collection('identityDocuments').doc(documentId);
   const document = await readDocument(transaction, reference);
   if (document?.ownerId !== userId || isExpired(services, document)) {
-    throw new ApiError('documentUnavailable');
+    throw new ProcedureError('documentUnavailable');
   }
   return document;
 }

@@ -5,7 +5,7 @@ import {
 } from '@liftgate/domain/identity-document';
 import { DAY_MS } from '@liftgate/domain/time';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { UserContext } from '../../api/trpc';
 import { readDocument, readDocuments } from '../../database/read-documents';
 import { checkRateLimit } from '../rate-limits/consume-rate-limit';
@@ -19,16 +19,16 @@ export async function startUpload(
   { services, userId }: UserContext,
   { documentId, fileName, sizeBytes }: UploadStartInput,
 ): Promise<void> {
-  if (sizeBytes === 0) throw new ApiError('documentEmpty');
+  if (sizeBytes === 0) throw new ProcedureError('documentEmpty');
   if (sizeBytes > MAX_DOCUMENT_SIZE_BYTES) {
-    throw new ApiError('documentTooLarge', { maxSizeMb: MAX_DOCUMENT_SIZE_MB });
+    throw new ProcedureError('documentTooLarge', { maxSizeMb: MAX_DOCUMENT_SIZE_MB });
   }
   const documents = services.database.collection('identityDocuments');
 
   await services.database.runTransaction(async (transaction) => {
     const existing = await readDocument(transaction, documents.doc(documentId));
     if (existing?.ownerId === userId && existing.sizeBytes === sizeBytes) return;
-    if (existing) throw new ApiError('invalidInput', { fields: 'documentId' });
+    if (existing) throw new ProcedureError('invalidInput', { fields: 'documentId' });
     const recordUpload = await checkRateLimit(transaction, services, UPLOAD_LIMIT, userId);
     const replacedUploads = await readDocuments(
       transaction,

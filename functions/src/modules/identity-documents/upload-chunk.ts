@@ -1,6 +1,6 @@
 import { CHUNK_SIZE_BYTES, type UploadChunkInput } from '@liftgate/domain/identity-document';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { UserContext } from '../../api/trpc';
 import { detectContentType } from './detect-content-type';
 import { getChunkReference, requireOwnDocument } from './identity-document-store';
@@ -19,7 +19,7 @@ export async function uploadChunk(
     if (document.contentType !== null) return;
     const remainingBytes = document.sizeBytes - chunkIndex * CHUNK_SIZE_BYTES;
     if (bytes.length !== Math.min(remainingBytes, CHUNK_SIZE_BYTES)) {
-      throw new ApiError('invalidInput', { fields: 'chunkIndex, base64' });
+      throw new ProcedureError('invalidInput', { fields: 'chunkIndex, base64' });
     }
     transaction.set(getChunkReference(services, documentId, chunkIndex), { bytes });
   });

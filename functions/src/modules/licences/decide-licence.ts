@@ -4,7 +4,7 @@ import { DOCUMENT_RETENTION_DAYS } from '@liftgate/domain/identity-document';
 import { resolveLocalTime } from '@liftgate/domain/recurrence';
 import { addDays, DAY_MS, type EpochMs, type LocalDate } from '@liftgate/domain/time';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readCommunityMembership, runAdminTransaction } from '../admin/admin-transaction';
 import type { Decision } from '../admin/decide-application';
@@ -32,12 +32,12 @@ export function decideLicence(
   return runAdminTransaction(context, async (transaction) => {
     const { community } = await readCommunityMembership(transaction, context, userId);
     const licence = await readLicence(transaction, services, userId);
-    if (licence?.submittedAt !== submittedAt) throw new ApiError('licenceChanged');
+    if (licence?.submittedAt !== submittedAt) throw new ProcedureError('licenceChanged');
     if (licence.status === decision.status && licence.reviewedBy === adminId) return;
-    if (licence.status !== 'pending') throw new ApiError('licenceChanged');
+    if (licence.status !== 'pending') throw new ProcedureError('licenceChanged');
     if (userId === adminId) {
       const otherAdminIds = await listOtherAdminIds(transaction, services, context);
-      if (otherAdminIds.length > 0) throw new ApiError('ownLicence');
+      if (otherAdminIds.length > 0) throw new ProcedureError('ownLicence');
     }
     const now = services.clock.getTime();
     const scheduleDocumentExpiry = await prepareDocumentExpiry(

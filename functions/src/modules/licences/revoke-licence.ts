@@ -2,7 +2,7 @@ import type { ApplicationReference } from '@liftgate/domain/community-inputs';
 import { DOCUMENT_RETENTION_DAYS } from '@liftgate/domain/identity-document';
 import { DAY_MS } from '@liftgate/domain/time';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readCommunityMembership, runAdminTransaction } from '../admin/admin-transaction';
 import { writeAuditEntry } from '../admin/write-audit-entry';
@@ -20,9 +20,9 @@ export function revokeLicence(
   return runAdminTransaction(context, async (transaction) => {
     await readCommunityMembership(transaction, context, userId);
     const licence = await readLicence(transaction, services, userId);
-    if (licence?.submittedAt !== submittedAt) throw new ApiError('licenceChanged');
+    if (licence?.submittedAt !== submittedAt) throw new ProcedureError('licenceChanged');
     if (licence.status === 'revoked') return;
-    if (licence.approvedExpiryDate === null) throw new ApiError('licenceChanged');
+    if (licence.approvedExpiryDate === null) throw new ProcedureError('licenceChanged');
     const now = services.clock.getTime();
     // A decided submission's document already has its expiry.
     const scheduleDocumentExpiry = await prepareDocumentExpiry(

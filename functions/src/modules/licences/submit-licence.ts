@@ -5,7 +5,7 @@ import {
 } from '@liftgate/domain/driver-licence';
 import { DAY_MS, toLocalDate } from '@liftgate/domain/time';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { deleteExpiredUserDocuments } from '../identity-documents/delete-documents';
 import {
@@ -37,12 +37,12 @@ export async function submitLicence(
     const isSameDocument = previous?.document.id === documentId;
     if (isSameDocument && previous.expiryDate === expiryDate) return;
     if (!(await isLicenceRequired(transaction, services, communityId))) {
-      throw new ApiError('licenceNotRequired');
+      throw new ProcedureError('licenceNotRequired');
     }
     const now = clock.getTime();
     const today = toLocalDate(now, community.timeZone);
     if (expiryDate < today || expiryDate > getLatestExpiryDate(today)) {
-      throw new ApiError('licenceDateInvalid');
+      throw new ProcedureError('licenceDateInvalid');
     }
 
     const recordUse = await checkRateLimit(transaction, services, SUBMISSION_LIMIT, userId);

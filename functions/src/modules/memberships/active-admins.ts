@@ -1,7 +1,7 @@
 import { isActiveAdmin, type Membership } from '@liftgate/domain/documents/community';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import { readDocuments } from '../../database/read-documents';
 import type { Services } from '../../services/services';
 
@@ -34,5 +34,5 @@ export async function requireAnotherAdmin(
 ): Promise<void> {
   if (!isActiveAdmin(membership)) return;
   const otherAdminIds = await listOtherAdminIds(transaction, services, membership);
-  if (otherAdminIds.length === 0) throw new ApiError('lastAdmin');
+  if (otherAdminIds.length === 0) throw new ProcedureError('lastAdmin');
 }

@@ -1,12 +1,12 @@
 import type { Membership } from '@liftgate/domain/documents/community';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import { readDocument } from '../../database/read-documents';
 import type { Services } from '../../services/services';
 
 export function requireApproved(membership: Membership | undefined): Membership {
-  if (membership?.status !== 'approved') throw new ApiError('notMember');
+  if (membership?.status !== 'approved') throw new ProcedureError('notMember');
   return membership;
 }
 
@@ -33,7 +33,7 @@ export async function requireActiveMember(
   const membership = requireApproved(
     await readDocument(transaction, database.collection('memberships').doc(userId)),
   );
-  if (membership.communityId !== communityId) throw new ApiError('notMember');
-  if (membership.isSuspensionPending) throw new ApiError('suspensionPending');
+  if (membership.communityId !== communityId) throw new ProcedureError('notMember');
+  if (membership.isSuspensionPending) throw new ProcedureError('suspensionPending');
   return membership;
 }

@@ -4,7 +4,7 @@ import { createMemberSearchFields } from '@liftgate/domain/member-search';
 import { normalizePhoneNumber } from '@liftgate/domain/phone-number';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { UserContext } from '../../api/trpc';
 import { requireActiveUser } from '../accounts/require-active-user';
 import { prepareDocumentExpiry } from '../identity-documents/document-lifecycle';
@@ -17,7 +17,7 @@ type MembershipStart = Pick<Membership, 'role' | 'status' | 'idDocument'> & {
 
 export function requireNoCurrentMembership(membership: Membership | undefined): void {
   if (membership && membership.status !== 'rejected' && membership.status !== 'left') {
-    throw new ApiError('alreadyInCommunity');
+    throw new ProcedureError('alreadyInCommunity');
   }
 }
 
@@ -31,7 +31,7 @@ export async function prepareMembershipStart(
   const { name, unit } = resident;
   const { id: communityId, countryCode, timeZone } = community;
   const phone = normalizePhoneNumber(resident.phone, countryCode);
-  if (phone === null) throw new ApiError('phoneInvalid');
+  if (phone === null) throw new ProcedureError('phoneInvalid');
 
   await requireActiveUser(transaction, services, userId);
   const previousDocument = previous?.idDocument ?? null;

@@ -1,4 +1,4 @@
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readOwnRide } from '../rides/read-rides';
 import { writeRideNotification } from '../rides/write-ride-notification';
@@ -35,5 +35,5 @@ export async function acceptOffer(
     return true;
   });
 
-  if (!isAccepted) throw new ApiError('offerUnavailable');
+  if (!isAccepted) throw new ProcedureError('offerUnavailable');
 }

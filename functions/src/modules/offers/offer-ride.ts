@@ -3,7 +3,7 @@ import { MAX_OFFERS_PER_HOUR } from '@liftgate/domain/ride-rules';
 import { HOUR_MS } from '@liftgate/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { checkRateLimit } from '../rate-limits/consume-rate-limit';
 import { readRide } from '../rides/read-rides';
@@ -26,7 +26,8 @@ export async function readCommunityRide(
   rideId: string,
 ): Promise<Ride> {
   const ride = await readRide(transaction, services, rideId);
-  if (ride?.communityId !== communityId) throw new ApiError('notFound', { collection: 'rides' });
+  if (ride?.communityId !== communityId)
+    throw new ProcedureError('notFound', { collection: 'rides' });
   return ride;
 }
 
@@ -44,7 +45,7 @@ export function offerRide(context: MemberContext, rideId: string): Promise<{ isM
       checkPairing(transaction, services, ride, driverId),
       isTrustedDriver(transaction, services, ride, driverId),
     ]);
-    if ('refusal' in pairing) throw new ApiError(pairing.refusal);
+    if ('refusal' in pairing) throw new ProcedureError(pairing.refusal);
     const offer = await createOffer(services, ride, pairing);
 
     if (isTrusted) {

@@ -1,6 +1,6 @@
 import type { OfferStatus } from '@liftgate/domain/documents/ride';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import type { Services } from '../../services/services';
 import { writeOfferWithdrawal } from './pending-offers';
@@ -24,6 +24,6 @@ export async function withdrawOffer(
   rideId: string,
 ): Promise<void> {
   const status = await withdrawDriverOffer(services, rideId, userId);
-  if (status === undefined) throw new ApiError('notFound', { collection: 'offers' });
-  if (status === 'accepted') throw new ApiError('offerAlreadyAccepted');
+  if (status === undefined) throw new ProcedureError('notFound', { collection: 'offers' });
+  if (status === 'accepted') throw new ProcedureError('offerAlreadyAccepted');
 }

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { MAX_PASSKEY_COUNT, type PasskeySummary } from '@liftgate/domain/passkeys';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { Services } from '../../services/services';
 
 /** `passkeys/{passkeyId}` */
@@ -25,11 +25,11 @@ export function queryPasskeys({ database }: Services, userId: string) {
 }
 
 export function requireRelyingParty({ config }: Services) {
-  if (!config.passkeys) throw new ApiError('passkeysUnavailable');
+  if (!config.passkeys) throw new ProcedureError('passkeysUnavailable');
   return config.passkeys;
 }
 
 /** The WebAuthn library throws a plain `Error` for every response that fails verification. */
 export function rejectPasskey(): never {
-  throw new ApiError('passkeyRejected');
+  throw new ProcedureError('passkeyRejected');
 }

@@ -4,7 +4,7 @@ import {
   type PasskeyRegistration,
 } from '@liftgate/domain/passkeys';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { UserContext } from '../../api/trpc';
 import { readDocument, readDocuments, requireData } from '../../database/read-documents';
 import { requireActiveUser } from '../accounts/require-active-user';
@@ -14,7 +14,7 @@ import { getPasskeyId, queryPasskeys, rejectPasskey, requireRelyingParty } from 
 
 function requireCapacity(passkeyCount: number): void {
   if (passkeyCount >= MAX_PASSKEY_COUNT) {
-    throw new ApiError('tooManyPasskeys', { maxCount: MAX_PASSKEY_COUNT });
+    throw new ProcedureError('tooManyPasskeys', { maxCount: MAX_PASSKEY_COUNT });
   }
 }
 

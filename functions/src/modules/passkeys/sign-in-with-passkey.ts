@@ -1,6 +1,6 @@
 import { PASSKEY_CHALLENGE_LIFETIME_MS, type PasskeyAssertion } from '@liftgate/domain/passkeys';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import { readDocument } from '../../database/read-documents';
 import type { Services } from '../../services/services';
 import { requireActiveUser } from '../accounts/require-active-user';
@@ -54,7 +54,7 @@ export async function signInWithPasskey(services: Services, assertion: PasskeyAs
 
   const userId = await database.runTransaction(async (transaction) => {
     const passkey = await readDocument(transaction, reference);
-    if (!passkey) throw new ApiError('passkeyUnknown');
+    if (!passkey) throw new ProcedureError('passkeyUnknown');
     const { challengeId, signatureCount } = await verifyAssertion(services, passkey, assertion);
     await requireActiveUser(transaction, services, passkey.userId);
     const recordUse = await checkRateLimit(transaction, services, CHALLENGE_USE_LIMIT, challengeId);

@@ -1,7 +1,7 @@
 import type { RideTransaction } from '@liftgate/domain/documents/payment';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { readOwnPayment } from './read-payment';
@@ -39,7 +39,7 @@ export function confirmPayment(
   return context.services.database.runTransaction(async (transaction) => {
     const payment = await readOwnPayment(transaction, context, rideId);
     if (!(await isConfirmer(transaction, context, payment))) {
-      throw new ApiError('paymentActionForbidden');
+      throw new ProcedureError('paymentActionForbidden');
     }
     if (payment.status !== 'pending') return;
     await recordPayment(transaction, context.services, payment, null);

@@ -2,7 +2,7 @@ import type { PaymentAccount } from '@liftgate/domain/documents/payment';
 import { canReceivePayouts, isCardMissing } from '@liftgate/domain/payment-rules';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import { readDocument } from '../../database/read-documents';
 import type { Services } from '../../services/services';
 
@@ -42,7 +42,7 @@ export async function requireRiderCanPay(
   riderId: string,
 ): Promise<void> {
   const refusal = await findRiderPaymentRefusal(transaction, services, riderId);
-  if (refusal) throw new ApiError(refusal);
+  if (refusal) throw new ProcedureError(refusal);
 }
 
 export async function hasPayoutAccount(

@@ -1,7 +1,7 @@
 import type { RideTransaction } from '@liftgate/domain/documents/payment';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { requireData } from '../../database/read-documents';
 import type { Services } from '../../services/services';
@@ -22,7 +22,7 @@ export async function readOwnPayment(
 ): Promise<RideTransaction> {
   const payment = await readPayment(transaction, services, transactionId);
   if (payment.communityId !== communityId || !payment.partyIds.includes(userId)) {
-    throw new ApiError('notFound', { collection: 'transactions' });
+    throw new ProcedureError('notFound', { collection: 'transactions' });
   }
   return payment;
 }

@@ -1,4 +1,4 @@
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { collectPayment } from './collect-payment';
 import { readOwnPayment } from './read-payment';
@@ -13,9 +13,9 @@ export async function refundPayment(
   const { database, clock } = services;
   await database.runTransaction(async (transaction) => {
     const payment = await readOwnPayment(transaction, context, rideId);
-    if (payment.driverId !== userId) throw new ApiError('paymentActionForbidden');
+    if (payment.driverId !== userId) throw new ProcedureError('paymentActionForbidden');
     if (payment.status === 'refunded') return;
-    if (payment.status !== 'succeeded') throw new ApiError('paymentStatusChanged');
+    if (payment.status !== 'succeeded') throw new ProcedureError('paymentStatusChanged');
     if (payment.isProcessing) return;
 
     if (payment.providerRef === null) {

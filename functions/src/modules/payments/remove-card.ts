@@ -1,6 +1,6 @@
 import { UNFINISHED_STATUSES } from '@liftgate/domain/ride-status';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 
 export function removeCard({ services: { database }, userId }: MemberContext): Promise<void> {
@@ -12,7 +12,7 @@ export function removeCard({ services: { database }, userId }: MemberContext): P
         .where('status', 'in', UNFINISHED_STATUSES)
         .limit(1),
     );
-    if (!unfinishedRides.empty) throw new ApiError('cardInUse');
+    if (!unfinishedRides.empty) throw new ProcedureError('cardInUse');
     const reference = database.collection('paymentAccounts').doc(userId);
     transaction.set(reference, { card: null }, { mergeFields: ['card'] });
   });

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@liftgate/domain/time';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { requireData } from '../../database/read-documents';
 import { checkRateLimit, type RateLimit } from '../rate-limits/consume-rate-limit';
@@ -21,14 +21,14 @@ function queueCharge(context: MemberContext, rideId: string): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const payment = await readOwnPayment(transaction, context, rideId);
     if (payment.riderId !== userId || payment.mode !== 'card') {
-      throw new ApiError('paymentActionForbidden');
+      throw new ProcedureError('paymentActionForbidden');
     }
     // A charge with an unknown outcome may have succeeded, so no other can start beside it.
     if (payment.status !== 'failed' || payment.isProcessing) return;
 
     const recordUse = await checkRateLimit(transaction, services, RETRY_CHARGE_LIMIT, userId);
     const request = await createChargeRequest(transaction, services, payment);
-    if (request === null) throw new ApiError('cardRequired');
+    if (request === null) throw new ProcedureError('cardRequired');
     recordUse();
     transaction.update(database.collection('transactions').doc(rideId), { isProcessing: true });
     transaction.set(database.collection('paymentTasks').doc(rideId), {
@@ -47,6 +47,6 @@ export async function retryCharge(context: MemberContext, { rideId }: { rideId: 
   const { status, isProcessing } = requireData(
     await services.database.collection('transactions').doc(rideId).get(),
   );
-  if (status === 'failed' && !isProcessing) throw new ApiError('cardDeclined');
+  if (status === 'failed' && !isProcessing) throw new ProcedureError('cardDeclined');
   return { isProcessing };
 }

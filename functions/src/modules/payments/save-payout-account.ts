@@ -1,7 +1,7 @@
 import type { PayoutAccount } from '@liftgate/domain/documents/payment';
 import { canReceivePayouts } from '@liftgate/domain/payment-rules';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { requireActiveMember } from '../memberships/require-membership';
 
@@ -15,7 +15,7 @@ export async function savePayoutAccount(
   const { services, userId } = context;
   const { database, payments } = services;
   if (!canReceivePayouts({ payoutAccount }, payments.mode)) {
-    throw new ApiError('bankAccountRequired');
+    throw new ProcedureError('bankAccountRequired');
   }
 
   await database.runTransaction(async (transaction) => {

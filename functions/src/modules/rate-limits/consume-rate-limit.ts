@@ -1,7 +1,7 @@
 import { type EpochMs, MINUTE_MS } from '@liftgate/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import { readDocument } from '../../database/read-documents';
 import type { Services } from '../../services/services';
 
@@ -48,7 +48,7 @@ export async function checkRateLimit(
 ): Promise<() => void> {
   const { retryAfterMs, recordUse } = await readRateLimit(transaction, services, limit, subject);
   if (retryAfterMs > 0) {
-    throw new ApiError('rateLimited', { retryAfterMin: Math.ceil(retryAfterMs / MINUTE_MS) });
+    throw new ProcedureError('rateLimited', { retryAfterMin: Math.ceil(retryAfterMs / MINUTE_MS) });
   }
   return recordUse;
 }

@@ -1,6 +1,6 @@
 import { type EpochMs, MINUTE_MS } from '@liftgate/domain/time';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { RateLimit } from './consume-rate-limit';
 
 /**
@@ -20,7 +20,7 @@ export function createInstanceRateLimit({ maxCount, windowMs }: Omit<RateLimit, 
     }
     const useCount = (useCounts.get(subject) ?? 0) + addedCount;
     if (useCount > maxCount) {
-      throw new ApiError('rateLimited', {
+      throw new ProcedureError('rateLimited', {
         retryAfterMin: Math.ceil((windowEnd - now) / MINUTE_MS),
       });
     }

@@ -5,7 +5,7 @@ import { getOtherPartyId } from '@liftgate/domain/ride-rules';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument, requireData } from '../../database/read-documents';
 import type { Services } from '../../services/services';
@@ -43,18 +43,18 @@ export function rateRide(
     await requireActiveMember(transaction, services, context);
     const ride = await readDocument(transaction, database.collection('rides').doc(rideId));
     if (ride?.communityId !== communityId || !ride.partyIds.includes(userId)) {
-      throw new ApiError('notFound', { collection: 'rides' });
+      throw new ProcedureError('notFound', { collection: 'rides' });
     }
     const toId = getOtherPartyId(ride, userId);
     const deadline = getRatingDeadline(ride);
-    if (toId === null || deadline === null) throw new ApiError('rideNotCompleted');
+    if (toId === null || deadline === null) throw new ProcedureError('rideNotCompleted');
 
     const id = getRatingId(rideId, userId);
     const existingRating = await readDocument(transaction, ratings.doc(id));
     if (existingRating?.stars === stars && (existingRating.comment ?? '') === comment) return;
-    if (existingRating) throw new ApiError('alreadyRated');
+    if (existingRating) throw new ProcedureError('alreadyRated');
     const now = clock.getTime();
-    if (now > deadline) throw new ApiError('ratingClosed');
+    if (now > deadline) throw new ProcedureError('ratingClosed');
 
     const otherRating = await transaction.get(ratings.doc(getRatingId(rideId, toId)));
     const ratedUser = requireData(await transaction.get(database.collection('users').doc(toId)));

@@ -4,7 +4,7 @@ import type { ReportTarget } from '@liftgate/domain/reports';
 import { getOtherPartyId } from '@liftgate/domain/ride-rules';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { readCommunityMembership } from '../admin/admin-transaction';
@@ -47,7 +47,7 @@ export async function readReportRoute(
 ): Promise<{ subject: ReportSubject; reviewerIds: string[] }> {
   const { services, userId, communityId } = context;
   const subject = await findSubject(transaction, context, target);
-  if (!subject || subject.subjectId === userId) throw new ApiError('notFound');
+  if (!subject || subject.subjectId === userId) throw new ProcedureError('notFound');
 
   const { subjectId } = subject;
   const [user, reviewerIds] = await Promise.all([
@@ -55,7 +55,7 @@ export async function readReportRoute(
     listOtherAdminIds(transaction, services, { userId: subjectId, communityId }),
   ]);
   // A report can name its subject, whose personal data must stay erased.
-  if (user?.deletedAt !== null) throw new ApiError('reportSubjectDeleted');
+  if (user?.deletedAt !== null) throw new ProcedureError('reportSubjectDeleted');
   return { subject, reviewerIds };
 }
 

@@ -1,6 +1,6 @@
 import { listReportOutcomes, type ReportResolutionInput } from '@liftgate/domain/reports';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { runAdminTransaction } from '../admin/admin-transaction';
@@ -19,12 +19,12 @@ export function resolveReport(
   return runAdminTransaction(context, async (transaction) => {
     const report = await readDocument(transaction, reference);
     if (report?.communityId !== communityId || report.subjectId === adminId) {
-      throw new ApiError('notFound', { collection: 'reports' });
+      throw new ProcedureError('notFound', { collection: 'reports' });
     }
     if (report.resolvedBy === adminId && report.outcome === outcome) return;
-    if (report.status !== 'open') throw new ApiError('reportAlreadyResolved');
+    if (report.status !== 'open') throw new ProcedureError('reportAlreadyResolved');
     if (!listReportOutcomes(report.kind).includes(outcome)) {
-      throw new ApiError('invalidInput', { fields: 'outcome' });
+      throw new ProcedureError('invalidInput', { fields: 'outcome' });
     }
     const { reporterId } = report;
     const reporter = await readDocument(

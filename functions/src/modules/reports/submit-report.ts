@@ -1,7 +1,7 @@
 import { MAX_REPORTS_PER_DAY, type ReportInput } from '@liftgate/domain/reports';
 import { DAY_MS } from '@liftgate/domain/time';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { writeNotification } from '../notifications/write-notification';
@@ -18,11 +18,13 @@ export function submitReport(context: MemberContext, input: ReportInput): Promis
   return services.database.runTransaction(async (transaction) => {
     const existing = await readDocument(transaction, reference);
     if (existing?.reporterId === userId) return;
-    if (existing) throw new ApiError('invalidInput', { fields: 'reportId' });
+    if (existing) throw new ProcedureError('invalidInput', { fields: 'reportId' });
     const recordUse = await checkRateLimit(transaction, services, REPORT_LIMIT, userId);
     const { subject, reviewerIds } = await readReportRoute(transaction, context, input);
     if (reviewerIds.length === 0 && !input.hasSeenSupportEmail) {
-      throw new ApiError('reportHasNoReviewer', { supportEmail: services.config.supportEmail });
+      throw new ProcedureError('reportHasNoReviewer', {
+        supportEmail: services.config.supportEmail,
+      });
     }
 
     recordUse();

@@ -2,7 +2,7 @@ import type { RideCancellationInput } from '@liftgate/domain/ride-inputs';
 import { calculateCancellationFee, getEffectiveStatus } from '@liftgate/domain/ride-rules';
 import { canTransition } from '@liftgate/domain/ride-status';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { collectPayment } from '../payments/collect-payment';
 import { writeDeadlineOutcome } from './apply-ride-deadlines';
@@ -20,7 +20,7 @@ export async function cancelRide(
     const now = services.clock.getTime();
     if (ride.status === 'cancelled' || ride.status === 'expired') return false;
     if (!canTransition(ride.status, 'cancelled')) {
-      throw new ApiError('rideStatusChanged', { status: ride.status });
+      throw new ProcedureError('rideStatusChanged', { status: ride.status });
     }
     if (getEffectiveStatus(ride, now) !== ride.status) {
       await writeDeadlineOutcome(transaction, services, ride);
@@ -29,7 +29,7 @@ export async function cancelRide(
 
     const feeMinor = calculateCancellationFee(ride, userId, now);
     if (feeMinor > expectedFeeMinor) {
-      throw new ApiError('cancellationFeeChanged', { feeMinor, currency: ride.currency });
+      throw new ProcedureError('cancellationFeeChanged', { feeMinor, currency: ride.currency });
     }
     await writeCancellation(transaction, services, ride, { cancelledBy: userId, reason, feeMinor });
     return feeMinor > 0;

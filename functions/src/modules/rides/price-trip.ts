@@ -3,7 +3,7 @@ import { createQuote, type Pricing, type Quote } from '@liftgate/domain/fare';
 import type { Waypoint } from '@liftgate/domain/geography';
 import type { TripInput } from '@liftgate/domain/ride-inputs';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { Services } from '../../services/services';
 
 export async function quoteTrip(
@@ -13,7 +13,7 @@ export async function quoteTrip(
 ): Promise<Quote> {
   const route = await routing.getRoute(trip.pickup, trip.destination);
   const quote = createQuote(route, trip.seats, pricing);
-  if (quote.distanceKm === 0) throw new ApiError('tripTooShort');
+  if (quote.distanceKm === 0) throw new ProcedureError('tripTooShort');
   return quote;
 }
 
@@ -39,7 +39,7 @@ export async function priceTrip(
 
 export function requireExpectedContribution(quote: Quote, expectedContributionMinor: number): void {
   if (quote.contributionMinor !== expectedContributionMinor) {
-    throw new ApiError('quoteChanged', {
+    throw new ProcedureError('quoteChanged', {
       contributionMinor: quote.contributionMinor,
       currency: quote.currency,
     });

@@ -2,7 +2,7 @@ import type { Ride } from '@liftgate/domain/documents/ride';
 import { COMMITTED_STATUSES, type RideStatus } from '@liftgate/domain/ride-status';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument, readDocuments } from '../../database/read-documents';
 import type { Services } from '../../services/services';
@@ -25,7 +25,7 @@ export function requireOwnRide(
     const allowedIds = { rider: [ride.riderId], driver: [ride.driverId], party: ride.partyIds };
     if (allowedIds[role].includes(userId)) return ride;
   }
-  throw new ApiError('notFound', { collection: 'rides' });
+  throw new ProcedureError('notFound', { collection: 'rides' });
 }
 
 export async function readOwnRide(

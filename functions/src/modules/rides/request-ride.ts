@@ -3,7 +3,7 @@ import type { RideRequestInput } from '@liftgate/domain/ride-inputs';
 import { MAX_REQUESTS_PER_HOUR } from '@liftgate/domain/ride-rules';
 import { DAY_MS, type EpochMs, HOUR_MS, MINUTE_MS } from '@liftgate/domain/time';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { getCommunity } from '../communities/get-community';
 import { requireActiveMember } from '../memberships/require-membership';
@@ -21,10 +21,10 @@ export const REQUEST_RATE_LIMIT = {
 
 function requireBookableTime(scheduledAt: EpochMs, now: EpochMs, community: Community): void {
   // The picker has no seconds, so the current minute counts as now.
-  if (scheduledAt <= now - MINUTE_MS) throw new ApiError('pickupTimePast');
+  if (scheduledAt <= now - MINUTE_MS) throw new ProcedureError('pickupTimePast');
   const { maxAdvanceDays } = community;
   if (scheduledAt > now + maxAdvanceDays * DAY_MS) {
-    throw new ApiError('pickupTimeTooFar', { maxAdvanceDays });
+    throw new ProcedureError('pickupTimeTooFar', { maxAdvanceDays });
   }
 }
 

@@ -4,7 +4,7 @@ import { canTransition, ENDED_STATUSES } from '@liftgate/domain/ride-status';
 import type { EpochMs } from '@liftgate/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { Services } from '../../services/services';
 
 function getEndFields(ride: Ride, now: EpochMs): Partial<Ride> {
@@ -28,7 +28,7 @@ export function writeRideStatus(
   changes: Partial<Ride> & Pick<Ride, 'status'>,
 ): void {
   if (!canTransition(ride.status, changes.status)) {
-    throw new ApiError('rideStatusChanged', { status: ride.status });
+    throw new ProcedureError('rideStatusChanged', { status: ride.status });
   }
   transaction.update(database.collection('rides').doc(ride.id), {
     pendingOfferCount: 0,

@@ -1,7 +1,7 @@
 import type { SeriesOfferReference } from '@liftgate/domain/series-inputs';
 import type { EpochMs } from '@liftgate/domain/time';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { checkParties } from '../offers/check-pairing';
 import { readOwnRide } from '../rides/read-rides';
@@ -39,6 +39,6 @@ export async function acceptSeriesOffer(
     return true;
   });
 
-  if (!isAccepted) throw new ApiError('offerUnavailable');
+  if (!isAccepted) throw new ProcedureError('offerUnavailable');
   await syncChangedSeries(services, seriesId);
 }

@@ -1,7 +1,7 @@
 import { CURRENT_SERIES_OFFER_STATUSES } from '@liftgate/domain/documents/series';
 import type { SeriesOfferReference } from '@liftgate/domain/series-inputs';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { writeSeriesOfferClosure } from './close-series-offers';
 import { readSeriesOffer } from './read-series-offers';
@@ -18,7 +18,7 @@ export async function endSeriesOffer(
       stored?.communityId !== communityId ||
       ![stored.riderId, stored.driverId].includes(userId)
     ) {
-      throw new ApiError('notFound', { collection: 'seriesOffers' });
+      throw new ProcedureError('notFound', { collection: 'seriesOffers' });
     }
     if (!CURRENT_SERIES_OFFER_STATUSES.includes(stored.status)) return stored;
 

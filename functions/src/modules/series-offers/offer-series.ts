@@ -4,7 +4,7 @@ import { getScheduleOn } from '@liftgate/domain/series-schedule';
 import { toLocalDate } from '@liftgate/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { checkParties } from '../offers/check-pairing';
 import { createOffer } from '../offers/create-offer';
@@ -29,17 +29,17 @@ async function writeNewOffer(
   const { services, userId: driverId } = context;
   const ride = await readCommunityRide(transaction, context, rideId);
   const series = ride.seriesId && (await readSeries(transaction, services, ride.seriesId));
-  if (!series || !series.active) throw new ApiError('requestUnavailable');
+  if (!series || !series.active) throw new ProcedureError('requestUnavailable');
   const seriesId = series.id;
 
   const existingOffer = await readSeriesOffer(transaction, services, { seriesId, driverId });
   if (existingOffer?.status === 'pending' || existingOffer?.status === 'accepted') {
     if (existingOffer.weekdays.join() === weekdays.join()) return existingOffer;
-    throw new ApiError('seriesOfferExists');
+    throw new ProcedureError('seriesOfferExists');
   }
-  if (ride.status !== 'open') throw new ApiError('requestUnavailable');
+  if (ride.status !== 'open') throw new ProcedureError('requestUnavailable');
   if (weekdays.some((weekday) => !ride.recurrence?.weekdays.includes(weekday))) {
-    throw new ApiError('invalidInput', { fields: 'weekdays' });
+    throw new ProcedureError('invalidInput', { fields: 'weekdays' });
   }
 
   const recordOffer = await checkRateLimit(transaction, services, OFFER_RATE_LIMIT, driverId);
@@ -48,9 +48,9 @@ async function writeNewOffer(
     isTrustedDriver(transaction, services, ride, driverId),
     readOverlappingOffers(transaction, services, { seriesId, driverId, weekdays }),
   ]);
-  if ('refusal' in pairing) throw new ApiError(pairing.refusal);
+  if ('refusal' in pairing) throw new ProcedureError(pairing.refusal);
   if (overlappingOffers.some(({ status }) => status === 'accepted')) {
-    throw new ApiError('weekdaysTaken');
+    throw new ProcedureError('weekdaysTaken');
   }
 
   const offer: SeriesOffer = {
@@ -64,7 +64,7 @@ async function writeNewOffer(
     pauses: [],
   };
   if (await hasConflictingArrangement(transaction, services, offer, series.timeZone)) {
-    throw new ApiError('arrangementTimeConflict');
+    throw new ProcedureError('arrangementTimeConflict');
   }
 
   recordOffer();

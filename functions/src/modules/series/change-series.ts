@@ -1,7 +1,7 @@
 import type { SeriesChangeInput } from '@liftgate/domain/series-inputs';
 import { getScheduleOn, MAX_SERIES_CHANGES } from '@liftgate/domain/series-schedule';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { getCommunity } from '../communities/get-community';
 import { quoteTrip, requireExpectedContribution } from '../rides/price-trip';
@@ -16,7 +16,7 @@ export async function changeSeries(
 
   await updateOwnSeries(context, seriesId, async (series, today) => {
     if (change.fromDate < today || change.fromDate > series.endDate) {
-      throw new ApiError('dateOutsideSeries');
+      throw new ProcedureError('dateOutsideSeries');
     }
     const quote = await quoteTrip(context.services, { ...series, seats: change.seats }, pricing);
     requireExpectedContribution(quote, expectedContributionMinor);
@@ -24,7 +24,7 @@ export async function changeSeries(
     const earlierChanges = series.changes.filter(({ fromDate }) => fromDate < change.fromDate);
     const allChanges = [...earlierChanges, change];
     const changes = allChanges.filter(({ fromDate }) => fromDate > today);
-    if (changes.length > MAX_SERIES_CHANGES) throw new ApiError('tooManySeriesChanges');
+    if (changes.length > MAX_SERIES_CHANGES) throw new ProcedureError('tooManySeriesChanges');
 
     // A change that has taken effect becomes the series' own schedule.
     const { pattern, weekdays, timeOfDay, seats } = getScheduleOn(

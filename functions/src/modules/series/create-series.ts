@@ -7,7 +7,7 @@ import {
 } from '@liftgate/domain/series-schedule';
 import { type EpochMs, toLocalDate } from '@liftgate/domain/time';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { getCommunity } from '../communities/get-community';
 import { requireActiveMember } from '../memberships/require-membership';
@@ -20,7 +20,7 @@ import { syncChangedSeries } from './sync-series';
 
 function createCalendar(input: NewSeriesInput, timeZone: string, now: EpochMs): SeriesCalendar {
   const { pattern, weekdays, timeOfDay, seats, endDate } = input;
-  if (endDate > getLatestEndDate(now, timeZone)) throw new ApiError('endDateTooFar');
+  if (endDate > getLatestEndDate(now, timeZone)) throw new ProcedureError('endDateTooFar');
 
   const calendar = {
     pattern,
@@ -34,7 +34,7 @@ function createCalendar(input: NewSeriesInput, timeZone: string, now: EpochMs): 
     pauses: [],
   };
   const [firstOccurrence] = listNextOccurrences(calendar, now, 1);
-  if (!firstOccurrence) throw new ApiError('seriesHasNoDates');
+  if (!firstOccurrence) throw new ProcedureError('seriesHasNoDates');
   return { ...calendar, startDate: firstOccurrence.localDate };
 }
 
@@ -58,7 +58,7 @@ export async function createSeries(
     await requireActiveMember(transaction, services, context);
     await requireRiderCanPay(transaction, services, userId);
     const activeSeries = await transaction.get(queryActiveSeries(services, userId).count());
-    if (activeSeries.data().count >= MAX_ACTIVE_SERIES) throw new ApiError('tooManySeries');
+    if (activeSeries.data().count >= MAX_ACTIVE_SERIES) throw new ProcedureError('tooManySeries');
     const recordRequest = await checkRateLimit(transaction, services, REQUEST_RATE_LIMIT, userId);
     const quote = await quoteTrip(services, input, community.pricing);
     requireExpectedContribution(quote, input.expectedContributionMinor);

@@ -2,7 +2,7 @@ import type { SeriesPause } from '@liftgate/domain/documents/series';
 import type { SeriesPauseInput } from '@liftgate/domain/series-inputs';
 import { MAX_SERIES_PAUSES } from '@liftgate/domain/series-schedule';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { updateOwnSeries } from './update-own-series';
 
@@ -16,12 +16,12 @@ export function pauseSeries(
 ): Promise<void> {
   return updateOwnSeries(context, seriesId, (series, today) => {
     if (pause.endDate < today || pause.startDate > series.endDate) {
-      throw new ApiError('dateOutsideSeries');
+      throw new ProcedureError('dateOutsideSeries');
     }
     const pauses = [...omitPause(series.pauses, pause), pause]
       .filter(({ endDate }) => endDate >= today)
       .sort((first, second) => first.startDate.localeCompare(second.startDate));
-    if (pauses.length > MAX_SERIES_PAUSES) throw new ApiError('tooManySeriesChanges');
+    if (pauses.length > MAX_SERIES_PAUSES) throw new ProcedureError('tooManySeriesChanges');
     return { pauses };
   });
 }

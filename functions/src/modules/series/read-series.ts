@@ -1,7 +1,7 @@
 import type { RideSeries } from '@liftgate/domain/documents/series';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import type { Services } from '../../services/services';
@@ -19,7 +19,7 @@ export function requireOwnSeries(
   { userId, communityId }: MemberContext,
 ): RideSeries {
   if (series?.riderId !== userId || series.communityId !== communityId) {
-    throw new ApiError('notFound', { collection: 'rideSeries' });
+    throw new ProcedureError('notFound', { collection: 'rideSeries' });
   }
   return series;
 }

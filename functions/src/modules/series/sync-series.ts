@@ -10,7 +10,7 @@ import { DAY_MS, type EpochMs, MINUTE_MS, toLocalDate } from '@liftgate/domain/t
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import { processDocuments } from '../../jobs/process-documents';
 import { describeError } from '../../services/describe-error';
 import type { Services } from '../../services/services';
@@ -53,7 +53,7 @@ async function generateRides(
     return null;
   } catch (error) {
     const refusal =
-      error instanceof ApiError && ROUTE_REFUSALS.find((reason) => reason === error.reason);
+      error instanceof ProcedureError && ROUTE_REFUSALS.find((reason) => reason === error.reason);
     if (!refusal) throw error;
     return refusal;
   }

@@ -1,7 +1,7 @@
 import type { RideSeries } from '@liftgate/domain/documents/series';
 import { type LocalDate, toLocalDate } from '@liftgate/domain/time';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { checkRateLimit } from '../rate-limits/consume-rate-limit';
 import { REQUEST_RATE_LIMIT } from '../rides/request-ride';
@@ -21,7 +21,7 @@ export async function updateOwnSeries(
 
   await services.database.runTransaction(async (transaction) => {
     const series = requireOwnSeries(await readSeries(transaction, services, seriesId), context);
-    if (!series.active) throw new ApiError('seriesEnded');
+    if (!series.active) throw new ProcedureError('seriesEnded');
     const recordRequest = await checkRateLimit(transaction, services, REQUEST_RATE_LIMIT, userId);
     const now = services.clock.getTime();
     const changes = await getChanges(series, toLocalDate(now, series.timeZone));

@@ -1,7 +1,7 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import type { Services } from '../../services/services';
 import { awardKarma } from '../karma/award-karma';
@@ -21,7 +21,7 @@ export async function writeCompletion(
   completedBy: string | null,
 ): Promise<void> {
   if (ride.status !== 'inProgress' || ride.driverId === null) {
-    throw new ApiError('rideStatusChanged', { status: ride.status });
+    throw new ProcedureError('rideStatusChanged', { status: ride.status });
   }
   await createRideTransaction(transaction, services, ride, {
     kind: 'contribution',

@@ -1,7 +1,7 @@
 import { getEarliestDrivingTime, getEffectiveStatus } from '@liftgate/domain/ride-rules';
 import { UNDER_WAY_STATUSES } from '@liftgate/domain/ride-status';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { requireActiveMember } from '../memberships/require-membership';
@@ -18,12 +18,12 @@ export function startDriving(context: MemberContext, rideId: string): Promise<vo
     const now = services.clock.getTime();
     requireRideStatus(ride, ['matched', 'driverArriving'], now);
     if (ride.status === 'driverArriving') return;
-    if (now < getEarliestDrivingTime(ride)) throw new ApiError('tooEarlyToStart');
+    if (now < getEarliestDrivingTime(ride)) throw new ProcedureError('tooEarlyToStart');
 
     await requireActiveMember(transaction, services, context);
     const tripsUnderWay = await readDriverRides(transaction, services, userId, UNDER_WAY_STATUSES);
     if (tripsUnderWay.some((trip) => getEffectiveStatus(trip, now) === trip.status)) {
-      throw new ApiError('anotherTripUnderWay');
+      throw new ProcedureError('anotherTripUnderWay');
     }
 
     // The driver may have changed cars since the match, and the rider checks the plate.

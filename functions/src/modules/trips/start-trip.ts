@@ -2,7 +2,7 @@ import type { TripStartInput } from '@liftgate/domain/boarding';
 import { TRIP_REMINDER_DELAY_MS, TRIP_TIMEOUT_MS } from '@liftgate/domain/ride-rules';
 import { MINUTE_MS } from '@liftgate/domain/time';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { isActiveMember, requireActiveMember } from '../memberships/require-membership';
@@ -28,7 +28,7 @@ export async function startTrip(
     await requireActiveMember(transaction, services, context);
     const riderReference = services.database.collection('memberships').doc(ride.riderId);
     if (!isActiveMember(await readDocument(transaction, riderReference), ride.communityId)) {
-      throw new ApiError('rideStatusChanged', { status: 'cancelled' });
+      throw new ProcedureError('rideStatusChanged', { status: 'cancelled' });
     }
 
     const boardingRefusal = await checkBoardingCode(transaction, services, ride, boardingCode);
@@ -46,5 +46,5 @@ export async function startTrip(
     return null;
   });
   // Thrown after the commit, because a rollback would give the attempt back.
-  if (refusal) throw new ApiError(refusal);
+  if (refusal) throw new ProcedureError(refusal);
 }

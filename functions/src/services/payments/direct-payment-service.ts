@@ -1,8 +1,8 @@
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import type { PaymentService } from './payment-service';
 
 function refuseCardOperation(): Promise<never> {
-  return Promise.reject(new ApiError('cardsNotAccepted'));
+  return Promise.reject(new ProcedureError('cardsNotAccepted'));
 }
 
 /** For a deployment with no processor. It moves no money, so it never reports that it did. */

@@ -23,7 +23,7 @@ export interface RefundRequest {
 /** A method that throws leaves the outcome unknown, and is called again with the same request. */
 export interface PaymentService {
   mode: PaymentMode;
-  /** Exchanges the card collector's `token`, or throws an `ApiError` such as `cardRejected`. */
+  /** Exchanges the card collector's `token`, or throws a `ProcedureError` such as `cardRejected`. */
   saveCard(request: { userId: string; token: string }): Promise<SavedCard>;
   chargeCard(request: ChargeRequest): Promise<ChargeResult>;
   refundCharge(request: RefundRequest): Promise<void>;

@@ -4,7 +4,7 @@ import { MAX_ROAD_DISTANCE_M } from '@liftgate/domain/address-search';
 import type { Coordinates, Route } from '@liftgate/domain/geography';
 import { z } from 'zod';
 
-import { ApiError } from '../../api/api-error';
+import { ProcedureError } from '../../api/procedure-error';
 import { createValhallaConfig } from './valhalla-config';
 
 const NO_NEARBY_ROAD_CODE = 171;
@@ -62,9 +62,9 @@ export async function loadRoadRouter(regionDirectory: string) {
     } catch (error) {
       const code = valhallaErrorSchema.safeParse(error).data?.code ?? 0;
       if (code !== NO_NEARBY_ROAD_CODE && !NO_ROUTE_CODES.includes(code)) throw error;
-      if (!(await isNearRoad(from))) throw new ApiError('pickupOffRoad');
-      if (!(await isNearRoad(to))) throw new ApiError('destinationOffRoad');
-      throw new ApiError('routeUnavailable');
+      if (!(await isNearRoad(from))) throw new ProcedureError('pickupOffRoad');
+      if (!(await isNearRoad(to))) throw new ProcedureError('destinationOffRoad');
+      throw new ProcedureError('routeUnavailable');
     }
   }
 

@@ -9,6 +9,6 @@ export interface RoutingService {
   /** Returns the building at `point` or else its street, and `null` away from any named road. */
   getNearestAddress(point: Coordinates): Promise<AddressSuggestion | null>;
   getCoveredArea(): Promise<CoveredArea>;
-  /** Returns the driving route, or throws an `ApiError` with a routing reason. */
+  /** Returns the driving route, or throws a `ProcedureError` with a routing reason. */
   getRoute(from: Coordinates, to: Coordinates): Promise<Route>;
 }

@@ -21,7 +21,7 @@ import { RideProgress } from './ride-progress';
 import { RideStatusTag } from './ride-status-tag';
 
 /** When, where and how much. */
-export function RideOverview({ ride, isDriver }: { ride: Ride; isDriver: boolean }) {
+export function RideDetail({ ride, isDriver }: { ride: Ride; isDriver: boolean }) {
   const { t } = useTranslation('rides');
   const formatRideTime = useRideTimeFormatter();
   useScreenReaderMessage(useRideStatus(ride).label);

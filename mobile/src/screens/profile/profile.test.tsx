@@ -17,7 +17,7 @@ import { CameraPermissionError } from '../../services/files/file-picker-service'
 import { HomeAddressScreen } from './home-address-screen';
 import { MemberProfileScreen } from './member-profile-screen';
 import { PersonalDetailsScreen } from './personal-details-screen';
-import { ProfileScreen } from './profile-screen';
+import { OwnProfileScreen } from './own-profile-screen';
 import { VehicleScreen } from './vehicle-screen';
 
 const WITH_VEHICLE = { documents: { vehicles: { [RIDER_ID]: createVehicle() } } };
@@ -27,7 +27,7 @@ const fillField = (label, text) => userEvent.paste(screen.getByLabelText(label),
 
 describe('Profile', () => {
   test("shows the member's name, rating, karma and vehicle", async () => {
-    await renderScreen(ProfileScreen, WITH_VEHICLE);
+    await renderScreen(OwnProfileScreen, WITH_VEHICLE);
 
     for (const text of ['Maya Okafor', '4.9', '186', 'Blue Škoda Octavia · 5 seats']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
@@ -36,7 +36,7 @@ describe('Profile', () => {
 
   test('shows no average before the first rating', async () => {
     const users = [createUser({ ratingAvg: 0, ratingCount: 0 })];
-    await renderScreen(ProfileScreen, { documents: { users } });
+    await renderScreen(OwnProfileScreen, { documents: { users } });
 
     expect(screen.getByText('no ratings')).toBeOnTheScreen();
     expect(screen.queryByText('0.0')).toBeNull();
@@ -48,7 +48,7 @@ describe('Profile', () => {
     [/^Home address/, 'HomeAddress'],
     [/^Account and privacy/, 'Account'],
   ])('%s opens %s', async (name, routeName) => {
-    const { navigate } = await renderScreen(ProfileScreen);
+    const { navigate } = await renderScreen(OwnProfileScreen);
 
     await pressButton(name);
 

@@ -8,7 +8,7 @@ import { pressButton } from '../../../tests/user-actions';
 import { createReturnDraft } from '../../utils/create-ride-draft';
 import { toWaypoint } from '../../utils/to-waypoint';
 import { HistoryScreen } from '../history/history-screen';
-import { RideDetailScreen } from './ride-detail-screen';
+import { RideScreen } from './ride-screen';
 
 const COPY_PARAMS = { copyRideId: 'ride-1' };
 const CHILD = { name: 'Ada', isChild: true, needsChildSeat: true };
@@ -20,7 +20,7 @@ const COMPLETED_RIDE = createMatchedRide({
 });
 
 async function renderDetail(rides, requestRide = jest.fn()) {
-  const testApp = await renderScreen(RideDetailScreen, {
+  const testApp = await renderScreen(RideScreen, {
     params: { rideId: 'ride-1' },
     documents: { rides },
     api: { 'rides.requestRide': requestRide },

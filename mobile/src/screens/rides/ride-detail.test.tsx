@@ -14,7 +14,7 @@ import {
 import { createRefusal } from '../../../tests/test-api';
 import { pressButton } from '../../../tests/user-actions';
 import { CancelRideScreen } from './cancel-ride-screen';
-import { RideDetailScreen } from './ride-detail-screen';
+import { RideScreen } from './ride-screen';
 
 const RIDE_PARAMS = { rideId: 'ride-1' };
 
@@ -28,7 +28,7 @@ function renderRide(Screen, ride, { documents, ...options } = {}) {
   });
 }
 
-const renderDetail = (ride, options) => renderRide(RideDetailScreen, ride, options);
+const renderDetail = (ride, options) => renderRide(RideScreen, ride, options);
 
 describe('an open ride', () => {
   test('says until when it waits for offers', async () => {

@@ -14,7 +14,7 @@ import {
 import { createRefusal } from '../../../tests/test-api';
 import { pickTime, pressButton, pressTab, toggleWeekday } from '../../../tests/user-actions';
 import { RequestRideScreen } from '../rides/request-ride-screen';
-import { RideDetailScreen } from '../rides/ride-detail-screen';
+import { RideScreen } from '../rides/ride-screen';
 import { ChangeSeriesScreen } from './change-series-screen';
 import { PauseSeriesScreen } from './pause-series-screen';
 import { SeriesDetailScreen } from './series-detail-screen';
@@ -215,7 +215,7 @@ describe('the series screen', () => {
 
 test('Ride detail accepts a regular offer for its date', async () => {
   const { operation } = await renderSeries(
-    RideDetailScreen,
+    RideScreen,
     'seriesOffers.acceptSeriesOffer',
     { rides: [createOccurrence(15)], seriesOffers: [createSeriesOffer()] },
     { rideId: 'ride-15' },

@@ -22,7 +22,7 @@ import { getNotificationUrl } from '../../utils/notification-destination';
 import { DriveScreen } from '../drive/drive-screen';
 import { HistoryScreen } from '../history/history-screen';
 import { HomeScreen } from '../home/home-screen';
-import { RideDetailScreen } from '../rides/ride-detail-screen';
+import { RideScreen } from '../rides/ride-screen';
 import { DriveSeriesScreen } from './drive-series-screen';
 import { SeriesDetailScreen } from './series-detail-screen';
 
@@ -255,7 +255,7 @@ test('a child’s series says that each ride has a new boarding code', async () 
 });
 
 test('Ride detail opens the series of an occurrence', async () => {
-  const { navigate } = await renderScreen(RideDetailScreen, {
+  const { navigate } = await renderScreen(RideScreen, {
     params: { rideId: 'ride-15' },
     documents: { rides: [createOccurrence(15)] },
   });

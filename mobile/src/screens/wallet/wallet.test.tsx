@@ -13,7 +13,7 @@ import {
 } from '../../../tests/sample-payments';
 import { createRefusal } from '../../../tests/test-api';
 import { pressButton } from '../../../tests/user-actions';
-import { RideDetailScreen } from '../rides/ride-detail-screen';
+import { RideScreen } from '../rides/ride-screen';
 import { ReceiptScreen } from './receipt-screen';
 import { WalletScreen } from './wallet-screen';
 
@@ -224,7 +224,7 @@ describe('Receipt', () => {
 test('a cancelled ride labels its payment as a cancellation fee', async () => {
   const fee = createPayment({ kind: 'cancellationFee', amountMinor: 195, savedMinor: 0 });
 
-  await renderWith(RideDetailScreen, fee, {
+  await renderWith(RideScreen, fee, {
     params: { rideId: 'ride-1' },
     documents: {
       rides: [{ ...createCompletedRide(), status: 'cancelled', cancellationFeeMinor: 195 }],

@@ -6,7 +6,7 @@ import {
 import { TRPCError } from '@trpc/server';
 
 /** A refusal that the app can explain. `details` is sent to the caller and logged. */
-export class ApiError extends TRPCError {
+export class ProcedureError extends TRPCError {
   constructor(
     readonly reason: ErrorReason,
     readonly details: ErrorDetails = {},

@@ -13,7 +13,7 @@ import { useNow } from '../../hooks/use-now';
 import type { ScreenProps } from '../../navigation/types';
 import { canRequestAgain } from '../../utils/request-again';
 
-export function RideDetailScreen({ route }: ScreenProps<'RideDetail'>) {
+export function RideScreen({ route }: ScreenProps<'RideDetail'>) {
   const query = useRide(route.params.rideId);
   const ride = query.data ?? null;
   const mainAction = useMainRideAction(ride);

@@ -16,7 +16,7 @@ import { useIsAdmin } from '../../hooks/admin/use-is-admin';
 import { useLiveDocument } from '../../hooks/data/use-live-document';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 
-export function ProfileScreen() {
+export function OwnProfileScreen() {
   const { t } = useTranslation('profile');
   const navigation = useAppNavigation();
   const community = useCommunity();
