@@ -4,12 +4,8 @@ import { addApplicant, addDriver, addRider } from '../../dev/seed/builders/commu
 import { createRide } from '../../dev/seed/builders/rides';
 import { addVirtualAuthenticator } from './support/authenticator';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/locators';
 import { openLink } from './support/phone';
-
-function pressButton(page, name) {
-  return getButton(page, name).click();
-}
+import { pressButton } from './support/user-actions';
 
 async function signOut(page) {
   await pressButton(page, 'Sign out');
@@ -68,7 +64,7 @@ test('deleting an account signs out each of its phones', async ({ community, ope
   const otherPhone = await openPhone(rider);
   await expect(otherPhone.getByText('Where to?')).toBeVisible();
 
-  await page.getByRole('button', { name: /^Delete account/ }).click();
+  await pressButton(page, /^Delete account/);
   await pressButton(page, 'Delete my account');
   await pressButton(page, 'Delete for good');
 
@@ -84,7 +80,7 @@ test('an applicant exports their data', async ({ community, openPhone }) => {
   const page = await openPhone(applicant, { path: 'account' });
 
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: /^Export my data/ }).click();
+  await pressButton(page, /^Export my data/);
 
   expect(JSON.parse(await readFile(await (await download).path(), 'utf8'))).toMatchObject({
     userDetails: { email: applicant.email },

@@ -6,6 +6,7 @@ import { createRide } from '../../dev/seed/builders/rides';
 import { getField } from './support/communities';
 import { expect, test } from './support/fixtures';
 import { getButton, getShownText } from './support/locators';
+import { pressButton } from './support/user-actions';
 
 const TITLE = 'Gate closed <b>Friday</b> & $t(title) {{name}}';
 
@@ -16,23 +17,23 @@ test('an announcement reaches a member’s Home and inbox, until it is removed',
   const member = await openPhone(await addMember(community));
   const admin = await openPhone(community.admin, { path: 'admin?tab=announcements' });
 
-  await getButton(admin, 'New announcement').click();
+  await pressButton(admin, 'New announcement');
   await getField(admin, 'Title').fill(TITLE);
   await getField(admin, 'Message (optional)').fill('Please use the north gate.');
-  await getButton(admin, 'Post announcement').click();
-  await getButton(admin, 'Yes, post').click();
+  await pressButton(admin, 'Post announcement');
+  await pressButton(admin, 'Yes, post');
   await expect(getShownText(member, TITLE)).toBeVisible();
 
-  await getButton(member, 'Dismiss announcement').click();
+  await pressButton(member, 'Dismiss announcement');
   await expect(member.getByText(TITLE)).toHaveCount(0);
 
   await runJobs(getDevServices());
-  await getButton(member, 'Notifications, 1 unread').click();
+  await pressButton(member, 'Notifications, 1 unread');
   await getShownText(member, TITLE).click();
   await expect(getShownText(member, 'Please use the north gate.')).toBeVisible();
 
-  await getButton(admin, `Remove ${TITLE}`).click();
-  await getButton(admin, 'Yes, remove').click();
+  await pressButton(admin, `Remove ${TITLE}`);
+  await pressButton(admin, 'Yes, remove');
   await expect(getShownText(member, 'No announcements')).toBeVisible();
 });
 
@@ -43,9 +44,9 @@ test('Home notifies a member of changed rules until they read them', async ({
   const page = await openPhone(await addMember(community));
 
   await community.admin.api.admin.updateSettings({ rulesText: 'Dogs travel in the boot.' });
-  await getButton(page, 'Read rules').click();
+  await pressButton(page, 'Read rules');
   await expect(getShownText(page, 'Dogs travel in the boot.')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await expect(getButton(page, 'Where to?')).toBeVisible();
   await expect(page.getByText('The rules have changed')).toHaveCount(0);

@@ -12,8 +12,9 @@ import {
 } from './support/communities';
 import { expect, test } from './support/fixtures';
 import { waitForSignInCode } from './support/inbox';
-import { getButton, getShownText } from './support/locators';
+import { getShownText } from './support/locators';
 import { openLink } from './support/phone';
+import { pressButton } from './support/user-actions';
 
 test('a new user creates a community, becomes its admin and sees an 8-character code', async ({
   openPhone,
@@ -21,15 +22,15 @@ test('a new user creates a community, becomes its admin and sees an 8-character 
   const email = `founder-${Date.now()}@example.com`;
   const page = await openPhone(null);
   await getField(page, 'Email').fill(email);
-  await getButton(page, 'Email me a code').click();
+  await pressButton(page, 'Email me a code');
   await page.getByLabel('Sign-in code').fill(await waitForSignInCode(email));
 
-  await getButton(page, 'Create a community').click();
+  await pressButton(page, 'Create a community');
   await getField(page, 'Community name').fill('Linden Park');
   await chooseGate(page);
   await expect(getShownText(page, 'Euro · EUR')).toBeVisible();
   await fillResidentFields(page, PROFILES.helga);
-  await getButton(page, 'Create community').click();
+  await pressButton(page, 'Create community');
 
   await expect(page.getByRole('heading', { name: 'You’re the admin' })).toBeVisible();
   await expect(page.getByTestId('invite-code')).toHaveText(/^[A-HJKMNP-Z2-9]{8}$/);
@@ -40,21 +41,21 @@ test('a second user applies with a PDF, is pending, and the admin can view it', 
   openPhone,
 }) => {
   const page = await openPhone(await createPerson(PROFILES.samir));
-  await getButton(page, 'Join a community').click();
+  await pressButton(page, 'Join a community');
   await getField(page, 'Invite code').fill(community.inviteCode.toLowerCase());
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
   await fillResidentFields(page, PROFILES.samir);
   await chooseFile(page, 'PDF file', SAMPLE_PDF);
   await sendApplication(page);
   await expect(getShownText(page, 'An admin is checking your ID')).toBeVisible();
 
   const adminPage = await openPhone(community.admin);
-  await adminPage.getByRole('button', { name: /^1 applicant waiting/ }).click();
+  await pressButton(adminPage, /^1 applicant waiting/);
   await expect(getShownText(adminPage, 'Samir Aziz')).toBeVisible();
   const documentRequest = adminPage
     .context()
     .waitForEvent('request', (request) => request.url().includes('/identity-documents/'));
-  await getButton(adminPage, 'View passport.pdf').click();
+  await pressButton(adminPage, 'View passport.pdf');
 
   const response = await adminPage.request.get((await documentRequest).url());
   expect(await response.body()).toEqual(SAMPLE_PDF.buffer);
@@ -64,11 +65,11 @@ test('a rejected applicant sees the reason and resubmits', async ({ community, o
   const page = await openPhone(await addApplicant(community));
   const adminPage = await openPhone(community.admin, { path: 'admin' });
 
-  await getButton(adminPage, 'Reject').click();
+  await pressButton(adminPage, 'Reject');
   await getField(adminPage, 'Reason').fill('Unit not found');
-  await getButton(adminPage, 'Reject application').click();
+  await pressButton(adminPage, 'Reject application');
   await expect(getShownText(page, 'Unit not found')).toBeVisible();
-  await getButton(page, 'Edit and resubmit').click();
+  await pressButton(page, 'Edit and resubmit');
   await getField(page, 'Unit or house number').fill('22A');
   await sendApplication(page);
 
@@ -94,8 +95,8 @@ test('approval moves the applicant to Home with no restart', async ({ community,
   await expect(page.getByRole('heading', { name: 'Almost there' })).toBeVisible();
   const adminPage = await openPhone(community.admin, { path: 'admin' });
 
-  await getButton(adminPage, 'Approve').click();
-  await getButton(adminPage, 'Yes, approve').click();
+  await pressButton(adminPage, 'Approve');
+  await pressButton(adminPage, 'Yes, approve');
 
   await expect(getShownText(page, 'Where to?')).toBeVisible();
 });
@@ -110,10 +111,10 @@ test('a member found by search and suspended loses access at once', async ({
 
   await getField(adminPage, 'Search by name or unit').fill('BRAN');
   await expect(adminPage.getByRole('button', { name: /^Helga Winter/ })).toHaveCount(0);
-  await adminPage.getByRole('button', { name: /^Lena Brandt/ }).click();
-  await getButton(adminPage, 'Suspend').click();
-  await getButton(adminPage, 'Moved out').click();
-  await getButton(adminPage, 'Suspend member').click();
+  await pressButton(adminPage, /^Lena Brandt/);
+  await pressButton(adminPage, 'Suspend');
+  await pressButton(adminPage, 'Moved out');
+  await pressButton(adminPage, 'Suspend member');
 
   await expect(getShownText(page, 'Your membership is suspended')).toBeVisible();
   await expect(getShownText(page, 'Moved out')).toBeVisible();

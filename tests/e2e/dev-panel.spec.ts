@@ -7,7 +7,8 @@ import { addDriver, addRider } from '../../dev/seed/builders/communities';
 import { createRide, getRide } from '../../dev/seed/builders/rides';
 import { seedCommunity } from '../../dev/seed/seed';
 import { expect, test } from './support/fixtures';
-import { getButton, getShownText } from './support/locators';
+import { getShownText } from './support/locators';
+import { pressButton } from './support/user-actions';
 
 async function openWithPanel(openPhone, person, path = '') {
   const page = await openPhone(person, { path, isPanelVisible: true });
@@ -20,7 +21,7 @@ test('a test login opens the seeded community', async ({ openPhone }) => {
   await seedCommunity();
   const page = await openWithPanel(openPhone, null);
 
-  await getButton(page, 'Maya, rider').click();
+  await pressButton(page, 'Maya, rider');
 
   await expect(getShownText(page, '2 offers')).toBeVisible();
 });
@@ -30,8 +31,8 @@ test('a sample neighbour offers on a request and drives it', async ({ community,
   const ride = await createRide({ rider });
   const page = await openWithPanel(openPhone, rider, `rides/${ride.id}`);
 
-  await getButton(page, /^Have a neighbour offer/).click();
-  await getButton(page, 'Accept Sam’s offer').click();
+  await pressButton(page, /^Have a neighbour offer/);
+  await pressButton(page, 'Accept Sam’s offer');
   await expect(getShownText(page, 'NB SF 700')).toBeVisible();
   for (let stepCount = 0; stepCount < 4; stepCount++) {
     await runAutopilot();
@@ -47,7 +48,7 @@ test('the simulated phone drives along the route', async ({ community, openPhone
   const ride = await createRide({ rider: await addRider(community), driver, status: 'inProgress' });
   const page = await openWithPanel(openPhone, driver);
 
-  await getButton(page, /^Drive along the route/).click();
+  await pressButton(page, /^Drive along the route/);
 
   await expect
     .poll(() => page.evaluate(() => locationSimulator.getPosition().lng))
@@ -59,7 +60,7 @@ test('advancing the clock runs the jobs that fall due', async ({ community, open
   const ride = await createRide({ rider });
   const page = await openWithPanel(openPhone, rider);
 
-  await getButton(page, '+1 hour').click();
+  await pressButton(page, '+1 hour');
 
   await expect.poll(() => getRide(ride.id)).toMatchObject({ status: 'expired' });
 });

@@ -5,6 +5,7 @@ import { addRider } from '../../dev/seed/builders/communities';
 import { expect, test } from './support/fixtures';
 import { waitForSignInCode } from './support/inbox';
 import { getButton, getShownText } from './support/locators';
+import { pressButton } from './support/user-actions';
 
 test('a Spanish phone gets its sign-in email and its fare in Spanish', async ({
   community,
@@ -15,14 +16,14 @@ test('a Spanish phone gets its sign-in email and its fare in Spanish', async ({
   const page = await openPhone(null, { locale: 'es-ES' });
 
   await page.getByLabel('Correo', { exact: true }).fill(email);
-  await getButton(page, 'Enviarme un código').click();
+  await pressButton(page, 'Enviarme un código');
   const code = await waitForSignInCode(email);
   expect(listEmails().find(({ to }) => to === email).subject).toBe(
     `${code} es tu código de acceso a Liftgate`,
   );
   await page.getByLabel('Código de acceso').fill(code);
 
-  await getButton(page, '¿Adónde?').click();
+  await pressButton(page, '¿Adónde?');
   await page.getByLabel('Busca una dirección').fill('Flughafen');
   await getButton(page, /^Flughafen/)
     .first()

@@ -4,6 +4,7 @@ import { chooseFile, getField, SAMPLE_PDF } from './support/communities';
 import { expect, test } from './support/fixtures';
 import { getButton, getShownText } from './support/locators';
 import { openLink } from './support/phone';
+import { pressButton } from './support/user-actions';
 
 test('a report reaches the admin, and the outcome reaches the reporter', async ({
   community,
@@ -14,20 +15,20 @@ test('a report reaches the admin, and the outcome reaches the reporter', async (
   const riderPage = await openPhone(rider, { path: `rides/${ride.id}` });
   const adminPage = await openPhone(community.admin, { path: 'home' });
 
-  await getButton(riderPage, 'Report a problem').click();
+  await pressButton(riderPage, 'Report a problem');
   await riderPage.getByRole('radio', { name: 'Unsafe driving' }).click();
   await getField(riderPage, 'Tell us more').fill('He was on his phone.');
-  await getButton(riderPage, 'Send report').click();
+  await pressButton(riderPage, 'Send report');
 
-  await getButton(adminPage, /^1 report to review/).click();
-  await getButton(adminPage, /^Unsafe driving, Ride with Jonas/).click();
+  await pressButton(adminPage, /^1 report to review/);
+  await pressButton(adminPage, /^Unsafe driving, Ride with Jonas/);
   await adminPage.getByRole('radio', { name: /^Action taken/ }).click();
   await getField(adminPage, 'Reply to the reporter (optional)').fill('I have spoken to him.');
-  await getButton(adminPage, 'Close report').click();
+  await pressButton(adminPage, 'Close report');
   await expect(getShownText(adminPage, 'Nothing to review')).toBeVisible();
 
   await openLink(riderPage, 'notifications');
-  await getButton(riderPage, /An admin has reviewed your report/).click();
+  await pressButton(riderPage, /An admin has reviewed your report/);
   await expect(getShownText(riderPage, 'Action taken')).toBeVisible();
   await expect(getShownText(riderPage, 'I have spoken to him.')).toBeVisible();
 });
@@ -42,13 +43,13 @@ test("a block takes a request off the other person's list until it is undone", a
   const riderPage = await openPhone(rider, { path: `members/${driver.id}` });
   await expect(getShownText(driverPage, rider.name)).toBeVisible();
 
-  await getButton(riderPage, 'More options').click();
-  await getButton(riderPage, /^Block Jonas/).click();
-  await getButton(riderPage, 'Block').click();
+  await pressButton(riderPage, 'More options');
+  await pressButton(riderPage, /^Block Jonas/);
+  await pressButton(riderPage, 'Block');
   await expect(getShownText(driverPage, rider.name)).toBeHidden();
 
   await openLink(riderPage, 'blocked');
-  await getButton(riderPage, 'Unblock Jonas').click();
+  await pressButton(riderPage, 'Unblock Jonas');
   await expect(getShownText(driverPage, rider.name)).toBeVisible();
 });
 
@@ -63,17 +64,17 @@ test('a driver offers with a badge once an admin has checked their licence', asy
   const offerButton = getButton(driverPage, /^Offer to drive/);
   await expect(offerButton).toBeDisabled();
 
-  await getButton(driverPage, /Send your licence/).click();
+  await pressButton(driverPage, /Send your licence/);
   await chooseFile(driverPage, 'PDF file', SAMPLE_PDF);
-  await getButton(driverPage, /^Expiry date/).click();
+  await pressButton(driverPage, /^Expiry date/);
   await driverPage.getByTestId('date-time-input').fill('2060-05-31');
-  await getButton(driverPage, 'Done').click();
-  await getButton(driverPage, 'Send for checking').click();
+  await pressButton(driverPage, 'Done');
+  await pressButton(driverPage, 'Send for checking');
   await expect(getShownText(driverPage, 'Waiting for an admin')).toBeVisible();
 
   const adminPage = await openPhone(community.admin, { path: 'admin?tab=licences' });
-  await getButton(adminPage, 'Approve').click();
-  await getButton(adminPage, 'Approve licence').click();
+  await pressButton(adminPage, 'Approve');
+  await pressButton(adminPage, 'Approve licence');
   await offerButton.click();
 
   const riderPage = await openPhone(rider, { path: `rides/${ride.id}` });

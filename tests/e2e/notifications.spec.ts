@@ -7,6 +7,7 @@ import { getLocalTime } from '../../dev/seed/builders/time';
 import { expect, test } from './support/fixtures';
 import { getButton, getShownText } from './support/locators';
 import { openLink } from './support/phone';
+import { pressButton } from './support/user-actions';
 
 const listAlertBodies = (page) =>
   page.evaluate(() => notificationCentre.alerts.map(({ body }) => body));
@@ -31,7 +32,7 @@ test('alerts both of a user’s phones, and only one after the other signs out',
   for (const page of phones) await expect.poll(() => listAlertBodies(page)).toEqual(['First']);
 
   await openLink(signedOutPhone, 'account');
-  await getButton(signedOutPhone, 'Sign out').click();
+  await pressButton(signedOutPhone, 'Sign out');
   await signedOutPhone.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(getShownText(signedOutPhone, 'Sign in or join')).toBeVisible();
   await sendMessage(driver, ride.id, 'Second');

@@ -4,9 +4,10 @@ import { createPastRide, createRide } from '../../dev/seed/builders/rides';
 import { getLocalTime } from '../../dev/seed/builders/time';
 import { PROFILES } from '../../dev/seed/profiles';
 import { expect, test } from './support/fixtures';
-import { getButton, getShownText } from './support/locators';
+import { getShownText } from './support/locators';
 import { openLink } from './support/phone';
 import { restartOffline, waitUntilStored } from './support/restart';
+import { pressButton } from './support/user-actions';
 
 test('delivers messages written offline once and in order, across a restart', async ({
   community,
@@ -19,7 +20,7 @@ test('delivers messages written offline once and in order, across a restart', as
   await page.context().setOffline(true);
   for (const body of ['First', 'Second']) {
     await page.getByLabel('Message Jonas').fill(body);
-    await getButton(page, 'Send').click();
+    await pressButton(page, 'Send');
   }
 
   const reconnect = await restartOffline(page);

@@ -12,6 +12,7 @@ import { createRide } from '../../dev/seed/builders/rides';
 import { expect, test } from './support/fixtures';
 import { getButton, getShownText } from './support/locators';
 import { openLink } from './support/phone';
+import { pressButton } from './support/user-actions';
 
 /** On the routing fake, each ride costs 6.15. */
 async function addParties(community) {
@@ -21,7 +22,7 @@ async function addParties(community) {
 
 async function rateFiveStars(page): Promise<void> {
   await page.getByRole('radio', { name: '5 stars' }).click();
-  await getButton(page, 'Send rating · +2 karma').click();
+  await pressButton(page, 'Send rating · +2 karma');
   await expect(getShownText(page, 'Thank you! +2 karma')).toBeVisible();
 }
 
@@ -34,7 +35,7 @@ test('completing a ride charges the card, fills both wallets and gives the drive
   const riderPage = await openPhone(rider, { path: 'wallet' });
   const driverPage = await openPhone(driver, { path: `rides/${ride.id}/tracking` });
 
-  await getButton(driverPage, 'Complete trip').click();
+  await pressButton(driverPage, 'Complete trip');
 
   await expect(getButton(riderPage, /^Rode with Jonas, .*−€6\.15, Paid$/)).toBeVisible();
   await openLink(driverPage, 'wallet');
@@ -62,7 +63,7 @@ test('two five-star ratings update both averages and give each party 2 and 3 kar
   ]) {
     await openLink(page, 'profile');
     await expect(getShownText(page, '5.0')).toBeVisible();
-    await getButton(page, /^Karma,/).click();
+    await pressButton(page, /^Karma,/);
     await expect(page.getByTestId('karma-total')).toHaveText(expectedKarma);
     await expect(getButton(page, /^You rated a ride, .*\+2$/)).toBeVisible();
     await expect(getButton(page, /^You got five stars, .*\+3$/)).toBeVisible();
@@ -82,10 +83,10 @@ test('a rider whose charge fails twice changes card and pays with Pay now', asyn
   await runJobs(getDevServices());
   await expect(page.getByText(/Pay now to request more rides/)).toBeVisible();
 
-  await getButton(page, 'Change card').click();
-  await getButton(page, 'Replace card').click();
-  await getButton(page, /^Mastercard 4444/).click();
-  await getButton(page, 'Pay now').click();
+  await pressButton(page, 'Change card');
+  await pressButton(page, 'Replace card');
+  await pressButton(page, /^Mastercard 4444/);
+  await pressButton(page, 'Pay now');
 
   await expect(getButton(page, /^Rode with Jonas, .*−€6\.15, Paid$/)).toBeVisible();
   await expect(getButton(page, 'Pay now')).toBeHidden();
@@ -99,8 +100,8 @@ test('a direct payment is paid once the driver confirms it', async ({ community,
   await expect(riderPage.getByText('DE89 3704 0044 0532 0130 00')).toBeVisible();
   const driverPage = await openPhone(driver, { path: 'wallet' });
 
-  await getButton(driverPage, 'Mark as received').click();
-  await getButton(driverPage, 'Yes, I have it').click();
+  await pressButton(driverPage, 'Mark as received');
+  await pressButton(driverPage, 'Yes, I have it');
 
   await expect(getButton(riderPage, /^Rode with Jonas, .*−€6\.15, Paid$/)).toBeVisible();
 });
@@ -111,8 +112,8 @@ test('a driver downloads a statement', async ({ community, openPhone }) => {
   const page = await openPhone(driver, { path: 'wallet' });
   const download = page.waitForEvent('download');
 
-  await getButton(page, 'Statement').click();
-  await getButton(page, 'This year').click();
+  await pressButton(page, 'Statement');
+  await pressButton(page, 'This year');
 
   const text = await readFile(await (await download).path(), 'utf8');
   expect(text).toContain(',Fuel share,Maya Okafor,Paid,EUR,6.15,6.15,');

@@ -6,6 +6,7 @@ import { PROFILES } from '../../dev/seed/profiles';
 import { expect, test } from './support/fixtures';
 import { getButton, getShownText } from './support/locators';
 import { openRequestForm } from './support/rides';
+import { pressButton } from './support/user-actions';
 
 test('quotes 24.50 and a fuel share of 6.15 for 10 km, 20 min and one seat', async ({
   community,
@@ -29,8 +30,8 @@ test('quotes a fuel share of 9.20 for the same trip with three seats', async ({
   const page = await openPhone(await addRider(community));
   await openRequestForm(page, 'Flughafen Trollenhagen');
 
-  await getButton(page, 'Increase seats').click();
-  await getButton(page, 'Increase seats').click();
+  await pressButton(page, 'Increase seats');
+  await pressButton(page, 'Increase seats');
 
   await expect(getShownText(page, '€9.20')).toBeVisible();
 });
@@ -39,11 +40,11 @@ test('matches the accepted offer and declines the other', async ({ community, op
   const rider = await addRider(community);
   const ride = await createRide({ rider, driver: await addDriver(community, PROFILES.jonas) });
   const driverPage = await openPhone(await addDriver(community, PROFILES.priya), { path: 'drive' });
-  await getButton(driverPage, /^Offer to drive Maya/).click();
+  await pressButton(driverPage, /^Offer to drive Maya/);
   const riderPage = await openPhone(rider, { path: `rides/${ride.id}` });
   await expect(getButton(riderPage, 'Accept Priya’s offer')).toBeVisible();
 
-  await getButton(riderPage, 'Accept Jonas’s offer').click();
+  await pressButton(riderPage, 'Accept Jonas’s offer');
 
   await expect(getShownText(riderPage, 'Confirmed')).toBeVisible();
   await expect(getShownText(riderPage, PROFILES.jonas.vehicle.plate)).toBeVisible();
@@ -72,12 +73,12 @@ test('keeps the request while the rider adds a card', async ({ community, openPh
   updateDevState({ routing: 'fake' });
   const page = await openPhone(await addMember(community));
   await openRequestForm(page, 'Flughafen Trollenhagen');
-  await getButton(page, 'Increase seats').click();
+  await pressButton(page, 'Increase seats');
 
-  await getButton(page, 'Add a card').click();
+  await pressButton(page, 'Add a card');
   await expect(getShownText(page, 'No card yet')).toBeVisible();
-  await getButton(page, 'Add a card').click();
-  await getButton(page, /^Visa 4242/).click();
+  await pressButton(page, 'Add a card');
+  await pressButton(page, /^Visa 4242/);
 
   await expect(getButton(page, 'Ask my neighbours')).toBeEnabled();
   await expect(getShownText(page, '€7.65')).toBeVisible();
@@ -89,13 +90,13 @@ test('books Walter-Karbe-Weg 1 to the airport on real roads, at about 10.7 km', 
 }) => {
   const page = await openPhone(await addRider(community));
   await openRequestForm(page, 'Flughafen Trollenhagen');
-  await getButton(page, /^Pickup:/).click();
+  await pressButton(page, /^Pickup:/);
   await page.getByLabel('Search for an address').fill(SAMPLE_WAYPOINTS.home.address);
   await getButton(page, /^Walter-Karbe-Weg 1\b/)
     .first()
     .click();
 
-  await getButton(page, 'Ask my neighbours').click();
+  await pressButton(page, 'Ask my neighbours');
 
   await expect(getShownText(page, 'Asking your neighbours')).toBeVisible();
   await expect(getShownText(page, 'Walter-Karbe-Weg 1')).toBeVisible();

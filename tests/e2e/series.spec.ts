@@ -8,6 +8,7 @@ import { SAMPLE_TIME_ZONE } from '../../dev/seed/builders/time';
 import { expect, test } from './support/fixtures';
 import { getButton, getShownText } from './support/locators';
 import { openRequestForm } from './support/rides';
+import { pressButton } from './support/user-actions';
 
 /** Sets the server's clock to noon on the coming Saturday, and returns the Monday after it. */
 function startOnSaturday(): DateTime {
@@ -24,12 +25,12 @@ test('a weekly series on Mon and Wed has rides for 7 days, and cancelling one le
   const page = await openPhone(await addRider(community));
   await openRequestForm(page, 'Flughafen Trollenhagen');
   await page.getByRole('tab', { name: 'Weekly' }).click();
-  await getButton(page, /^Starting/).click();
+  await pressButton(page, /^Starting/);
   await page.getByTestId('date-time-input').fill(`${monday.toISODate()}T07:40`);
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
   await page.getByRole('checkbox', { name: 'Wednesday' }).click();
 
-  await getButton(page, 'Ask my neighbours').click();
+  await pressButton(page, 'Ask my neighbours');
 
   await expect(getShownText(page, 'Mon, Wed at 07:40')).toBeVisible();
   await expect(getButton(page, /^Skip /)).toHaveCount(2);
@@ -37,7 +38,7 @@ test('a weekly series on Mon and Wed has rides for 7 days, and cancelling one le
   await getButton(page, /^Skip /)
     .first()
     .click();
-  await getButton(page, 'Skip this ride').click();
+  await pressButton(page, 'Skip this ride');
 
   await expect(getButton(page, new RegExp(`\\b${monday.day} .*07:40, Skipped$`))).toBeVisible();
   await expect(getButton(page, /07:40, No offers yet/)).toHaveCount(1);
@@ -55,12 +56,12 @@ test('one regular offer and one acceptance confirm each ride on the driver’s d
     { weekdays: [1, 2, 3, 4, 5], timeOfDay: '07:40' },
   );
   const driverPage = await openPhone(await addDriver(community), { path: 'drive' });
-  await getButton(driverPage, 'Offer to drive Maya’s repeating ride').click();
+  await pressButton(driverPage, 'Offer to drive Maya’s repeating ride');
   await driverPage.getByRole('checkbox', { name: 'Friday' }).click();
-  await getButton(driverPage, 'Offer every week').click();
+  await pressButton(driverPage, 'Offer every week');
   const riderPage = await openPhone(rider, { path: `series/${seriesId}` });
 
-  await getButton(riderPage, 'Accept Jonas as your regular driver').click();
+  await pressButton(riderPage, 'Accept Jonas as your regular driver');
 
   await expect(getButton(riderPage, /Confirmed · Jonas/)).toHaveCount(4);
   await expect(getButton(riderPage, /No offers yet/)).toHaveCount(1);

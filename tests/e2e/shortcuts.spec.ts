@@ -8,9 +8,10 @@ import { createRide } from '../../dev/seed/builders/rides';
 import { saveAddresses, saveCommute } from '../../dev/seed/builders/shortcuts';
 import { getLocalTime } from '../../dev/seed/builders/time';
 import { expect, test } from './support/fixtures';
-import { getButton, getShownText } from './support/locators';
+import { getShownText } from './support/locators';
 import { openLink } from './support/phone';
 import { openRequestForm } from './support/rides';
+import { pressButton } from './support/user-actions';
 
 const { gate, home, school, station } = SAMPLE_WAYPOINTS;
 
@@ -31,8 +32,8 @@ test('requests a saved destination from Home in 2 taps', async ({ community, ope
   const page = await openPhone(rider);
   const getInputCounts = await recordInput(page);
 
-  await getButton(page, /^Ride to School, /).click();
-  await getButton(page, 'Ask my neighbours').click();
+  await pressButton(page, /^Ride to School, /);
+  await pressButton(page, 'Ask my neighbours');
 
   await expect(getShownText(page, 'Asking your neighbours')).toBeVisible();
   expect(await getInputCounts()).toEqual({ tapCount: 2, fieldCount: 0 });
@@ -46,7 +47,7 @@ test('requests a new destination from Home in 3 taps and one typed field', async
   const getInputCounts = await recordInput(page);
 
   await openRequestForm(page, 'Lindetalcenter');
-  await getButton(page, 'Ask my neighbours').click();
+  await pressButton(page, 'Ask my neighbours');
 
   await expect(getShownText(page, 'Asking your neighbours')).toBeVisible();
   expect(await getInputCounts()).toEqual({ tapCount: 3, fieldCount: 1 });
@@ -57,7 +58,7 @@ test('posts a cancelled request again in one tap', async ({ community, openPhone
   const ride = await createRide({ rider, status: 'cancelled' });
   const page = await openPhone(rider, { path: `rides/${ride.id}` });
 
-  await getButton(page, 'Request again').click();
+  await pressButton(page, 'Request again');
 
   await expect(getShownText(page, 'Asking your neighbours')).toBeVisible();
 });

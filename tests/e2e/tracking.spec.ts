@@ -4,6 +4,7 @@ import { createRide } from '../../dev/seed/builders/rides';
 import { expect, test } from './support/fixtures';
 import { pausePings, setPosition } from './support/location';
 import { waitUntilStored } from './support/restart';
+import { pressButton } from './support/user-actions';
 
 const formatPosition = ({ lat, lng }) => `${lat.toFixed(5)},${lng.toFixed(5)}`;
 
@@ -24,7 +25,7 @@ test('the rider’s marker follows the driver, and goes stale 30 s after the pin
     .filter({ visible: true });
 
   await setPosition(driverPhone, school);
-  await driverPhone.getByRole('button', { name: 'Start driving' }).click();
+  await pressButton(driverPhone, 'Start driving');
   await expect(car).toHaveAttribute('data-position', formatPosition(school));
   await expect(riderPhone.getByRole('heading', { name: /^\d+ min away$/ })).toBeVisible();
 
@@ -45,7 +46,7 @@ test('sharing resumes when the driver’s app restarts', async ({ community, ope
   const ride = await createRide({ rider, driver, status: 'matched' });
   const phone = await openPhone(driver, { path: `rides/${ride.id}/tracking` });
   const car = phone.getByRole('img', { name: 'Driver’s car' });
-  await phone.getByRole('button', { name: 'Start driving' }).click();
+  await pressButton(phone, 'Start driving');
   await expect(car).toBeVisible();
   await waitUntilStored(phone, 'sharingRideId');
 

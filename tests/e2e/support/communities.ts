@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createSamplePdf } from '../../../dev/seed/builders/sample-pdf';
-import { getButton } from './locators';
+import { pressButton } from './user-actions';
 
 export const SAMPLE_PDF = {
   name: 'passport.pdf',
@@ -21,17 +21,17 @@ export async function fillResidentFields(page: Page, { name, unit, phone }): Pro
 
 export async function chooseFile(page: Page, buttonName: string, file): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, buttonName).click();
+  await pressButton(page, buttonName);
   await (await fileChooser).setFiles(file);
 }
 
 export async function chooseGate(page: Page): Promise<void> {
-  await page.getByRole('button', { name: /^Main gate/ }).click();
+  await pressButton(page, /^Main gate/);
   await getField(page, 'Search for an address').fill('Walter-Karbe-Weg 1');
-  await page.getByRole('button', { name: /^Walter-Karbe-Weg 1,/ }).click();
+  await pressButton(page, /^Walter-Karbe-Weg 1,/);
 }
 
 export async function sendApplication(page: Page): Promise<void> {
   await page.getByRole('checkbox', { name: 'I accept the community rules' }).click();
-  await getButton(page, 'Send application').click();
+  await pressButton(page, 'Send application');
 }
