@@ -40,8 +40,9 @@ export function createFakePaymentService({
     service.nextFault = null;
     if (fault === 'timeout') throw new Error('The request failed because nextFault is timeout');
     const result = await operation();
-    if (fault === 'lostResponse')
+    if (fault === 'lostResponse') {
       throw new Error('The response failed because nextFault is lostResponse');
+    }
     return result;
   }
 

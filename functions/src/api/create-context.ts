@@ -42,15 +42,17 @@ async function getRequestUserId({ auth }: Services, request: Request): Promise<s
 
 /** Cloud Functions has read the body into `rawBody` already, so tRPC's own limit never applies. */
 function requireAllowedSize({ rawBody }: Request & { rawBody?: Buffer }): void {
-  if (rawBody && rawBody.length > MAX_REQUEST_SIZE_BYTES)
+  if (rawBody && rawBody.length > MAX_REQUEST_SIZE_BYTES) {
     throw new ProcedureError('requestTooLarge');
+  }
 }
 
 /** An outdated app can still query the minimum version, which shows its update screen. */
 function requireSupportedApp(request: Request): void {
   const isOutdated = Number(request.get(API_VERSION_HEADER)) < MINIMUM_API_VERSION;
-  if (isOutdated && request.path !== VERSION_PROCEDURE_PATH)
+  if (isOutdated && request.path !== VERSION_PROCEDURE_PATH) {
     throw new ProcedureError('appOutdated');
+  }
 }
 
 export async function createContext(services: Services, request: Request): Promise<ApiContext> {

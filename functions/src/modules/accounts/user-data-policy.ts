@@ -1,7 +1,5 @@
-import type { DocumentData, Query, UpdateData } from 'firebase-admin/firestore';
-
+import { deleteAll, listAll } from '../../database/bulk-operations';
 import type { ServerDocuments } from '../../database/database';
-import { iteratePages } from '../../database/iterate-pages';
 import type { Services } from '../../services/services';
 
 /** What data export and account deletion do with one collection. `null` does nothing. */
@@ -15,33 +13,6 @@ export interface UserDataPolicy {
 export type UserDataPolicies = Record<keyof ServerDocuments, UserDataPolicy>;
 
 export const NO_USER_DATA: UserDataPolicy = { exportData: null, eraseData: null };
-
-export async function listAll<Data extends DocumentData>(
-  query: Query<Data, Data>,
-): Promise<Data[]> {
-  const documents: Data[] = [];
-  for await (const page of iteratePages(query)) {
-    documents.push(...page.map((snapshot) => snapshot.data()));
-  }
-  return documents;
-}
-
-export async function deleteAll<Data extends DocumentData>(
-  query: Query<Data, Data>,
-): Promise<void> {
-  for await (const page of iteratePages(query)) {
-    await Promise.all(page.map((snapshot) => snapshot.ref.delete()));
-  }
-}
-
-export async function updateAll<Data extends DocumentData>(
-  query: Query<Data, Data>,
-  fields: UpdateData<Data>,
-): Promise<void> {
-  for await (const page of iteratePages(query)) {
-    await Promise.all(page.map((snapshot) => snapshot.ref.update(fields)));
-  }
-}
 
 /** Exports and deletes `{name}/{userId}`. */
 export function createOwnDocumentPolicy(name: keyof ServerDocuments): UserDataPolicy {

@@ -1,9 +1,7 @@
-import type { Membership } from '@liftgate/domain/documents/community';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
-import { readDocument } from '../../database/read-documents';
 import { requireActiveMember } from '../memberships/require-membership';
 
 /** Checks the caller's role again inside the transaction: two admins can demote each other. */
@@ -16,16 +14,4 @@ export function runAdminTransaction<Result>(
     if (role !== 'admin') throw new ProcedureError('notAdmin');
     return operation(transaction);
   });
-}
-
-/** Reads the membership of `userId`. One in another community is reported as not found. */
-export async function readCommunityMembership(
-  transaction: Transaction,
-  { services, communityId }: MemberContext,
-  userId: string,
-): Promise<Membership> {
-  const reference = services.database.collection('memberships').doc(userId);
-  const membership = await readDocument(transaction, reference);
-  if (membership?.communityId !== communityId) throw new ProcedureError('notFound');
-  return membership;
 }

@@ -3,8 +3,9 @@ import type { Membership } from '@liftgate/domain/documents/community';
 import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { requireAnotherAdmin } from '../memberships/active-admins';
+import { readCommunityMembership } from '../memberships/read-community-membership';
 import { writeNotification } from '../notifications/write-notification';
-import { readCommunityMembership, runAdminTransaction } from './admin-transaction';
+import { runAdminTransaction } from './admin-transaction';
 import { writeAuditEntry } from './write-audit-entry';
 
 const EVENTS_BY_ROLE = {

@@ -6,8 +6,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { prepareDocumentExpiry } from '../identity-documents/document-lifecycle';
+import { readCommunityMembership } from '../memberships/read-community-membership';
 import { writeNotification } from '../notifications/write-notification';
-import { readCommunityMembership, runAdminTransaction } from './admin-transaction';
+import { runAdminTransaction } from './admin-transaction';
 import { writeAuditEntry } from './write-audit-entry';
 
 export type Decision =

@@ -1,9 +1,10 @@
 import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
+import { readCommunityMembership } from '../memberships/read-community-membership';
 import { finishRideRelease } from '../memberships/ride-releases';
 import { getSuspensionReference } from '../memberships/suspension-records';
 import { writeNotification } from '../notifications/write-notification';
-import { readCommunityMembership, runAdminTransaction } from './admin-transaction';
+import { runAdminTransaction } from './admin-transaction';
 import { writeAuditEntry } from './write-audit-entry';
 
 export async function reinstateMember(context: MemberContext, userId: string): Promise<void> {

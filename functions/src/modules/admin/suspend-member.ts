@@ -2,10 +2,11 @@ import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { requireAnotherAdmin } from '../memberships/active-admins';
 import { writeSuspendedStatus } from '../memberships/apply-suspension';
+import { readCommunityMembership } from '../memberships/read-community-membership';
 import { finishRideRelease, writeRideRelease } from '../memberships/ride-releases';
 import { getSuspensionReference } from '../memberships/suspension-records';
 import { isOnTrip } from '../rides/read-rides';
-import { readCommunityMembership, runAdminTransaction } from './admin-transaction';
+import { runAdminTransaction } from './admin-transaction';
 import { writeAuditEntry } from './write-audit-entry';
 
 /** A member on a trip keeps their status until it ends, so that the trip stays tracked. */

@@ -31,7 +31,7 @@ export function writeAnnouncementTask(
 }
 
 /** Returns the number of members in the page. */
-async function deliverPage(
+async function notifyMemberPage(
   transaction: Transaction,
   services: Services,
   { id: announcementId, communityId, authorId, title }: Announcement,
@@ -58,7 +58,7 @@ async function deliverPage(
 }
 
 /** Returns the number of notifications deleted. */
-async function recallPage(
+async function deleteNotificationPage(
   transaction: Transaction,
   { database }: Services,
   announcementId: string,
@@ -85,8 +85,8 @@ function runTaskPage(services: Services, announcementId: string): Promise<boolea
     if (!task) return false;
 
     const itemCount = announcement
-      ? await deliverPage(transaction, services, announcement, task)
-      : await recallPage(transaction, services, announcementId);
+      ? await notifyMemberPage(transaction, services, announcement, task)
+      : await deleteNotificationPage(transaction, services, announcementId);
     if (itemCount === DELIVERY_PAGE_SIZE) return true;
     transaction.delete(taskReference);
     return false;

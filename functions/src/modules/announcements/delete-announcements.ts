@@ -1,8 +1,8 @@
 import { iteratePages } from '../../database/iterate-pages';
 import type { Services } from '../../services/services';
-import { writeRemoval } from './remove-announcement';
+import { writeAnnouncementRemoval } from './remove-announcement';
 
-/** Deletes the announcements of an author or a community. A job recalls their notifications. */
+/** Deletes the announcements of an author or a community. A job deletes their notifications. */
 export async function deleteAnnouncements(
   services: Services,
   field: 'authorId' | 'communityId',
@@ -12,7 +12,9 @@ export async function deleteAnnouncements(
   const announcements = database.collection('announcements').where(field, '==', value);
   for await (const page of iteratePages(announcements)) {
     for (const { id } of page) {
-      await database.runTransaction(async (transaction) => writeRemoval(transaction, services, id));
+      await database.runTransaction(async (transaction) =>
+        writeAnnouncementRemoval(transaction, services, id),
+      );
     }
   }
 }

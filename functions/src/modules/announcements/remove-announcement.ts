@@ -7,7 +7,7 @@ import { runAdminTransaction } from '../admin/admin-transaction';
 import { writeAuditEntry } from '../admin/write-audit-entry';
 import { writeAnnouncementTask } from './announcement-tasks';
 
-export function writeRemoval(
+export function writeAnnouncementRemoval(
   transaction: Transaction,
   services: Services,
   announcementId: string,
@@ -25,7 +25,7 @@ export function removeAnnouncement(context: MemberContext, announcementId: strin
     const announcement = await readDocument(transaction, reference);
     if (announcement?.communityId !== communityId) return;
 
-    writeRemoval(transaction, services, announcementId);
+    writeAnnouncementRemoval(transaction, services, announcementId);
     writeAuditEntry(transaction, context, {
       action: 'announcementRemoved',
       subjectId: announcement.authorId,

@@ -12,7 +12,7 @@ import { DAY_MS } from '@liftgate/domain/time';
 import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument, readDocuments } from '../../database/read-documents';
-import { readCommunityMembership } from '../admin/admin-transaction';
+import { readCommunityMembership } from '../memberships/read-community-membership';
 import { checkRateLimit } from '../rate-limits/consume-rate-limit';
 import { writePairVisibility } from './hidden-members';
 import { queryCommittedRides, releaseBlockedPair } from './release-blocked-pair';
@@ -46,8 +46,9 @@ export async function blockMember(
       queryCommittedRides(services, { riderId: blockerId, driverId: blockedId }),
     );
     const feeMinor = calculateBlockFee(rides, blockerId, now);
-    if (feeMinor > expectedFeeMinor)
+    if (feeMinor > expectedFeeMinor) {
       throw new ProcedureError('cancellationFeeChanged', { feeMinor });
+    }
 
     recordUse();
     const newBlock = { ...pair, isReleasePending: true, createdAt: now };

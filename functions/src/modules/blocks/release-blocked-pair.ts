@@ -3,10 +3,10 @@ import { type Block, getBlockId } from '@liftgate/domain/documents/moderation';
 import { canTransition, COMMITTED_STATUSES } from '@liftgate/domain/ride-status';
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { listAll, updateAll } from '../../database/bulk-operations';
 import { readDocuments } from '../../database/read-documents';
 import { processDocuments } from '../../jobs/process-documents';
 import type { Services } from '../../services/services';
-import { listAll, updateAll } from '../accounts/user-data-policy';
 import { collectPayment } from '../payments/collect-payment';
 import { readRide } from '../rides/read-rides';
 import { writeCancellation } from '../rides/write-cancellation';

@@ -1,11 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import {
-  createOwnedDocumentsPolicy,
-  deleteAll,
-  updateAll,
-  type UserDataPolicies,
-} from '../accounts/user-data-policy';
+import { deleteAll, updateAll } from '../../database/bulk-operations';
+import { createOwnedDocumentsPolicy, type UserDataPolicies } from '../accounts/user-data-policy';
 
 export const blockUserData = {
   blocks: {

@@ -46,8 +46,9 @@ function notifyRecipientOnce(services: Services, messageId: string, senderId: st
   return services.database.runTransaction(async (transaction) => {
     const reference = services.database.collection('messages').doc(messageId);
     const message = await readDocument(transaction, reference);
-    if (message?.senderId !== senderId)
+    if (message?.senderId !== senderId) {
       throw new ProcedureError('notFound', { collection: 'messages' });
+    }
     if (message.isNotified) return;
 
     await writeMessageNotification(transaction, services, message);

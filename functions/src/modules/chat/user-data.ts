@@ -1,9 +1,6 @@
+import { deleteAll } from '../../database/bulk-operations';
 import { iteratePages } from '../../database/iterate-pages';
-import {
-  createOwnedDocumentsPolicy,
-  deleteAll,
-  type UserDataPolicies,
-} from '../accounts/user-data-policy';
+import { createOwnedDocumentsPolicy, type UserDataPolicies } from '../accounts/user-data-policy';
 
 export const chatUserData = {
   messages: {

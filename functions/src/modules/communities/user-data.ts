@@ -1,10 +1,9 @@
+import { listAll, updateAll } from '../../database/bulk-operations';
 import type { Services } from '../../services/services';
 import {
   createOwnDocumentPolicy,
   createOwnedDocumentsPolicy,
-  listAll,
   NO_USER_DATA,
-  updateAll,
   type UserDataPolicies,
 } from '../accounts/user-data-policy';
 import { deleteUserDocuments } from '../identity-documents/delete-documents';

@@ -11,8 +11,9 @@ export async function withdrawApplication({ services, userId }: UserContext): Pr
     const reference = services.database.collection('memberships').doc(userId);
     const membership = await readDocument(transaction, reference);
     if (!membership) return;
-    if (VERIFIED_STATUSES.includes(membership.status))
+    if (VERIFIED_STATUSES.includes(membership.status)) {
       throw new ProcedureError('applicationChanged');
+    }
     const removeMembership = await prepareMembershipRemoval(transaction, services, membership);
     removeMembership();
   });

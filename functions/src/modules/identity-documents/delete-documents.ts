@@ -1,3 +1,4 @@
+import { listAll } from '../../database/bulk-operations';
 import { processDocuments } from '../../jobs/process-documents';
 import type { Services } from '../../services/services';
 import { type IdentityDocument, isExpired, listChunkReferences } from './identity-document-store';
@@ -8,12 +9,8 @@ async function deleteDocument(services: Services, document: IdentityDocument): P
   await services.database.collection('identityDocuments').doc(document.id).delete();
 }
 
-async function listUserDocuments({ database }: Services, userId: string) {
-  const { docs } = await database
-    .collection('identityDocuments')
-    .where('ownerId', '==', userId)
-    .get();
-  return docs.map((snapshot) => snapshot.data());
+function listUserDocuments({ database }: Services, userId: string): Promise<IdentityDocument[]> {
+  return listAll(database.collection('identityDocuments').where('ownerId', '==', userId));
 }
 
 export async function deleteExpiredUserDocuments(

@@ -6,11 +6,12 @@ import { addDays, DAY_MS, type EpochMs, type LocalDate } from '@liftgate/domain/
 
 import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
-import { readCommunityMembership, runAdminTransaction } from '../admin/admin-transaction';
+import { runAdminTransaction } from '../admin/admin-transaction';
 import type { Decision } from '../admin/decide-application';
 import { writeAuditEntry } from '../admin/write-audit-entry';
 import { prepareDocumentExpiry } from '../identity-documents/document-lifecycle';
 import { listOtherAdminIds } from '../memberships/active-admins';
+import { readCommunityMembership } from '../memberships/read-community-membership';
 import { writeNotification } from '../notifications/write-notification';
 import { readLicence } from './read-licence';
 

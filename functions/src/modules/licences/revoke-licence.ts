@@ -4,9 +4,10 @@ import { DAY_MS } from '@liftgate/domain/time';
 
 import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
-import { readCommunityMembership, runAdminTransaction } from '../admin/admin-transaction';
+import { runAdminTransaction } from '../admin/admin-transaction';
 import { writeAuditEntry } from '../admin/write-audit-entry';
 import { prepareDocumentExpiry } from '../identity-documents/document-lifecycle';
+import { readCommunityMembership } from '../memberships/read-community-membership';
 import { writeNotification } from '../notifications/write-notification';
 import { readLicence } from './read-licence';
 

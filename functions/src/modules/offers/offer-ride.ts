@@ -26,8 +26,9 @@ export async function readCommunityRide(
   rideId: string,
 ): Promise<Ride> {
   const ride = await readRide(transaction, services, rideId);
-  if (ride?.communityId !== communityId)
+  if (ride?.communityId !== communityId) {
     throw new ProcedureError('notFound', { collection: 'rides' });
+  }
   return ride;
 }
 

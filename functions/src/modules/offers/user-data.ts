@@ -1,10 +1,7 @@
+import { deleteAll } from '../../database/bulk-operations';
 import type { ServerDocuments } from '../../database/database';
 import type { Services } from '../../services/services';
-import {
-  createOwnedDocumentsPolicy,
-  deleteAll,
-  type UserDataPolicies,
-} from '../accounts/user-data-policy';
+import { createOwnedDocumentsPolicy, type UserDataPolicies } from '../accounts/user-data-policy';
 
 export async function deleteForEitherParty(
   { database }: Services,

@@ -8,7 +8,7 @@ import { stringify } from 'csv-stringify/sync';
 import { DateTime } from 'luxon';
 
 import type { MemberContext } from '../../api/trpc';
-import { iteratePages } from '../../database/iterate-pages';
+import { listAll } from '../../database/bulk-operations';
 import { translateText } from '../../locales/translate';
 import { getCommunity } from '../communities/get-community';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/consume-rate-limit';
@@ -27,7 +27,7 @@ const COLUMNS = [
   'paid',
 ] as const;
 
-async function listPayments(
+function listPayments(
   { services, userId, communityId }: MemberContext,
   { startMs, endMs }: TimeRange,
 ): Promise<RideTransaction[]> {
@@ -38,11 +38,7 @@ async function listPayments(
     .where('createdAt', '>=', startMs)
     .where('createdAt', '<', endMs)
     .orderBy('createdAt', 'desc');
-  const payments: RideTransaction[] = [];
-  for await (const page of iteratePages(query)) {
-    payments.push(...page.map((snapshot) => snapshot.data()));
-  }
-  return payments;
+  return listAll(query);
 }
 
 /** Leaves out anyone who has left the community, as the security rules do. */

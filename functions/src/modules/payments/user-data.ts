@@ -1,8 +1,7 @@
+import { listAll, updateAll } from '../../database/bulk-operations';
 import {
   createOwnDocumentPolicy,
-  listAll,
   NO_USER_DATA,
-  updateAll,
   type UserDataPolicies,
 } from '../accounts/user-data-policy';
 

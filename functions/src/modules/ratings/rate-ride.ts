@@ -11,6 +11,7 @@ import { readDocument, requireData } from '../../database/read-documents';
 import type { Services } from '../../services/services';
 import { awardKarma } from '../karma/award-karma';
 import { requireActiveMember } from '../memberships/require-membership';
+import { readOwnRide } from '../rides/read-rides';
 import { PUBLISHED_FIELDS } from './publish-due-ratings';
 
 function creditRatedUser(
@@ -41,10 +42,7 @@ export function rateRide(
 
   return database.runTransaction(async (transaction) => {
     await requireActiveMember(transaction, services, context);
-    const ride = await readDocument(transaction, database.collection('rides').doc(rideId));
-    if (ride?.communityId !== communityId || !ride.partyIds.includes(userId)) {
-      throw new ProcedureError('notFound', { collection: 'rides' });
-    }
+    const ride = await readOwnRide(transaction, context, rideId, 'party');
     const toId = getOtherPartyId(ride, userId);
     const deadline = getRatingDeadline(ride);
     if (toId === null || deadline === null) throw new ProcedureError('rideNotCompleted');

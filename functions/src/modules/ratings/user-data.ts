@@ -1,5 +1,6 @@
+import { listAll, updateAll } from '../../database/bulk-operations';
 import type { Services } from '../../services/services';
-import { listAll, updateAll, type UserDataPolicies } from '../accounts/user-data-policy';
+import { type UserDataPolicies } from '../accounts/user-data-policy';
 
 function queryRatings({ database }: Services, field: 'fromId' | 'toId', userId: string) {
   return database.collection('ratings').where(field, '==', userId);

@@ -7,8 +7,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
-import { readCommunityMembership } from '../admin/admin-transaction';
 import { listOtherAdminIds } from '../memberships/active-admins';
+import { readCommunityMembership } from '../memberships/read-community-membership';
 import { readOwnRide } from '../rides/read-rides';
 
 type ReportSubject = Pick<Report, 'subjectId' | 'rideScheduledAt'>;

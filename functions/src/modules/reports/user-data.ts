@@ -1,8 +1,5 @@
-import {
-  createOwnedDocumentsPolicy,
-  updateAll,
-  type UserDataPolicies,
-} from '../accounts/user-data-policy';
+import { updateAll } from '../../database/bulk-operations';
+import { createOwnedDocumentsPolicy, type UserDataPolicies } from '../accounts/user-data-policy';
 
 export const reportUserData = {
   reports: {

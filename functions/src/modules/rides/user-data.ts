@@ -1,10 +1,10 @@
 import type { Ride, RideWaypoint } from '@liftgate/domain/documents/ride';
 
+import { listAll } from '../../database/bulk-operations';
 import { iteratePages } from '../../database/iterate-pages';
 import type { Services } from '../../services/services';
 import {
   createOwnedDocumentsPolicy,
-  listAll,
   NO_USER_DATA,
   type UserDataPolicies,
 } from '../accounts/user-data-policy';

@@ -31,10 +31,12 @@ interface NearbyAddress {
 /** Returns the distance from the entry's own position to its furthest house or road point. */
 function measureExtentKm(entry: AddressEntry): number {
   let extentKm = 0;
-  for (const [, lat, lng] of entry.houses)
+  for (const [, lat, lng] of entry.houses) {
     extentKm = Math.max(extentKm, getDistanceKm(entry, { lat, lng }));
-  for (const [lat, lng] of entry.roadPositions)
+  }
+  for (const [lat, lng] of entry.roadPositions) {
     extentKm = Math.max(extentKm, getDistanceKm(entry, { lat, lng }));
+  }
   return extentKm;
 }
 
