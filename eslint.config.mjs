@@ -40,6 +40,10 @@ export default defineConfig(
     },
   },
   {
+    // npm hoists every workspace's packages, so an undeclared import resolves by accident.
+    rules: { 'import/no-extraneous-dependencies': ['error', { includeInternal: true }] },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, ...CONFIG_FILES],
     languageOptions: {
