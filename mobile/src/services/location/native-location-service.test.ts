@@ -86,6 +86,16 @@ test('returns the current position as coordinates', async () => {
   expect(await startProcess().service.getCurrentPosition()).toEqual({ lat: 53.56, lng: 13.22 });
 });
 
+test('reads the current position without Android’s location accuracy dialog', async () => {
+  jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue({ coords: {} });
+
+  await startProcess().service.getCurrentPosition();
+
+  expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+  );
+});
+
 describe('sharing', () => {
   test('asks for updates that continue in the background and while standing still', async () => {
     await startSharing();

@@ -102,6 +102,8 @@ export function createNativeLocationService(backend: PingBackend): LocationServi
     async getCurrentPosition() {
       const { coords } = await Location.getCurrentPositionAsync({
         accuracy: Location.Accuracy.High,
+        // Declining Android's dialog refocuses the app, which reads the position and opens it again.
+        mayShowUserSettingsDialog: false,
       });
       return { lat: coords.latitude, lng: coords.longitude };
     },
