@@ -7,6 +7,7 @@ import { useServices } from '../../contexts/services-context';
 import { useSession } from '../../contexts/session-context';
 import { useDevicePosition } from '../../hooks/use-device-position';
 import { useTheme } from '../../hooks/use-theme';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { ListGroup, ListRow } from '../shared/list-row';
 import { Notice } from '../shared/notice';
 
@@ -25,6 +26,7 @@ export function AddressShortcuts({
 }: AddressShortcutsProps) {
   const { t } = useTranslation('addresses');
   const { colors } = useTheme();
+  const navigation = useAppNavigation();
   const { links } = useServices();
   const { userDetails, community } = useSession();
   const { permission, locate } = useDevicePosition();
@@ -36,7 +38,12 @@ export function AddressShortcuts({
 
   // A phone's position can be a street away, so the user checks it on the map.
   function showPositionOnMap() {
-    locating.mutate(undefined, { onSuccess: (position) => position && onChooseOnMap(position) });
+    locating.mutate(undefined, {
+      onSuccess(position) {
+        // A slow fix must not move a map that the user has opened in the meantime.
+        if (position && navigation.isFocused()) onChooseOnMap(position);
+      },
+    });
   }
 
   return (

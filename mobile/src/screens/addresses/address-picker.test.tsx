@@ -258,6 +258,22 @@ describe('Use my location', () => {
     expect(onPick).toHaveBeenCalledWith({ address: 'Street at 53.5561', ...DEVICE_POSITION });
   });
 
+  test('does not move a map that was opened before the position arrived', async () => {
+    const location = createTestLocationService();
+    let resolvePosition;
+    location.getCurrentPosition.mockReturnValue(
+      new Promise((resolve) => (resolvePosition = resolve)),
+    );
+    await openPicker({ purpose: 'pickup', services: { location } });
+    await pressButton('Use my location');
+    await pressButton('Choose on map');
+    const { camera } = (await screen.findByTestId('map-view')).props;
+
+    await act(async () => resolvePosition(DEVICE_POSITION));
+
+    expect(screen.getByTestId('map-view').props.camera).toEqual(camera);
+  });
+
   test('points to Settings when the permission is refused', async () => {
     const location = createTestLocationService('undetermined', 'denied');
     const { services } = await openPicker({ purpose: 'pickup', services: { location } });
