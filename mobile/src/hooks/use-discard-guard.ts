@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from '../components/shared/overlay-provider';
@@ -8,21 +8,34 @@ import { useOverlays } from '../components/shared/overlay-provider';
 export function useDiscardGuard(hasUnsavedChanges: boolean): { allowLeaving: () => void } {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm } = useOverlays();
+  const { closeDialog, confirm } = useOverlays();
   const isLeavingAllowed = useRef(false);
+  const isPromptOpen = useRef(false);
+
+  async function confirmDiscard(): Promise<boolean> {
+    isPromptOpen.current = true;
+    const isConfirmed = await confirm({
+      title: t('discardChanges.title'),
+      message: t('discardChanges.message'),
+      confirmLabel: t('discardChanges.confirm'),
+      cancelLabel: t('discardChanges.cancel'),
+      isDestructive: true,
+    });
+    isPromptOpen.current = false;
+    return isConfirmed;
+  }
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const shouldLeave =
-      isLeavingAllowed.current ||
-      (await confirm({
-        title: t('discardChanges.title'),
-        message: t('discardChanges.message'),
-        confirmLabel: t('discardChanges.confirm'),
-        cancelLabel: t('discardChanges.cancel'),
-        isDestructive: true,
-      }));
-    if (shouldLeave) navigation.dispatch(data.action);
+    if (isLeavingAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
+
+  // A slow save can close the screen under the prompt, whose Discard would close another screen.
+  useEffect(
+    () => () => {
+      if (isPromptOpen.current) closeDialog();
+    },
+    [closeDialog],
+  );
 
   return {
     allowLeaving: () => {

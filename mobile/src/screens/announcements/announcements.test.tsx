@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@liftgate/domain/time';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
 import {
@@ -133,6 +133,19 @@ describe('the form', () => {
 
     await waitFor(() => expect(goBack).toHaveBeenCalled());
     expect(handler.mock.calls).toMatchObject([[{ title: GATE.title, body: '' }]]);
+  });
+
+  test('a post that ends under the discard prompt closes the prompt', async () => {
+    let resolvePost;
+    await renderForm(() => new Promise((resolve) => (resolvePost = resolve)));
+    await fillField('Title', GATE.title);
+    await postAnnouncement();
+    await pressButton('Back');
+    await screen.findByText('Discard your changes?');
+
+    await act(async () => resolvePost());
+
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
   });
 
   test('a retry after a refusal sends the same id and text', async () => {
