@@ -3,7 +3,7 @@ import {
   getChunkCount,
   type IdentityDocumentSummary,
 } from '@liftgate/domain/identity-document';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../../contexts/services-context';
 import type { PickedFile } from '../../services/files/file-picker-service';
@@ -21,6 +21,14 @@ export function useDocumentUpload(onComplete: (document: IdentityDocumentSummary
   const { api, createId } = useServices();
   const [upload, setUpload] = useState<DocumentUpload | null>(null);
   const currentDocumentId = useRef<string | null>(null);
+
+  // The document of a discarded form must not finish uploading.
+  useEffect(
+    () => () => {
+      currentDocumentId.current = null;
+    },
+    [],
+  );
 
   async function sendFile({ documentId, file, sentChunkCount }: DocumentUpload) {
     const { startUpload, uploadChunk, completeUpload } = api.identityDocuments;

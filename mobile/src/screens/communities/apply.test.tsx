@@ -1,5 +1,5 @@
 import { CHUNK_SIZE_BYTES } from '@liftgate/domain/identity-document';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
 import { createApplication, ID_DOCUMENT } from '../../../tests/sample-applications';
@@ -87,6 +87,19 @@ test('shows the progress of an upload, and holds the submit until it ends', asyn
 
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 33 });
   expect(screen.getByRole('button', { name: 'Uploading your ID…' })).toBeDisabled();
+});
+
+test('stops the upload when the form is discarded', async () => {
+  const { uploadChunk } = await renderApply();
+  let resolveFirstChunk;
+  uploadChunk.mockReturnValueOnce(new Promise((resolve) => (resolveFirstChunk = resolve)));
+  await pressButton('PDF file');
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  await act(async () => resolveFirstChunk());
+
+  expect(uploadChunk).toHaveBeenCalledTimes(1);
 });
 
 test('a retry continues from the chunk that failed', async () => {
