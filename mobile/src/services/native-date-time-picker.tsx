@@ -22,7 +22,9 @@ function getRangeProps({ timeZone, minimumMs, maximumMs }: DateTimePickerProps) 
 function IosDateTimePicker(props: DateTimePickerProps) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
-  const [value, setValue] = useState(new Date(props.valueMs));
+  const { valueMs, minimumMs = -Infinity, maximumMs = Infinity } = props;
+  // The native picker shows the nearest bound for a value out of range, and reports no change.
+  const [value, setValue] = useState(new Date(Math.min(Math.max(valueMs, minimumMs), maximumMs)));
 
   return (
     <ModalSheet isVisible title={props.title} onDismiss={props.onCancel}>

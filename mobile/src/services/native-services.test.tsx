@@ -227,3 +227,15 @@ test('the picker confirms a date and time chosen in the given time zone', async 
   }
   expect(onConfirm.mock.calls).toEqual([[chosen.getTime()]]);
 });
+
+if (Platform.OS === 'ios') {
+  test('the picker confirms the minimum that it shows for an earlier value', async () => {
+    const onConfirm = jest.fn();
+    const props = { title: 'Until', timeZone: 'UTC', valueMs: 1000, minimumMs: 2000, onConfirm };
+    render(<NativeDateTimePicker mode="date" {...props} />);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+    expect(onConfirm).toHaveBeenCalledWith(2000);
+  });
+}
