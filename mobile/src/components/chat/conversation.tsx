@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
 import { useChatMessages } from '../../hooks/chat/use-chat-messages';
+import { useSpokenMessages } from '../../hooks/chat/use-spoken-messages';
 import { useRideStatus } from '../../hooks/rides/use-ride-status';
 import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
 import { useCallOtherParty } from '../../hooks/tracking/use-call-other-party';
@@ -34,6 +35,7 @@ export function Conversation({ ride }: { ride: Ride }) {
   const messages = useChatMessages(ride.id);
   const status = useRideStatus(ride);
   const isOpen = getChatState(ride, useNow()) === 'open';
+  useSpokenMessages(messages.data ?? [], name, ride.timeZone);
 
   return (
     <PlainScreen

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createFirestoreError } from '../../../tests/memory-store';
 import { renderScreen, type TestAppOptions } from '../../../tests/render-screen';
@@ -48,6 +49,17 @@ describe('reading', () => {
     ]);
     expect(screen.getByLabelText('Jonas, 06:59: Leaving the house now.')).toBeOnTheScreen();
     expect(screen.getByLabelText('You, 07:00: Great')).toBeOnTheScreen();
+  });
+
+  test('announces only a message that arrives while the chat is open', async () => {
+    const announceMessage = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    const { putDocuments } = await renderChat({ documents: { messages: [createMessage()] } });
+
+    await putDocuments({
+      messages: [createMessage({ id: 'new', body: 'Here', sentAt: NOW_MS + 1 })],
+    });
+
+    expect(announceMessage.mock.calls).toEqual([['Jonas, 07:00: Here']]);
   });
 
   test('says who can read an empty chat', async () => {

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@liftgate/domain/time';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
 import { createApplication } from '../../../tests/sample-applications';
@@ -155,6 +156,15 @@ describe('Pending', () => {
     await putDocuments(createDocuments(REJECTION));
 
     expect(screen.getByText('Unit not found')).toBeOnTheScreen();
+  });
+
+  test('announces a rejection', async () => {
+    const announceMessage = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    const { putDocuments } = await renderScreen(PendingScreen, { documents: createDocuments() });
+
+    await putDocuments(createDocuments(REJECTION));
+
+    expect(announceMessage).toHaveBeenCalledWith('Not approved');
   });
 
   test('resubmits without an invite code', async () => {

@@ -10,6 +10,7 @@ import { Notice } from '../../components/shared/notice';
 import { SectionHeading } from '../../components/shared/section-heading';
 import { useMembership } from '../../contexts/session-context';
 import { useLeaveCommunity } from '../../hooks/communities/use-leave-community';
+import { useScreenReaderMessage } from '../../hooks/use-screen-reader-message';
 import type { ScreenProps } from '../../navigation/types';
 
 /** All that a pending, rejected or suspended user sees of their community. */
@@ -20,6 +21,7 @@ export function PendingScreen({ navigation }: ScreenProps<'Pending'>) {
   const { status, rejectReason, suspensionReason } = membership;
   const state = status === 'rejected' || status === 'suspended' ? status : 'pending';
   const adminReason = suspensionReason ?? rejectReason;
+  useScreenReaderMessage(state === 'rejected' ? t('pending.rejected') : null);
 
   return (
     <HeaderScreen
