@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 
 import '../src/locales/i18n';
 
+jest.mock('expo-haptics');
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
   getCalendars: () => [{ uses24hourClock: true, timeZone: 'Europe/Berlin' }],

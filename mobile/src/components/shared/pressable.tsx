@@ -1,5 +1,11 @@
-import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  performAndroidHapticsAsync,
+} from 'expo-haptics';
+import {
+  Platform,
   Pressable as NativePressable,
   StyleSheet,
   type PressableProps as NativePressableProps,
@@ -15,11 +21,18 @@ export interface PressableProps extends Omit<NativePressableProps, 'style' | 'on
   style?: StyleProp<ViewStyle>;
 }
 
+/** On Android `impactAsync` runs the vibrator, and ignores the touch feedback setting. */
+function playTapHaptic(): Promise<void> {
+  return Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+    : impactAsync(ImpactFeedbackStyle.Light);
+}
+
 export function Pressable({ label, onPress, role = 'button', style, ...props }: PressableProps) {
   const isMotionReduced = useReducedMotion();
 
   function handlePress() {
-    void impactAsync(ImpactFeedbackStyle.Light);
+    void playTapHaptic();
     onPress();
   }
 

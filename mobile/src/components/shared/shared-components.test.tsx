@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
@@ -20,6 +21,15 @@ test('a loading button cannot fire again', async () => {
   await pressButton('Save');
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+test('a press plays the haptic of its platform', async () => {
+  jest.clearAllMocks();
+  await renderElement(<Button label="Save" onPress={jest.fn()} />);
+
+  await pressButton('Save');
+
+  expect(Platform.OS === 'android' ? performAndroidHapticsAsync : impactAsync).toHaveBeenCalled();
 });
 
 test('a press on a switch’s title toggles it', async () => {
