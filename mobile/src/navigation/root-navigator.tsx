@@ -16,6 +16,9 @@ import { stacks, type StackDefinition, type StackName } from './stacks';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a swipe anywhere goes back by default, which competes with panning a map or a photo.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function useNavigationTheme() {
   const { colors, isDark } = useTheme();
   return useMemo(() => {
@@ -70,7 +73,7 @@ export function RootNavigator({ stackName, children }: RootNavigatorProps) {
       onReady={handleReady}
       documentTitle={{ formatter: () => t('appName') }}
     >
-      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={SCREEN_OPTIONS}>
         {screens.map(({ name, getComponent, options, path }) => (
           <Stack.Screen
             key={name}
