@@ -57,6 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   next: { borderColor: colors.primary, borderWidth: 2 },
   invalid: { borderColor: colors.error },
-  // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { color: colors.transparent, opacity: 0.02, fontSize: 16 },
+  // iOS sends no touches to a view whose opacity is 0.01 or less. At this font size a tap on any
+  // box lands past the text, so the caret stays at its end.
+  input: { color: colors.transparent, opacity: 0.02, fontSize: 1 },
 }));
