@@ -1,17 +1,14 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
 import type { Route } from '@liftgate/domain/geography';
 import type { RideStatus } from '@liftgate/domain/ride-status';
+import { listAll } from '@liftgate/functions/src/database/bulk-operations';
+import { queryDriverRides } from '@liftgate/functions/src/modules/rides/read-rides';
 
 import { SAMPLE_WAYPOINTS } from '../fakes/server/sample-waypoints';
 import { getDevServices } from './dev-services';
 
-export async function listDriverRides(driverId: string, statuses: RideStatus[]): Promise<Ride[]> {
-  const { docs } = await getDevServices()
-    .database.collection('rides')
-    .where('driverId', '==', driverId)
-    .where('status', 'in', statuses)
-    .get();
-  return docs.map((snapshot) => snapshot.data());
+export function listDriverRides(driverId: string, statuses: RideStatus[]): Promise<Ride[]> {
+  return listAll(queryDriverRides(getDevServices(), driverId, statuses));
 }
 
 /** The route that a simulated driver is on: from the station to the pickup, then the trip itself. */

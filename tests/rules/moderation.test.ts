@@ -23,6 +23,7 @@ const { isAllowed, listAllowedUsers } = setUpRules({
   'blocks/rider_driver': { blockerId: 'rider', blockedId: 'driver' },
   'hiddenMembers/rider': { userIds: ['driver'] },
   'driverLicences/driver': { userId: 'driver', communityId: COMMUNITY_ID, status: 'pending' },
+  'licenceRevocations/driver': { userId: 'driver' },
 });
 
 function listDocuments(firestore, name, ...constraints) {
@@ -34,6 +35,7 @@ test.each([
   ['reports/about-admin', ['rider']],
   ['hiddenMembers/rider', ['rider']],
   ['driverLicences/driver', ['driver', 'admin']],
+  ['licenceRevocations/driver', []],
 ])('%s is readable by %j', async (path, expectedReaders) => {
   expect(await listAllowedUsers((firestore) => getDoc(doc(firestore, path)))).toEqual(
     expectedReaders,

@@ -5,6 +5,7 @@ import type { DataFormat } from '../migrations/migrate-data';
 import type { AccountDeletion } from '../modules/accounts/erase-account';
 import type { AnnouncementTask } from '../modules/announcements/announcement-tasks';
 import type { LicenceNoticeTask } from '../modules/licences/licence-notice-tasks';
+import type { LicenceRevocation } from '../modules/licences/licence-revocations';
 import type { SignInCode } from '../modules/auth/sign-in-code';
 import type { CommunityClosure } from '../modules/communities/finish-closures';
 import type {
@@ -21,6 +22,7 @@ import type { RateLimitWindow } from '../modules/rate-limits/consume-rate-limit'
 export interface ServerDocuments extends DocumentsByCollection {
   announcementTasks: AnnouncementTask;
   licenceNoticeTasks: LicenceNoticeTask;
+  licenceRevocations: LicenceRevocation;
   communityClosures: CommunityClosure;
   dataFormats: DataFormat;
   identityDocumentChunks: IdentityDocumentChunk;

@@ -10,6 +10,7 @@ import { finishClosures } from '../modules/communities/finish-closures';
 import { alertDrivers } from '../modules/commutes/alert-drivers';
 import { deleteExpiredDocuments } from '../modules/identity-documents/delete-documents';
 import { runLicenceNoticeTasks } from '../modules/licences/licence-notice-tasks';
+import { finishLicenceRevocations } from '../modules/licences/licence-revocations';
 import { remindLicenceHolders } from '../modules/licences/remind-licence-holders';
 import { applyPendingSuspensions } from '../modules/memberships/apply-suspension';
 import { finishRideReleases } from '../modules/memberships/ride-releases';
@@ -42,6 +43,7 @@ const JOBS: Record<string, (services: Services) => Promise<void>> = {
   runDuePaymentTasks,
   publishDueRatings,
   finishRideReleases,
+  finishLicenceRevocations,
   releaseBlockedPairs,
   remindLicenceHolders,
   applyPendingSuspensions,

@@ -13,6 +13,7 @@ import { prepareDocumentExpiry } from '../identity-documents/document-lifecycle'
 import { listOtherAdminIds } from '../memberships/active-admins';
 import { readCommunityMembership } from '../memberships/read-community-membership';
 import { writeNotification } from '../notifications/write-notification';
+import { finishLicenceRevocation } from './licence-revocations';
 import { readLicence } from './read-licence';
 
 const REMINDER_TIME_OF_DAY = '09:00';
@@ -23,14 +24,15 @@ function getReminderTime(expiryDate: LocalDate, timeZone: string): EpochMs {
 }
 
 /** The first decision is final. An admin decides on their own licence only as the sole admin. */
-export function decideLicence(
+export async function decideLicence(
   context: MemberContext,
   { userId, submittedAt }: ApplicationReference,
   decision: Decision,
 ): Promise<void> {
   const { services, userId: adminId } = context;
+  await finishLicenceRevocation(services, userId);
 
-  return runAdminTransaction(context, async (transaction) => {
+  await runAdminTransaction(context, async (transaction) => {
     const { community } = await readCommunityMembership(transaction, context, userId);
     const licence = await readLicence(transaction, services, userId);
     if (licence?.submittedAt !== submittedAt) throw new ProcedureError('licenceChanged');

@@ -9,16 +9,17 @@ import { writeAuditEntry } from '../admin/write-audit-entry';
 import { prepareDocumentExpiry } from '../identity-documents/document-lifecycle';
 import { readCommunityMembership } from '../memberships/read-community-membership';
 import { writeNotification } from '../notifications/write-notification';
+import { finishLicenceRevocation, writeLicenceRevocation } from './licence-revocations';
 import { readLicence } from './read-licence';
 
-/** Ends the approval that is in force, and closes a pending renewal with it. */
-export function revokeLicence(
+/** Ends the approval that is in force and any pending renewal, and releases the driver's rides. */
+export async function revokeLicence(
   context: MemberContext,
   { userId, submittedAt, reason }: ApplicationReference & { reason: string },
 ): Promise<void> {
   const { services, userId: adminId } = context;
 
-  return runAdminTransaction(context, async (transaction) => {
+  await runAdminTransaction(context, async (transaction) => {
     await readCommunityMembership(transaction, context, userId);
     const licence = await readLicence(transaction, services, userId);
     if (licence?.submittedAt !== submittedAt) throw new ProcedureError('licenceChanged');
@@ -42,6 +43,7 @@ export function revokeLicence(
       reviewedAt: now,
       reminderAt: null,
     });
+    writeLicenceRevocation(transaction, services, userId);
     writeAuditEntry(transaction, context, {
       action: 'licenceRevoked',
       subjectId: userId,
@@ -49,4 +51,5 @@ export function revokeLicence(
     });
     writeNotification(transaction, services, { userId, type: 'licenceRevoked' });
   });
+  await finishLicenceRevocation(services, userId);
 }

@@ -6,6 +6,7 @@ import {
 
 export const licenceUserData = {
   driverLicences: createOwnDocumentPolicy('driverLicences'),
-  // Lasts until the next run of its job.
+  // These two last until the next run of their jobs.
   licenceNoticeTasks: NO_USER_DATA,
+  licenceRevocations: NO_USER_DATA,
 } satisfies Partial<UserDataPolicies>;

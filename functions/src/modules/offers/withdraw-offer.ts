@@ -2,12 +2,13 @@ import type { OfferStatus } from '@liftgate/domain/documents/ride';
 
 import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
+import { listAll } from '../../database/bulk-operations';
 import type { Services } from '../../services/services';
 import { writeOfferWithdrawal } from './pending-offers';
 import { readOffer } from './read-offer';
 
 /** Withdraws the offer if it is pending, and returns the status that it had. */
-export function withdrawDriverOffer(
+function withdrawDriverOffer(
   services: Services,
   rideId: string,
   driverId: string,
@@ -17,6 +18,16 @@ export function withdrawDriverOffer(
     if (offer?.status === 'pending') writeOfferWithdrawal(transaction, services, offer);
     return offer?.status;
   });
+}
+
+export async function withdrawPendingOffers(services: Services, driverId: string): Promise<void> {
+  const offers = await listAll(
+    services.database
+      .collection('offers')
+      .where('driverId', '==', driverId)
+      .where('status', '==', 'pending'),
+  );
+  for (const { rideId } of offers) await withdrawDriverOffer(services, rideId, driverId);
 }
 
 export async function withdrawOffer(

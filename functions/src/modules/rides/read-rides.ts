@@ -44,16 +44,20 @@ export function queryMemberRides({ database }: Services, userId: string, statuse
     .where('status', 'in', statuses);
 }
 
+export function queryDriverRides({ database }: Services, driverId: string, statuses: RideStatus[]) {
+  return database
+    .collection('rides')
+    .where('driverId', '==', driverId)
+    .where('status', 'in', statuses);
+}
+
 export function readDriverRides(
   transaction: Transaction,
-  { database }: Services,
+  services: Services,
   driverId: string,
   statuses: RideStatus[],
 ): Promise<Ride[]> {
-  return readDocuments(
-    transaction,
-    database.collection('rides').where('driverId', '==', driverId).where('status', 'in', statuses),
-  );
+  return readDocuments(transaction, queryDriverRides(services, driverId, statuses));
 }
 
 export async function hasCommittedRide(

@@ -1,5 +1,5 @@
 import type { Services } from '../../services/services';
-import { withdrawDriverOffer } from '../offers/withdraw-offer';
+import { withdrawPendingOffers } from '../offers/withdraw-offer';
 import { closeSeriesOffers } from '../series-offers/close-series-offers';
 import { endRiderSeries } from '../series/end-series';
 import { queryMemberRides } from './read-rides';
@@ -12,15 +12,7 @@ import { cancelRideIf } from './write-cancellation';
 export async function releaseMemberRides(services: Services, userId: string): Promise<void> {
   await endRiderSeries(services, userId);
   await closeSeriesOffers(services, 'driverId', userId, userId);
-
-  const offers = await services.database
-    .collection('offers')
-    .where('driverId', '==', userId)
-    .where('status', '==', 'pending')
-    .get();
-  for (const offer of offers.docs) {
-    await withdrawDriverOffer(services, offer.data().rideId, userId);
-  }
+  await withdrawPendingOffers(services, userId);
 
   const rides = await queryMemberRides(services, userId, [
     'open',

@@ -14,7 +14,7 @@ import { writeRideNotification } from './write-ride-notification';
 import { writeRideStatus } from './write-ride-status';
 
 export interface Cancellation {
-  /** The party who caused it, or `null` when a deadline did. */
+  /** The party who caused it, or `null` when a deadline or an admin did. */
   cancelledBy: string | null;
   reason: CancellationReason;
   feeMinor?: number;
