@@ -32,7 +32,7 @@ import { syncDueSeries } from '../modules/series/sync-series';
 import { describeError } from '../services/describe-error';
 import type { Services } from '../services/services';
 
-/** Each job is idempotent, because runs can overlap. */
+/** Each job is idempotent, because a run that timed out can overlap the next. */
 const JOBS: Record<string, (services: Services) => Promise<void>> = {
   applyRideDeadlines,
   syncDueSeries,
@@ -61,7 +61,7 @@ const JOBS: Record<string, (services: Services) => Promise<void>> = {
   runAnnouncementTasks,
   runLicenceNoticeTasks,
   migrateData,
-  // Last, so that a slow mail server delays no other job.
+  // Last, because a slow mail server can use all of its time limit.
   emailUnreadNotifications,
 };
 
