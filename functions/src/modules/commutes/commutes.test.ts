@@ -5,7 +5,8 @@ import { approximateCoordinates } from '@liftgate/domain/geography';
 import { describe, expect, test, vi } from 'vitest';
 
 import { SAMPLE_WAYPOINTS } from '../../../../dev/fakes/server/sample-waypoints';
-import { createDriver } from '../../../../tests/support/members';
+import { COMMUNITY_INPUT } from '../../../../tests/support/applications';
+import { createDriver, createRider } from '../../../../tests/support/members';
 import { createOpenRide, createRideScenario, requestRide } from '../../../../tests/support/rides';
 import { createSeriesScenario } from '../../../../tests/support/series';
 import { alertDrivers } from './alert-drivers';
@@ -117,6 +118,16 @@ describe('alertDrivers', () => {
     await driver.api.commutes.setRequestAlerts({ requestAlerts: 'all' });
 
     expect(await listAlerts(backend)).toEqual([]);
+  });
+
+  test('notifies a driver who chose alerts in their previous community', async () => {
+    const { backend, driver } = await createRideScenario();
+    await driver.api.commutes.setRequestAlerts({ requestAlerts: 'all' });
+    await driver.api.communities.leaveCommunity();
+    const { communityId } = await driver.api.communities.createCommunity(COMMUNITY_INPUT);
+    await requestRide(backend, await createRider(backend, { communityId }));
+
+    expect(await listAlerts(backend)).toMatchObject([{ userId: driver.id, type: 'requestPosted' }]);
   });
 
   test('announces a series once', async () => {

@@ -34,6 +34,7 @@ export async function prepareMembershipStart(
   if (phone === null) throw new ProcedureError('phoneInvalid');
 
   await requireActiveUser(transaction, services, userId);
+  const preferences = await transaction.get(database.collection('driverPreferences').doc(userId));
   const previousDocument = previous?.idDocument ?? null;
   const expireReplacedDocument = await prepareDocumentExpiry(
     transaction,
@@ -70,6 +71,8 @@ export async function prepareMembershipStart(
     });
     // A home address belongs to the previous community's radius.
     transaction.update(database.collection('userDetails').doc(userId), { phone, home: null });
+    // Request alerts find their subscribers by this copy of the community's id.
+    if (preferences.exists) transaction.update(preferences.ref, { communityId });
     return membership;
   };
 }
