@@ -4,11 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from '../components/shared/overlay-provider';
 
-/** Prompts before the screen closes with unsaved input. Call `allowLeaving` after a save. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): { allowLeaving: () => void } {
+interface DiscardGuard {
+  /** After a save: goes back with no prompt, and shows `message` in a toast. */
+  closeForm: (message: string) => void;
+  /** After a save that navigates elsewhere: disables the prompt. */
+  allowLeaving: () => void;
+}
+
+/** Prompts before the screen closes with unsaved input. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { closeDialog, confirm } = useOverlays();
+  const { closeDialog, confirm, showToast } = useOverlays();
   const isLeavingAllowed = useRef(false);
   const isPromptOpen = useRef(false);
 
@@ -37,9 +44,15 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): { allowLeaving: () 
     [closeDialog],
   );
 
-  return {
-    allowLeaving: () => {
-      isLeavingAllowed.current = true;
-    },
-  };
+  function allowLeaving() {
+    isLeavingAllowed.current = true;
+  }
+
+  function closeForm(message: string) {
+    showToast(message);
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return { closeForm, allowLeaving };
 }

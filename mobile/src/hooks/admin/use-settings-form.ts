@@ -6,10 +6,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useOverlays } from '../../components/shared/overlay-provider';
 import { useApi } from '../../contexts/api-context';
 import { useCommunity } from '../../contexts/session-context';
-import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useDiscardGuard } from '../use-discard-guard';
 
 export const FARE_CONSTANT_NAMES = [
@@ -42,26 +40,18 @@ function toFormValues({ rulesText, maxAdvanceDays, pricing }: Community) {
 
 export function useSettingsForm() {
   const { t } = useTranslation('admin');
-  const navigation = useAppNavigation();
   const community = useCommunity();
-  const { showToast } = useOverlays();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: toFormValues(community),
   });
   const { isDirty, dirtyFields, errors } = form.formState;
-  const { allowLeaving } = useDiscardGuard(isDirty);
+  const { closeForm } = useDiscardGuard(isDirty);
   const mutation = useMutation(useApi().admin.updateSettings.mutationOptions());
 
   const submit = form.handleSubmit((settings) => {
     const changes = Object.entries(settings).filter(([name]) => name in dirtyFields);
-    mutation.mutate(Object.fromEntries(changes), {
-      onSuccess() {
-        showToast(t('rules.saved'));
-        allowLeaving();
-        navigation.goBack();
-      },
-    });
+    mutation.mutate(Object.fromEntries(changes), { onSuccess: () => closeForm(t('rules.saved')) });
   });
 
   const typedPricing = pricingSchema.safeParse(useWatch({ control: form.control })).data;

@@ -4,43 +4,34 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { useOverlays } from '../../components/shared/overlay-provider';
 import { useApi } from '../../contexts/api-context';
 import { useServices } from '../../contexts/services-context';
 import { useCommunity } from '../../contexts/session-context';
-import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useDiscardGuard } from '../use-discard-guard';
 
 export function useAnnouncementForm() {
   const { t } = useTranslation('announcements');
-  const navigation = useAppNavigation();
   const { name: community } = useCommunity();
-  const { confirm, showToast } = useOverlays();
+  const { confirm } = useOverlays();
   // One id for the form's lifetime, so that a retry posts once.
   const [announcementId] = useState(useServices().createId);
   const form = useForm({
     resolver: zodResolver(announcementTextSchema),
     defaultValues: { title: '', body: '' },
   });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { closeForm } = useDiscardGuard(form.formState.isDirty);
   const mutation = useMutation(useApi().admin.postAnnouncement.mutationOptions());
 
-  function closeForm() {
-    showToast(t('form.done'));
-    allowLeaving();
-    navigation.goBack();
-  }
-
   const submit = form.handleSubmit(async (text) => {
-    Keyboard.dismiss();
     const isConfirmed = await confirm({
       title: t('form.confirmTitle', { community }),
       message: t('form.confirmMessage'),
       confirmLabel: t('form.confirm'),
     });
-    if (isConfirmed) mutation.mutate({ announcementId, ...text }, { onSuccess: closeForm });
+    if (isConfirmed)
+      mutation.mutate({ announcementId, ...text }, { onSuccess: () => closeForm(t('form.done')) });
   });
 
   return {

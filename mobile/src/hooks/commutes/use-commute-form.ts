@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../components/shared/overlay-provider';
 import { useApi } from '../../contexts/api-context';
 import { useServices } from '../../contexts/services-context';
-import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { CommuteDraft } from '../../utils/create-commute-draft';
 import { useAddressPicker } from '../addresses/use-address-picker';
 import { useDiscardGuard } from '../use-discard-guard';
@@ -15,14 +14,13 @@ export function useCommuteForm(initialDraft: CommuteDraft, commuteId?: string) {
   const { t } = useTranslation(['commutes', 'common']);
   const api = useApi();
   const { createId } = useServices();
-  const navigation = useAppNavigation();
   const pickAddress = useAddressPicker();
-  const { confirm, showToast } = useOverlays();
+  const { confirm } = useOverlays();
   // One id for the life of the form, so that a retry after a timeout saves no second commute.
   const [id] = useState(() => commuteId ?? createId());
   const [draft, setDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { allowLeaving } = useDiscardGuard(draft !== initialDraft);
+  const { closeForm } = useDiscardGuard(draft !== initialDraft);
   const saving = useMutation(api.commutes.saveCommute.mutationOptions());
   const removal = useMutation(api.commutes.removeCommute.mutationOptions());
 
@@ -37,12 +35,6 @@ export function useCommuteForm(initialDraft: CommuteDraft, commuteId?: string) {
   async function pickEndpoint(purpose: 'pickup' | 'destination') {
     const waypoint = await pickAddress({ purpose });
     if (waypoint) updateDraft({ [purpose === 'pickup' ? 'origin' : 'destination']: waypoint });
-  }
-
-  function closeForm(message: string) {
-    showToast(message);
-    allowLeaving();
-    navigation.goBack();
   }
 
   function saveCommute() {

@@ -4,16 +4,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useOverlays } from '../../components/shared/overlay-provider';
 import { useApi } from '../../contexts/api-context';
-import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useDocumentField } from '../documents/use-document-field';
 import { useDiscardGuard } from '../use-discard-guard';
 
 export function useLicenceForm() {
   const { t } = useTranslation('licence');
-  const navigation = useAppNavigation();
-  const { showToast } = useOverlays();
   const form = useForm({
     resolver: zodResolver(licenceSubmissionSchema),
     defaultValues: { documentId: '', expiryDate: '' },
@@ -23,16 +19,12 @@ export function useLicenceForm() {
     form.setValue('documentId', documentId, { shouldDirty: true });
     form.clearErrors('documentId');
   });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty || uploader.upload !== null);
+  const { closeForm } = useDiscardGuard(form.formState.isDirty || uploader.upload !== null);
   const mutation = useMutation(useApi().licences.submitLicence.mutationOptions());
 
-  function closeForm() {
-    showToast(t('form.sent'));
-    allowLeaving();
-    navigation.goBack();
-  }
-
-  const submit = form.handleSubmit((input) => mutation.mutate(input, { onSuccess: closeForm }));
+  const submit = form.handleSubmit((input) =>
+    mutation.mutate(input, { onSuccess: () => closeForm(t('form.sent')) }),
+  );
 
   return {
     form,

@@ -5,17 +5,13 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useOverlays } from '../../components/shared/overlay-provider';
 import { useApi } from '../../contexts/api-context';
 import { useServices } from '../../contexts/services-context';
-import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useDiscardGuard } from '../use-discard-guard';
 
 export function useReportForm({ kind, targetId }: ReportTarget) {
   const { t } = useTranslation('moderation');
   const api = useApi();
-  const navigation = useAppNavigation();
-  const { showToast } = useOverlays();
   const [reportId] = useState(useServices().createId);
   const route = useQuery(
     api.reports.getReportRoute.queryOptions({ kind, targetId }, { staleTime: 0 }),
@@ -25,20 +21,17 @@ export function useReportForm({ kind, targetId }: ReportTarget) {
     resolver: zodResolver(reportSchema),
     defaultValues: { reportId, kind, targetId, details: '', hasSeenSupportEmail: false },
   });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { closeForm } = useDiscardGuard(form.formState.isDirty);
   const mutation = useMutation(api.reports.submitReport.mutationOptions());
-
-  function closeForm() {
-    showToast(t(supportEmail === null ? 'report.sent' : 'report.kept'));
-    allowLeaving();
-    navigation.goBack();
-  }
 
   const submit = form.handleSubmit((input) =>
     mutation.mutate(
       { ...input, hasSeenSupportEmail: supportEmail !== null },
       // The subject may have become the only admin since the form opened.
-      { onSuccess: closeForm, onError: () => void route.refetch() },
+      {
+        onSuccess: () => closeForm(t(supportEmail === null ? 'report.sent' : 'report.kept')),
+        onError: () => void route.refetch(),
+      },
     ),
   );
 

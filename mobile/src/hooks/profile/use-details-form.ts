@@ -6,16 +6,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useOverlays } from '../../components/shared/overlay-provider';
 import { useApi } from '../../contexts/api-context';
 import { useMembership } from '../../contexts/session-context';
-import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useDiscardGuard } from '../use-discard-guard';
 
 export function useDetailsForm() {
   const { t } = useTranslation('profile');
-  const navigation = useAppNavigation();
-  const { showToast } = useOverlays();
   const { name, phone, community } = useMembership();
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(
@@ -23,17 +19,11 @@ export function useDetailsForm() {
     ),
     defaultValues: { name, phone: formatPhoneNumber(phone) },
   });
-  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const { closeForm } = useDiscardGuard(formState.isDirty);
   const update = useMutation(useApi().accounts.updateDetails.mutationOptions());
 
   const submit = handleSubmit((details) =>
-    update.mutate(details, {
-      onSuccess() {
-        showToast(t('details.saved'));
-        allowLeaving();
-        navigation.goBack();
-      },
-    }),
+    update.mutate(details, { onSuccess: () => closeForm(t('details.saved')) }),
   );
 
   return {

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../components/shared/overlay-provider';
 import { useServices } from '../../contexts/services-context';
 import { useUserId } from '../../contexts/session-context';
-import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useDiscardGuard } from '../use-discard-guard';
 
 const NEW_VEHICLE: Vehicle = { make: '', model: '', colour: '', plate: '', seats: 5 };
@@ -17,13 +16,12 @@ export function useVehicleForm(savedVehicle: Vehicle | null) {
   const { t } = useTranslation('profile');
   const { store } = useServices();
   const userId = useUserId();
-  const navigation = useAppNavigation();
-  const { confirm, showToast } = useOverlays();
+  const { confirm } = useOverlays();
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(vehicleSchema),
     defaultValues: savedVehicle ?? NEW_VEHICLE,
   });
-  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const { closeForm } = useDiscardGuard(formState.isDirty);
 
   const mutation = useMutation({
     mutationFn: (vehicle: Vehicle | null) =>
@@ -34,11 +32,7 @@ export function useVehicleForm(savedVehicle: Vehicle | null) {
 
   function writeVehicle(vehicle: Vehicle | null) {
     mutation.mutate(vehicle, {
-      onSuccess() {
-        showToast(t(vehicle ? 'vehicle.saved' : 'vehicle.removed'));
-        allowLeaving();
-        navigation.goBack();
-      },
+      onSuccess: () => closeForm(t(vehicle ? 'vehicle.saved' : 'vehicle.removed')),
     });
   }
 

@@ -5,35 +5,30 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useOverlays } from '../../components/shared/overlay-provider';
 import { useApi } from '../../contexts/api-context';
-import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useDiscardGuard } from '../use-discard-guard';
 
 export function useRatingForm(rideId: string, initialStars: number) {
   const { t } = useTranslation('ratings');
   const api = useApi();
-  const navigation = useAppNavigation();
-  const { showToast } = useOverlays();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(ratingSchema),
     defaultValues: { stars: initialStars, comment: '' },
   });
-  const { allowLeaving } = useDiscardGuard(formState.dirtyFields.comment === true);
+  const { closeForm } = useDiscardGuard(formState.dirtyFields.comment === true);
   const { mutate, isPending, isSuccess, error } = useMutation(
     api.ratings.rateRide.mutationOptions(),
   );
 
-  function closeForm() {
-    showToast(t('sent', { points: KARMA_POINTS.rated }));
-    allowLeaving();
-    navigation.goBack();
-  }
-
   return {
     control,
     hasStars: useWatch({ control, name: 'stars' }) > 0,
-    submit: handleSubmit((values) => mutate({ ...values, rideId }, { onSuccess: closeForm })),
+    submit: handleSubmit((values) =>
+      mutate(
+        { ...values, rideId },
+        { onSuccess: () => closeForm(t('sent', { points: KARMA_POINTS.rated })) },
+      ),
+    ),
     /** Stays true while the screen closes, so that the form is not replaced by the sent rating. */
     isSending: isPending || isSuccess,
     error,

@@ -5,17 +5,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useOverlays } from '../../components/shared/overlay-provider';
 import { useApi } from '../../contexts/api-context';
 import { useCommunity } from '../../contexts/session-context';
-import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useDiscardGuard } from '../use-discard-guard';
 
 export function useSafetySettingsForm() {
   const { t } = useTranslation('admin');
-  const navigation = useAppNavigation();
   const { safety, countryCode } = useCommunity();
-  const { showToast } = useOverlays();
   const form = useForm({
     // `raw` submits the numbers as typed: the server parses them with the same schema.
     resolver: zodResolver(createSafetySettingsSchema(countryCode), undefined, { raw: true }),
@@ -26,18 +22,14 @@ export function useSafetySettingsForm() {
     },
   });
   const { isDirty, dirtyFields } = form.formState;
-  const { allowLeaving } = useDiscardGuard(isDirty);
+  const { closeForm } = useDiscardGuard(isDirty);
   const mutation = useMutation(useApi().admin.updateSafetySettings.mutationOptions());
-
-  function closeForm() {
-    showToast(t('safety.saved'));
-    allowLeaving();
-    navigation.goBack();
-  }
 
   const submit = form.handleSubmit((input) => {
     const editedEntries = Object.entries(input).filter(([name]) => name in dirtyFields);
-    mutation.mutate(Object.fromEntries(editedEntries), { onSuccess: closeForm });
+    mutation.mutate(Object.fromEntries(editedEntries), {
+      onSuccess: () => closeForm(t('safety.saved')),
+    });
   });
 
   return {

@@ -18,7 +18,6 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../components/shared/overlay-provider';
 import { useServices } from '../../contexts/services-context';
 import { useUserId } from '../../contexts/session-context';
-import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useAddressPicker } from '../addresses/use-address-picker';
 import { useDiscardGuard } from '../use-discard-guard';
 
@@ -36,9 +35,8 @@ export function useSavedAddressForm({
   const { t } = useTranslation(['savedAddresses', 'common']);
   const { store, clock } = useServices();
   const userId = useUserId();
-  const navigation = useAppNavigation();
   const pickAddress = useAddressPicker();
-  const { confirm, showToast } = useOverlays();
+  const { confirm } = useOverlays();
   // Kept from the first render, because the list shows a write before the server confirms it.
   const [original] = useState(() => savedAddresses.find(({ id }) => id === addressId));
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
@@ -49,7 +47,7 @@ export function useSavedAddressForm({
       waypoint,
     },
   });
-  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const { closeForm } = useDiscardGuard(formState.isDirty);
   const usedIds = savedAddresses.map(({ id }) => id);
   const id = original?.id ?? findUnusedSavedAddressId(userId, usedIds);
 
@@ -59,12 +57,6 @@ export function useSavedAddressForm({
   const removal = useMutation({
     mutationFn: (address: SavedAddress) => store.deleteDocument('savedAddresses', address.id),
   });
-
-  function closeForm(message: string) {
-    showToast(message);
-    allowLeaving();
-    navigation.goBack();
-  }
 
   function saveAddress(input: SavedAddressInput) {
     if (id === null) return;

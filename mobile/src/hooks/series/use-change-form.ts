@@ -4,9 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOverlays } from '../../components/shared/overlay-provider';
 import { useApi } from '../../contexts/api-context';
-import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { getDefaultFromDate } from '../../utils/series-dates';
 import { useQuote, useQuoteRefresh } from '../rides/use-quote';
 import { useDiscardGuard } from '../use-discard-guard';
@@ -16,8 +14,6 @@ import { useSeriesOffers } from './use-series-offers';
 export function useChangeForm(series: RideSeries) {
   const { t } = useTranslation('series');
   const api = useApi();
-  const navigation = useAppNavigation();
-  const { showToast } = useOverlays();
   const today = useToday();
   const [initialChange] = useState(() => {
     const fromDate = getDefaultFromDate(series, today);
@@ -26,7 +22,7 @@ export function useChangeForm(series: RideSeries) {
     return { fromDate, timeOfDay, seats, weekdays: listWeekdays(schedule) };
   });
   const [change, setChange] = useState(initialChange);
-  const { allowLeaving } = useDiscardGuard(change !== initialChange);
+  const { closeForm } = useDiscardGuard(change !== initialChange);
   const { pickup, destination } = series;
   const quoteState = useQuote({ pickup, destination, seats: change.seats });
   const { data: offers = [] } = useSeriesOffers('rider', series.id);
@@ -45,12 +41,6 @@ export function useChangeForm(series: RideSeries) {
     );
   }
 
-  function closeForm() {
-    showToast(t('change.saved'));
-    allowLeaving();
-    navigation.goBack();
-  }
-
   function submitChange() {
     if (quoteState.status !== 'ready') return;
     request.mutate(
@@ -60,7 +50,7 @@ export function useChangeForm(series: RideSeries) {
         pattern: change.weekdays.length === ALL_WEEKDAYS.length ? 'daily' : 'weekly',
         expectedContributionMinor: quoteState.quote.contributionMinor,
       },
-      { onSuccess: closeForm },
+      { onSuccess: () => closeForm(t('change.saved')) },
     );
   }
 
