@@ -10,12 +10,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useCommunity } from '../../contexts/session-context';
 import { FARE_CONSTANT_NAMES, useSettingsForm } from '../../hooks/admin/use-settings-form';
-import { SubmitHint } from '../communities/submit-hint';
-import { Button } from '../shared/button';
+import { FormFooter } from '../shared/form-footer';
 import { FormScreen } from '../shared/form-screen';
 import { FormTextField } from '../shared/form-text-field';
 import { ListGroup, ListRow } from '../shared/list-row';
-import { ErrorNotice } from '../shared/notice';
 import { SectionHeading } from '../shared/section-heading';
 import { Row, Stack } from '../shared/stack';
 import { Stepper } from '../shared/stepper';
@@ -37,16 +35,13 @@ export function SettingsForm() {
     <FormScreen
       title={t('rules.formTitle')}
       footer={
-        <>
-          <ErrorNotice error={error} />
-          <SubmitHint errors={errors} />
-          <Button
-            label={t('common:actions.save')}
-            isLoading={isSubmitting}
-            requiresNetwork
-            onPress={submit}
-          />
-        </>
+        <FormFooter
+          label={t('common:actions.save')}
+          isLoading={isSubmitting}
+          onPress={submit}
+          error={error}
+          fieldErrors={errors}
+        />
       }
     >
       <FormTextField

@@ -6,10 +6,10 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { useAnnouncementForm } from '../../hooks/announcements/use-announcement-form';
-import { Button } from '../shared/button';
+import { FormFooter } from '../shared/form-footer';
 import { FormScreen } from '../shared/form-screen';
 import { FormTextField } from '../shared/form-text-field';
-import { ErrorNotice, Notice } from '../shared/notice';
+import { Notice } from '../shared/notice';
 
 export function AnnouncementForm() {
   const { t } = useTranslation('announcements');
@@ -19,15 +19,12 @@ export function AnnouncementForm() {
     <FormScreen
       title={t('form.open')}
       footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            label={t('form.submit')}
-            isLoading={isSubmitting}
-            requiresNetwork
-            onPress={submit}
-          />
-        </>
+        <FormFooter
+          label={t('form.submit')}
+          isLoading={isSubmitting}
+          onPress={submit}
+          error={error}
+        />
       }
     >
       <FormTextField

@@ -7,17 +7,16 @@ import { useApplicationForm } from '../../hooks/communities/use-application-form
 import type { CommunityPreview } from '../../hooks/communities/use-community-preview';
 import { getValidationMessage } from '../../utils/validation-message';
 import { DocumentField } from '../documents/document-field';
-import { Button } from '../shared/button';
 import { Checkbox } from '../shared/checkbox';
 import { DetailLine } from '../shared/detail-line';
+import { FormFooter } from '../shared/form-footer';
 import { FormScreen } from '../shared/form-screen';
-import { ErrorNotice, Notice } from '../shared/notice';
+import { Notice } from '../shared/notice';
 import { SectionHeading } from '../shared/section-heading';
 import { Stack } from '../shared/stack';
 import { Text } from '../shared/text';
 import { ResidentFields } from './resident-fields';
 import { RulesCard } from './rules-card';
-import { SubmitHint } from './submit-hint';
 
 interface ApplicationFormProps {
   inviteCode: string | null;
@@ -36,17 +35,14 @@ export function ApplicationForm({ inviteCode, community }: ApplicationFormProps)
       title={t('apply.title')}
       subtitle={community.name}
       footer={
-        <>
-          <ErrorNotice error={error} />
-          <SubmitHint errors={form.formState.errors} />
-          <Button
-            label={t(isUploading ? 'apply.waitingForUpload' : 'apply.submit')}
-            isDisabled={isUploading}
-            isLoading={isSubmitting}
-            requiresNetwork
-            onPress={submit}
-          />
-        </>
+        <FormFooter
+          label={t(isUploading ? 'apply.waitingForUpload' : 'apply.submit')}
+          isDisabled={isUploading}
+          isLoading={isSubmitting}
+          onPress={submit}
+          error={error}
+          fieldErrors={form.formState.errors}
+        />
       }
     >
       {inviteCode === null && rejectReason ? (

@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useLiveDocument } from '../../hooks/data/use-live-document';
 import { useResolutionForm } from '../../hooks/moderation/use-resolution-form';
 import { getValidationMessage } from '../../utils/validation-message';
-import { SubmitHint } from '../communities/submit-hint';
-import { Button } from '../shared/button';
 import { EmptyState } from '../shared/empty-state';
+import { FormFooter } from '../shared/form-footer';
 import { FormScreen } from '../shared/form-screen';
 import { FormTextField } from '../shared/form-text-field';
-import { ErrorNotice } from '../shared/notice';
 import { QueryState } from '../shared/query-state';
 import { RadioOptions } from '../shared/radio-options';
 import { SectionHeading } from '../shared/section-heading';
@@ -28,16 +26,13 @@ export function ResolutionForm({ reportId }: { reportId: string }) {
       title={t('resolution.title')}
       footer={
         openReport && (
-          <>
-            <ErrorNotice error={error} />
-            <SubmitHint errors={errors} />
-            <Button
-              label={t('resolution.submit')}
-              isLoading={isSubmitting}
-              requiresNetwork
-              onPress={submit}
-            />
-          </>
+          <FormFooter
+            label={t('resolution.submit')}
+            isLoading={isSubmitting}
+            onPress={submit}
+            error={error}
+            fieldErrors={errors}
+          />
         )
       }
     >

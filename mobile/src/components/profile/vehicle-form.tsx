@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useVehicleForm } from '../../hooks/profile/use-vehicle-form';
 import { Button } from '../shared/button';
+import { FormFooter } from '../shared/form-footer';
 import { FormScreen } from '../shared/form-screen';
 import { FormTextField } from '../shared/form-text-field';
 import { ListGroup, ListRow } from '../shared/list-row';
-import { ErrorNotice, Notice } from '../shared/notice';
+import { Notice } from '../shared/notice';
 import { Stepper } from '../shared/stepper';
 import { Text } from '../shared/text';
 
@@ -25,15 +26,12 @@ export function VehicleForm({ savedVehicle }: { savedVehicle: Vehicle | null }) 
     <FormScreen
       title={t('vehicle.title')}
       footer={
-        <>
-          <ErrorNotice error={form.error} />
-          <Button
-            label={t('vehicle.save')}
-            onPress={form.saveVehicle}
-            isLoading={form.isSaving}
-            requiresNetwork
-          />
-        </>
+        <FormFooter
+          label={t('vehicle.save')}
+          onPress={form.saveVehicle}
+          isLoading={form.isSaving}
+          error={form.error}
+        />
       }
     >
       <Text color="textSecondary">{t('vehicle.intro')}</Text>

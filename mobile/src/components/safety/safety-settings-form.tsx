@@ -2,11 +2,10 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSafetySettingsForm } from '../../hooks/safety/use-safety-settings-form';
-import { Button } from '../shared/button';
+import { FormFooter } from '../shared/form-footer';
 import { FormScreen } from '../shared/form-screen';
 import { FormTextField } from '../shared/form-text-field';
 import { ListGroup } from '../shared/list-row';
-import { ErrorNotice } from '../shared/notice';
 import { SectionHeading } from '../shared/section-heading';
 import { Stack } from '../shared/stack';
 import { SwitchRow } from '../shared/switch-row';
@@ -26,15 +25,12 @@ export function SafetySettingsForm() {
     <FormScreen
       title={t('safety.title')}
       footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            label={t('common:actions.save')}
-            isLoading={isSubmitting}
-            requiresNetwork
-            onPress={submit}
-          />
-        </>
+        <FormFooter
+          label={t('common:actions.save')}
+          isLoading={isSubmitting}
+          onPress={submit}
+          error={error}
+        />
       }
     >
       <SectionHeading title={t('safety.ridesTitle')} />

@@ -8,10 +8,11 @@ import {
 } from '../../hooks/saved-addresses/use-saved-address-form';
 import { Button } from '../shared/button';
 import { Chip } from '../shared/chip';
+import { FormFooter } from '../shared/form-footer';
 import { FormScreen } from '../shared/form-screen';
 import { FormTextField } from '../shared/form-text-field';
 import { ListGroup, ListRow } from '../shared/list-row';
-import { ErrorNotice, Notice } from '../shared/notice';
+import { Notice } from '../shared/notice';
 import { Row, Stack } from '../shared/stack';
 import { Text } from '../shared/text';
 import { CATEGORY_ICONS } from './category-icons';
@@ -24,19 +25,17 @@ export function SavedAddressForm({
   const form = useSavedAddressForm(options);
 
   const footer = (
-    <>
-      <ErrorNotice error={form.error} />
+    <FormFooter
+      label={t('form.save')}
+      onPress={form.saveAddress}
+      isLoading={form.isSaving}
+      isDisabled={form.isOverLimit || form.isRemoving}
+      error={form.error}
+    >
       {form.isOverLimit && (
         <Notice tone="warning" message={t('limit', { maxCount: MAX_SAVED_ADDRESSES })} />
       )}
-      <Button
-        label={t('form.save')}
-        onPress={form.saveAddress}
-        isLoading={form.isSaving}
-        isDisabled={form.isOverLimit || form.isRemoving}
-        requiresNetwork
-      />
-    </>
+    </FormFooter>
   );
 
   return (

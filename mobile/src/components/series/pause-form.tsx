@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { usePauseForm } from '../../hooks/series/use-pause-form';
 import { formatCalendarDate } from '../../utils/format-schedule';
-import { Button } from '../shared/button';
 import { DateRow } from '../shared/date-time-rows';
+import { FormFooter } from '../shared/form-footer';
 import { FormScreen } from '../shared/form-screen';
 import { ListGroup } from '../shared/list-row';
-import { ErrorNotice, Notice } from '../shared/notice';
+import { Notice } from '../shared/notice';
 
 export function PauseForm({ series }: { series: RideSeries }) {
   const { t } = useTranslation('series');
@@ -17,15 +17,12 @@ export function PauseForm({ series }: { series: RideSeries }) {
     <FormScreen
       title={t('pause.title')}
       footer={
-        <>
-          <ErrorNotice error={form.error} />
-          <Button
-            label={t('pause.submit')}
-            requiresNetwork
-            isLoading={form.isSubmitting}
-            onPress={form.submitPause}
-          />
-        </>
+        <FormFooter
+          label={t('pause.submit')}
+          isLoading={form.isSubmitting}
+          onPress={form.submitPause}
+          error={form.error}
+        />
       }
     >
       <ListGroup>

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { PaymentSettings } from '../../hooks/wallet/use-payment-settings';
 import { usePayoutForm } from '../../hooks/wallet/use-payout-form';
-import { Button } from '../shared/button';
+import { FormFooter } from '../shared/form-footer';
 import { FormScreen } from '../shared/form-screen';
 import { FormTextField } from '../shared/form-text-field';
-import { ErrorNotice, Notice } from '../shared/notice';
+import { Notice } from '../shared/notice';
 import { RadioOptions } from '../shared/radio-options';
 import { Text } from '../shared/text';
 
@@ -21,15 +21,12 @@ export function PayoutForm({ settings }: { settings: PaymentSettings }) {
   const { mode } = settings;
 
   const footer = (
-    <>
-      <ErrorNotice error={error} />
-      <Button
-        label={t('payout.save')}
-        onPress={() => void submit()}
-        isLoading={isPending}
-        requiresNetwork
-      />
-    </>
+    <FormFooter
+      label={t('payout.save')}
+      onPress={() => void submit()}
+      isLoading={isPending}
+      error={error}
+    />
   );
 
   return (

@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { CurrencyField } from '../../components/communities/currency-field';
 import { GateAreaField } from '../../components/communities/gate-area-field';
 import { ResidentFields } from '../../components/communities/resident-fields';
-import { SubmitHint } from '../../components/communities/submit-hint';
-import { Button } from '../../components/shared/button';
+import { FormFooter } from '../../components/shared/form-footer';
 import { FormScreen } from '../../components/shared/form-screen';
 import { FormTextField } from '../../components/shared/form-text-field';
-import { ErrorNotice } from '../../components/shared/notice';
 import { SectionHeading } from '../../components/shared/section-heading';
 import { Stack } from '../../components/shared/stack';
 import { Text } from '../../components/shared/text';
@@ -26,16 +24,13 @@ export function CreateCommunityScreen({ route }: ScreenProps<'CreateCommunity'>)
     <FormScreen
       title={t('choice.create')}
       footer={
-        <>
-          <ErrorNotice error={error} />
-          <SubmitHint errors={errors} />
-          <Button
-            label={t('create.submit')}
-            isLoading={isSubmitting}
-            requiresNetwork
-            onPress={submit}
-          />
-        </>
+        <FormFooter
+          label={t('create.submit')}
+          isLoading={isSubmitting}
+          onPress={submit}
+          error={error}
+          fieldErrors={errors}
+        />
       }
     >
       <FormTextField

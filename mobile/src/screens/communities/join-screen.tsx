@@ -1,11 +1,11 @@
 import { INVITE_CODE_LENGTH } from '@liftgate/domain/invite-code';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/shared/button';
 import { EmptyState } from '../../components/shared/empty-state';
+import { FormFooter } from '../../components/shared/form-footer';
 import { FormScreen } from '../../components/shared/form-screen';
 import { FormTextField } from '../../components/shared/form-text-field';
-import { ErrorNotice, Notice } from '../../components/shared/notice';
+import { Notice } from '../../components/shared/notice';
 import { typography } from '../../constants/theme';
 import { useSession } from '../../contexts/session-context';
 import { useJoinForm } from '../../hooks/communities/use-join-form';
@@ -23,17 +23,15 @@ export function JoinScreen({ route }: ScreenProps<'Join'>) {
     <FormScreen
       title={t('choice.join')}
       footer={
-        <>
+        <FormFooter
+          label={t('common:actions.continue')}
+          isDisabled={hasMembership}
+          isLoading={isSubmitting}
+          onPress={submit}
+          error={error}
+        >
           {hasMembership && <Notice message={t('errors:alreadyInCommunity')} />}
-          <ErrorNotice error={error} />
-          <Button
-            label={t('common:actions.continue')}
-            isDisabled={hasMembership}
-            isLoading={isSubmitting}
-            requiresNetwork
-            onPress={submit}
-          />
-        </>
+        </FormFooter>
       }
     >
       <EmptyState

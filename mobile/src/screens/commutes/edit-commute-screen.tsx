@@ -5,9 +5,9 @@ import { Button } from '../../components/shared/button';
 import { TimeRow } from '../../components/shared/date-time-rows';
 import { DetailLine } from '../../components/shared/detail-line';
 import { FieldError } from '../../components/shared/field-error';
+import { FormFooter } from '../../components/shared/form-footer';
 import { FormScreen } from '../../components/shared/form-screen';
 import { ListGroup } from '../../components/shared/list-row';
-import { ErrorNotice } from '../../components/shared/notice';
 import { Stack } from '../../components/shared/stack';
 import { Text } from '../../components/shared/text';
 import { WeekdayPicker } from '../../components/shared/weekday-picker';
@@ -21,16 +21,13 @@ export function EditCommuteScreen({ route: { params } }: ScreenProps<'EditCommut
   const { draft, updateDraft } = form;
 
   const footer = (
-    <>
-      <ErrorNotice error={form.error} />
-      <Button
-        label={t('form.save')}
-        onPress={form.saveCommute}
-        isLoading={form.isSaving}
-        isDisabled={form.isRemoving}
-        requiresNetwork
-      />
-    </>
+    <FormFooter
+      label={t('form.save')}
+      onPress={form.saveCommute}
+      isLoading={form.isSaving}
+      isDisabled={form.isRemoving}
+      error={form.error}
+    />
   );
 
   return (

@@ -5,13 +5,12 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DocumentField } from '../../components/documents/document-field';
-import { Button } from '../../components/shared/button';
 import { DateRow } from '../../components/shared/date-time-rows';
 import { DetailLine } from '../../components/shared/detail-line';
 import { FieldError } from '../../components/shared/field-error';
+import { FormFooter } from '../../components/shared/form-footer';
 import { FormScreen } from '../../components/shared/form-screen';
 import { ListGroup } from '../../components/shared/list-row';
-import { ErrorNotice } from '../../components/shared/notice';
 import { SectionHeading } from '../../components/shared/section-heading';
 import { Stack } from '../../components/shared/stack';
 import { Text } from '../../components/shared/text';
@@ -31,16 +30,13 @@ export function SubmitLicenceScreen() {
     <FormScreen
       title={t('send')}
       footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            label={isUploading ? t('communities:apply.waitingForUpload') : t('form.submit')}
-            isDisabled={isUploading}
-            isLoading={isSubmitting}
-            requiresNetwork
-            onPress={submit}
-          />
-        </>
+        <FormFooter
+          label={isUploading ? t('communities:apply.waitingForUpload') : t('form.submit')}
+          isDisabled={isUploading}
+          isLoading={isSubmitting}
+          onPress={submit}
+          error={error}
+        />
       }
     >
       <Stack gap="sm">

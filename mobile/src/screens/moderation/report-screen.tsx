@@ -3,13 +3,11 @@ import { MAX_REPORT_TEXT_LENGTH, REPORT_CATEGORIES } from '@liftgate/domain/repo
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SubmitHint } from '../../components/communities/submit-hint';
 import { ReportAudienceNotice } from '../../components/moderation/report-audience-notice';
-import { Button } from '../../components/shared/button';
 import { DetailLine } from '../../components/shared/detail-line';
+import { FormFooter } from '../../components/shared/form-footer';
 import { FormScreen } from '../../components/shared/form-screen';
 import { FormTextField } from '../../components/shared/form-text-field';
-import { ErrorNotice } from '../../components/shared/notice';
 import { QueryState } from '../../components/shared/query-state';
 import { RadioOptions } from '../../components/shared/radio-options';
 import { SectionHeading } from '../../components/shared/section-heading';
@@ -32,16 +30,13 @@ export function ReportScreen({ route: { params } }: ScreenProps<'Report'>) {
       subtitle={name ? t(`about.${kind}`, { name }) : undefined}
       footer={
         route.data && (
-          <>
-            <ErrorNotice error={error} />
-            <SubmitHint errors={errors} />
-            <Button
-              label={t(route.data.supportEmail ? 'report.submitForLater' : 'report.submit')}
-              isLoading={isSubmitting}
-              requiresNetwork
-              onPress={submit}
-            />
-          </>
+          <FormFooter
+            label={t(route.data.supportEmail ? 'report.submitForLater' : 'report.submit')}
+            isLoading={isSubmitting}
+            onPress={submit}
+            error={error}
+            fieldErrors={errors}
+          />
         )
       }
     >

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { PhotoEditor } from '../../components/profile/photo-editor';
-import { Button } from '../../components/shared/button';
+import { FormFooter } from '../../components/shared/form-footer';
 import { FormScreen } from '../../components/shared/form-screen';
 import { FormTextField } from '../../components/shared/form-text-field';
 import { ListGroup, ValueRow } from '../../components/shared/list-row';
-import { ErrorNotice } from '../../components/shared/notice';
 import { useMembership, useUserDetails } from '../../contexts/session-context';
 import { useDetailsForm } from '../../hooks/profile/use-details-form';
 
@@ -19,15 +18,12 @@ export function PersonalDetailsScreen() {
     <FormScreen
       title={t('details.title')}
       footer={
-        <>
-          <ErrorNotice error={form.error} />
-          <Button
-            label={t('details.save')}
-            onPress={form.saveDetails}
-            isLoading={form.isSaving}
-            requiresNetwork
-          />
-        </>
+        <FormFooter
+          label={t('details.save')}
+          onPress={form.saveDetails}
+          isLoading={form.isSaving}
+          error={form.error}
+        />
       }
     >
       <PhotoEditor />

@@ -7,8 +7,8 @@ import { SentRating } from '../../components/ratings/sent-rating';
 import { STAR_COUNTS } from '../../components/ratings/star-row';
 import { Button } from '../../components/shared/button';
 import { EmptyState } from '../../components/shared/empty-state';
+import { FormFooter } from '../../components/shared/form-footer';
 import { FormScreen } from '../../components/shared/form-screen';
-import { ErrorNotice } from '../../components/shared/notice';
 import { QueryState } from '../../components/shared/query-state';
 import { CardSkeletons } from '../../components/shared/skeleton';
 import { useLiveDocument } from '../../hooks/data/use-live-document';
@@ -55,16 +55,13 @@ export function RateScreen({ route, navigation }: ScreenProps<'Rate'>) {
   }
 
   const footer = (
-    <>
-      <ErrorNotice error={form.error} />
-      <Button
-        label={t('send', { points: KARMA_POINTS.rated })}
-        onPress={() => void form.submit()}
-        isLoading={form.isSending}
-        isDisabled={!form.hasStars}
-        requiresNetwork
-      />
-    </>
+    <FormFooter
+      label={t('send', { points: KARMA_POINTS.rated })}
+      onPress={() => void form.submit()}
+      isLoading={form.isSending}
+      isDisabled={!form.hasStars}
+      error={form.error}
+    />
   );
   return (
     <FormScreen backIcon="close" footer={footer}>
