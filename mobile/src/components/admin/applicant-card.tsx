@@ -1,6 +1,5 @@
 import type { Membership } from '@liftgate/domain/documents/community';
 import { formatPhoneNumber } from '@liftgate/domain/phone-number';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApplicationDecision } from '../../hooks/admin/use-application-decision';
@@ -15,7 +14,6 @@ import { Notice } from '../shared/notice';
 import { StatusTag } from '../shared/status-tag';
 import { DecisionButtons } from './decision-buttons';
 import { PersonSummary } from './person-summary';
-import { ReasonSheet } from './reason-sheet';
 import { ReviewedDocument } from './reviewed-document';
 
 const SUGGESTED_REASONS = ['unitNotFound', 'unreadable', 'nameMismatch'] as const;
@@ -67,8 +65,7 @@ export function CollapsedApplicantCard(props: { applicant: Membership; onPress: 
 
 export function ApplicantCard({ applicant }: { applicant: Membership }) {
   const { t } = useTranslation('admin');
-  const [isRejecting, setIsRejecting] = useState(false);
-  const { approve, isApproving, reject } = useApplicationDecision(applicant);
+  const { approveApplication, isApproving, rejectApplication } = useApplicationDecision(applicant);
   const { name, phone, idDocument } = applicant;
 
   return (
@@ -79,17 +76,14 @@ export function ApplicantCard({ applicant }: { applicant: Membership }) {
       <UnitHint applicant={applicant} />
       <DecisionButtons
         isApproving={isApproving}
-        onApprove={approve}
-        onReject={() => setIsRejecting(true)}
-      />
-      <ReasonSheet
-        isVisible={isRejecting}
-        title={t('applicants.rejectTitle', { name })}
-        message={t('applicants.rejectMessage')}
-        confirmLabel={t('applicants.rejectConfirm')}
-        suggestions={SUGGESTED_REASONS.map((reason) => t(`applicants.reasons.${reason}`))}
-        onSubmit={reject}
-        onClose={() => setIsRejecting(false)}
+        onApprove={approveApplication}
+        rejectionPrompt={{
+          title: t('applicants.rejectTitle', { name }),
+          message: t('applicants.rejectMessage'),
+          confirmLabel: t('applicants.rejectConfirm'),
+          suggestions: SUGGESTED_REASONS.map((reason) => t(`applicants.reasons.${reason}`)),
+          onSubmit: rejectApplication,
+        }}
       />
     </Card>
   );

@@ -3,23 +3,23 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../shared/button';
 import { Row } from '../shared/stack';
+import { ReasonButton, type ReasonPrompt } from './reason-button';
 
 interface DecisionButtonsProps {
   isApproving: boolean;
   onApprove: () => void;
-  onReject: () => void;
+  rejectionPrompt: ReasonPrompt;
 }
 
-export function DecisionButtons({ isApproving, onApprove, onReject }: DecisionButtonsProps) {
+export function DecisionButtons({ isApproving, onApprove, rejectionPrompt }: DecisionButtonsProps) {
   const { t } = useTranslation('admin');
   return (
     <Row gap="sm" wrap>
-      <Button
+      <ReasonButton
         label={t('applicants.reject')}
         variant="secondary"
         isDisabled={isApproving}
-        requiresNetwork
-        onPress={onReject}
+        prompt={rejectionPrompt}
         style={styles.button}
       />
       <Button

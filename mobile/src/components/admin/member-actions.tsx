@@ -1,12 +1,11 @@
 import type { Membership } from '@liftgate/domain/documents/community';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUserId } from '../../contexts/session-context';
 import { type MemberAction, useMemberActions } from '../../hooks/admin/use-member-actions';
 import { Button } from '../shared/button';
 import { getMemberStanding } from './member-badge';
-import { ReasonSheet } from './reason-sheet';
+import { ReasonButton } from './reason-button';
 
 const SUGGESTED_REASONS = ['movedOut', 'brokeRules', 'safety'] as const;
 
@@ -19,8 +18,7 @@ function listActions(member: Membership): MemberAction[] {
 
 export function MemberActions({ member }: { member: Membership }) {
   const { t } = useTranslation('admin');
-  const [isSuspending, setIsSuspending] = useState(false);
-  const { runAction, pendingAction, suspend } = useMemberActions(member);
+  const { runAction, pendingAction, suspendMember } = useMemberActions(member);
   const canSuspend = useUserId() !== member.userId && getMemberStanding(member) !== 'suspended';
 
   return (
@@ -36,22 +34,18 @@ export function MemberActions({ member }: { member: Membership }) {
         />
       ))}
       {canSuspend && (
-        <Button
+        <ReasonButton
           label={t('member.suspendMember.label')}
           variant="destructiveText"
-          requiresNetwork
-          onPress={() => setIsSuspending(true)}
+          prompt={{
+            title: t('member.suspendMember.title', { name: member.name }),
+            message: t('member.suspendMember.message'),
+            confirmLabel: t('member.suspendMember.confirm'),
+            suggestions: SUGGESTED_REASONS.map((reason) => t(`member.reasons.${reason}`)),
+            onSubmit: suspendMember,
+          }}
         />
       )}
-      <ReasonSheet
-        isVisible={isSuspending}
-        title={t('member.suspendMember.title', { name: member.name })}
-        message={t('member.suspendMember.message')}
-        confirmLabel={t('member.suspendMember.confirm')}
-        suggestions={SUGGESTED_REASONS.map((reason) => t(`member.reasons.${reason}`))}
-        onSubmit={suspend}
-        onClose={() => setIsSuspending(false)}
-      />
     </>
   );
 }

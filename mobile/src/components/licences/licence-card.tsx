@@ -1,5 +1,4 @@
 import type { DriverLicence } from '@liftgate/domain/documents/moderation';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCommunity } from '../../contexts/session-context';
@@ -10,7 +9,6 @@ import { formatFullDate } from '../../utils/format-schedule';
 import { formatDayAndTime } from '../../utils/format-time';
 import { DecisionButtons } from '../admin/decision-buttons';
 import { PersonSummary } from '../admin/person-summary';
-import { ReasonSheet } from '../admin/reason-sheet';
 import { ReviewedDocument } from '../admin/reviewed-document';
 import { Card } from '../shared/card';
 import { DetailLine } from '../shared/detail-line';
@@ -21,9 +19,8 @@ const SUGGESTED_REASONS = ['unreadable', 'dateMismatch', 'nameMismatch'] as cons
 
 export function LicenceCard({ licence }: { licence: DriverLicence }) {
   const { t } = useTranslation('licence');
-  const [isRejecting, setIsRejecting] = useState(false);
   const name = useResidentName(licence.userId);
-  const { approve, isApproving, reject } = useLicenceDecision(licence, name);
+  const { approveLicence, isApproving, rejectLicence } = useLicenceDecision(licence, name);
   const needsOtherReviewer = useNeedsOtherReviewer(licence);
   const submitted = formatDayAndTime(licence.submittedAt, useCommunity().timeZone, useNow());
   const badge =
@@ -46,19 +43,16 @@ export function LicenceCard({ licence }: { licence: DriverLicence }) {
       ) : (
         <DecisionButtons
           isApproving={isApproving}
-          onApprove={approve}
-          onReject={() => setIsRejecting(true)}
+          onApprove={approveLicence}
+          rejectionPrompt={{
+            title: t('review.rejectTitle', { name }),
+            message: t('review.rejectMessage'),
+            confirmLabel: t('review.rejectConfirm'),
+            suggestions: SUGGESTED_REASONS.map((reason) => t(`review.reasons.${reason}`)),
+            onSubmit: rejectLicence,
+          }}
         />
       )}
-      <ReasonSheet
-        isVisible={isRejecting}
-        title={t('review.rejectTitle', { name })}
-        message={t('review.rejectMessage')}
-        confirmLabel={t('review.rejectConfirm')}
-        suggestions={SUGGESTED_REASONS.map((reason) => t(`review.reasons.${reason}`))}
-        onSubmit={reject}
-        onClose={() => setIsRejecting(false)}
-      />
     </Card>
   );
 }

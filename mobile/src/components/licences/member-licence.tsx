@@ -1,12 +1,10 @@
 import type { Membership } from '@liftgate/domain/documents/community';
 import type { DriverLicence } from '@liftgate/domain/documents/moderation';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLicenceDecision, useMemberLicence } from '../../hooks/licences/use-licence-review';
 import { formatFullDate } from '../../utils/format-schedule';
-import { ReasonSheet } from '../admin/reason-sheet';
-import { Button } from '../shared/button';
+import { ReasonButton } from '../admin/reason-button';
 import { Card } from '../shared/card';
 import { DetailLine } from '../shared/detail-line';
 import { Text } from '../shared/text';
@@ -32,26 +30,19 @@ export function MemberLicence({ member }: { member: Membership }) {
 
 function RevokeLicenceButton({ licence, name }: { licence: DriverLicence; name: string }) {
   const { t } = useTranslation('licence');
-  const [isRevoking, setIsRevoking] = useState(false);
-  const { revoke } = useLicenceDecision(licence, name);
+  const { revokeLicence } = useLicenceDecision(licence, name);
   return (
-    <>
-      <Button
-        label={t('revoke.label')}
-        variant="destructiveText"
-        size="small"
-        requiresNetwork
-        onPress={() => setIsRevoking(true)}
-      />
-      <ReasonSheet
-        isVisible={isRevoking}
-        title={t('revoke.title', { name })}
-        message={t('revoke.message')}
-        confirmLabel={t('revoke.confirm')}
-        suggestions={SUGGESTED_REASONS.map((reason) => t(`revoke.reasons.${reason}`))}
-        onSubmit={revoke}
-        onClose={() => setIsRevoking(false)}
-      />
-    </>
+    <ReasonButton
+      label={t('revoke.label')}
+      variant="destructiveText"
+      size="small"
+      prompt={{
+        title: t('revoke.title', { name }),
+        message: t('revoke.message'),
+        confirmLabel: t('revoke.confirm'),
+        suggestions: SUGGESTED_REASONS.map((reason) => t(`revoke.reasons.${reason}`)),
+        onSubmit: revokeLicence,
+      }}
+    />
   );
 }

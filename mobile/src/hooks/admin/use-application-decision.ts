@@ -33,8 +33,8 @@ export function useApplicationDecision({ userId, submittedAt, name, unit }: Memb
   }
 
   return {
-    approve: () => void confirmApproval(),
+    approveApplication: () => void confirmApproval(),
     isApproving: approval.isPending,
-    reject: (reason: string) => rejection.mutateAsync({ userId, submittedAt, reason }),
+    rejectApplication: (reason: string) => rejection.mutateAsync({ userId, submittedAt, reason }),
   };
 }

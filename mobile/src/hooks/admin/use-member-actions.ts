@@ -31,7 +31,7 @@ export function useMemberActions({ userId, name }: Membership) {
   return {
     runAction: (action: MemberAction) => void confirmAction(action),
     pendingAction: mutation.isPending ? mutation.variables : null,
-    async suspend(reason: string) {
+    async suspendMember(reason: string) {
       await api.admin.suspendMember.mutate({ userId, reason });
       showToast(t('member.suspendMember.done', { name }));
     },

@@ -86,10 +86,10 @@ export function useLicenceDecision(
   }
 
   return {
-    approve: () => void confirmApproval(),
+    approveLicence: () => void confirmApproval(),
     isApproving: approval.isPending,
-    reject: (reason: string) => rejection.mutateAsync({ userId, submittedAt, reason }),
-    revoke: (reason: string) => revocation.mutateAsync({ userId, submittedAt, reason }),
+    rejectLicence: (reason: string) => rejection.mutateAsync({ userId, submittedAt, reason }),
+    revokeLicence: (reason: string) => revocation.mutateAsync({ userId, submittedAt, reason }),
   };
 }
 

@@ -1,28 +1,42 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_REASON_LENGTH, reasonSchema } from '@liftgate/domain/community-inputs';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../shared/button';
+import { Button, type ButtonProps } from '../shared/button';
 import { Chip, ChipRow } from '../shared/chip';
 import { FormTextField } from '../shared/form-text-field';
 import { ModalSheet } from '../shared/modal-sheet';
 import { ErrorNotice } from '../shared/notice';
 import { Text } from '../shared/text';
 
-interface ReasonSheetProps {
-  isVisible: boolean;
+export interface ReasonPrompt {
   title: string;
   message: string;
   confirmLabel: string;
   suggestions: string[];
   onSubmit: (reason: string) => Promise<unknown>;
-  onClose: () => void;
+}
+
+interface ReasonButtonProps extends Omit<ButtonProps, 'onPress' | 'requiresNetwork'> {
+  prompt: ReasonPrompt;
 }
 
 /** Prompts for the reason of a rejection or a suspension. The text survives closing the sheet. */
-export function ReasonSheet(props: ReasonSheetProps) {
+export function ReasonButton({ prompt, ...buttonProps }: ReasonButtonProps) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <Button {...buttonProps} requiresNetwork onPress={() => setIsOpen(true)} />
+      <ReasonSheet {...prompt} isVisible={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
+
+function ReasonSheet(props: ReasonPrompt & { isVisible: boolean; onClose: () => void }) {
   const { t } = useTranslation(['admin', 'common']);
   const { isVisible, title, message, confirmLabel, suggestions, onSubmit, onClose } = props;
   const form = useForm({ resolver: zodResolver(reasonSchema), defaultValues: { reason: '' } });
