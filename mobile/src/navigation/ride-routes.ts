@@ -1,5 +1,4 @@
 import type { Waypoint } from '@liftgate/domain/geography';
-import type { Passenger } from '@liftgate/domain/passenger';
 
 import type { RideDraft } from '../hooks/rides/use-ride-draft';
 import { DriveScreen } from '../screens/drive/drive-screen';
@@ -18,7 +17,6 @@ export type RideParams = {
         draft?: RideDraft;
         destination?: Waypoint;
         scheduledAt?: number;
-        passenger?: Passenger | null;
       }
     | undefined;
   RideDetail: { rideId: string };

@@ -3,7 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import type { RootParams } from './types';
 
-export type AppNavigation = NativeStackNavigationProp<RootParams>;
+type AppNavigation = NativeStackNavigationProp<RootParams>;
 
 /** The root stack. A tab opens with `popTo('Tabs', { screen: 'Wallet' })`. */
 export function useAppNavigation(): AppNavigation {

@@ -5,7 +5,7 @@ export interface Clock {
   onAdjust(listener: () => void): () => void;
 }
 
-export interface ServerTimeSample {
+interface ServerTimeSample {
   serverTimeMs: number;
   /** The phone's time when the request left, and when the response arrived. */
   sentAtMs: number;

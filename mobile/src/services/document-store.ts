@@ -33,7 +33,7 @@ export interface WatchOptions {
 /** In a top-level field of a write, stores the server's time, which is read back in epoch ms. */
 export const SERVER_TIME = Symbol('SERVER_TIME');
 
-export type WritableDocument<Name extends CollectionName> = {
+type WritableDocument<Name extends CollectionName> = {
   [Field in keyof DocumentOf<Name>]: DocumentOf<Name>[Field] extends number
     ? number | typeof SERVER_TIME
     : DocumentOf<Name>[Field];

@@ -16,7 +16,7 @@ import type { ConnectivityService } from './connectivity-service';
 import { createFirebaseAuthService } from './firebase-auth-service';
 import { createFirestoreDocumentStore } from './firestore-document-store';
 
-export interface FirebaseClients {
+interface FirebaseClients {
   auth: Auth;
   firestore: Firestore;
 }

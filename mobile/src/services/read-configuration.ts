@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import type { FirebaseOptions } from 'firebase/app';
 
-export interface Configuration {
+interface Configuration {
   apiUrl: string;
   firebase: FirebaseOptions;
 }

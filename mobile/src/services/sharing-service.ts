@@ -1,4 +1,4 @@
-export interface SharedFile {
+interface SharedFile {
   fileName: string;
   mimeType: string;
   text: string;

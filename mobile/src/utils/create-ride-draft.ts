@@ -1,7 +1,6 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
 import type { RideSeries } from '@liftgate/domain/documents/series';
 import type { Waypoint } from '@liftgate/domain/geography';
-import type { Passenger } from '@liftgate/domain/passenger';
 import { resolveLocalTime } from '@liftgate/domain/recurrence';
 import { MIN_RIDE_SEATS } from '@liftgate/domain/ride-rules';
 import { getScheduleOn } from '@liftgate/domain/series-schedule';
@@ -16,11 +15,7 @@ const NO_REPEAT = { pattern: 'once', weekdays: null, endDate: null } as const;
 
 export function createRideDraft(
   pickup: Waypoint,
-  {
-    destination,
-    scheduledAt,
-    passenger = null,
-  }: { destination?: Waypoint; scheduledAt?: number; passenger?: Passenger | null } = {},
+  { destination, scheduledAt }: { destination?: Waypoint; scheduledAt?: number } = {},
 ): RideDraft {
   return {
     pickup: toWaypoint(pickup),
@@ -28,7 +23,7 @@ export function createRideDraft(
     seats: MIN_RIDE_SEATS,
     scheduledAt: scheduledAt ?? null,
     note: '',
-    passenger,
+    passenger: null,
     ...NO_REPEAT,
   };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../contexts/session-context';
 import { formatDistance } from '../../utils/format-number';
+import { joinDetails } from '../../utils/format-text';
 import { ListRow, type ListRowProps } from '../shared/list-row';
 import { Text } from '../shared/text';
 import { ADDRESS_ICONS } from './address-icons';
@@ -41,11 +42,10 @@ interface SuggestionRowProps {
 export function SuggestionRow({ suggestion, onSelect }: SuggestionRowProps) {
   const { t } = useTranslation('addresses');
   const { address, kind, locality, isApproximate } = suggestion;
-  const details = [locality, isApproximate && t('search.approximate')];
   return (
     <AddressRow
       title={address}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(locality, isApproximate && t('search.approximate'))}
       icon={ADDRESS_ICONS[kind]}
       position={suggestion}
       onPress={() => onSelect(suggestion)}

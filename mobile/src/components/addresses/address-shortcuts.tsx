@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useServices } from '../../contexts/services-context';
 import { useSession } from '../../contexts/session-context';
 import { useDevicePosition } from '../../hooks/use-device-position';
+import { useOpenSettings } from '../../hooks/use-open-settings';
 import { useTheme } from '../../hooks/use-theme';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { ListGroup, ListRow } from '../shared/list-row';
@@ -27,7 +27,7 @@ export function AddressShortcuts({
   const { t } = useTranslation('addresses');
   const { colors } = useTheme();
   const navigation = useAppNavigation();
-  const { links } = useServices();
+  const openSettings = useOpenSettings();
   const { userDetails, community } = useSession();
   const { permission, locate } = useDevicePosition();
   const locating = useMutation({ mutationFn: locate });
@@ -73,9 +73,7 @@ export function AddressShortcuts({
           tone="warning"
           message={needsSettings ? t('location.denied') : t('location.unavailable')}
           action={
-            needsSettings
-              ? { label: t('location.openSettings'), onPress: () => void links.openSettings() }
-              : undefined
+            needsSettings ? { label: t('location.openSettings'), onPress: openSettings } : undefined
           }
         />
       )}

@@ -5,6 +5,7 @@ import { useApplicants } from '../../hooks/admin/use-applicants';
 import { useWaitingQueues } from '../../hooks/admin/use-waiting-queues';
 import { useIsAdmin } from '../../hooks/admin/use-is-admin';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { countQueue } from '../../utils/count-queue';
 import { joinDetails } from '../../utils/format-text';
 import { ListGroup, ListRow } from '../shared/list-row';
 
@@ -12,7 +13,7 @@ import { ListGroup, ListRow } from '../shared/list-row';
 export function AdminRow() {
   const { t } = useTranslation('admin');
   const navigation = useAppNavigation();
-  const { count, countText } = useApplicants();
+  const { count, countText } = countQueue(useApplicants());
   return (
     <ListRow
       icon="shield-checkmark-outline"

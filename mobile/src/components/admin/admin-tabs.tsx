@@ -51,7 +51,7 @@ export function AdminTabs({ tabName, onSelect }: AdminTabsProps) {
   const { showActionSheet } = useOverlays();
   const { name: communityName, memberCount, safety } = useCommunity();
   const queues: Record<string, ReturnType<typeof countQueue>> = {
-    applicants: useApplicants(),
+    applicants: countQueue(useApplicants()),
     reports: countQueue(useReportQueue('open')),
     licences: countQueue(useLicenceQueue()),
   };

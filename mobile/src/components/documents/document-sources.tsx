@@ -2,9 +2,9 @@ import { MAX_DOCUMENT_SIZE_MB } from '@liftgate/domain/identity-document';
 import { useTranslation } from 'react-i18next';
 
 import { spacing } from '../../constants/theme';
-import { useServices } from '../../contexts/services-context';
 import { useDocumentPicker } from '../../hooks/documents/use-document-picker';
 import { useFontScale } from '../../hooks/use-font-scale';
+import { useOpenSettings } from '../../hooks/use-open-settings';
 import {
   CameraPermissionError,
   FileTooLargeError,
@@ -26,13 +26,13 @@ const SOURCES = [
 
 function PickerError({ error }: { error: Error }) {
   const { t } = useTranslation(['communities', 'errors']);
-  const { links } = useServices();
+  const openSettings = useOpenSettings();
   if (error instanceof CameraPermissionError) {
     return (
       <Notice
         tone="warning"
         message={t('document.cameraDenied')}
-        action={{ label: t('document.openSettings'), onPress: () => void links.openSettings() }}
+        action={{ label: t('document.openSettings'), onPress: openSettings }}
       />
     );
   }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
-import { useServices } from '../../contexts/services-context';
 import { useHomeWaypoint } from '../../hooks/rides/use-home-waypoint';
 import { useDevicePosition } from '../../hooks/use-device-position';
+import { useOpenSettings } from '../../hooks/use-open-settings';
 import { useMapPadding } from '../../hooks/use-screen-padding';
 import { MapCanvas, type MapCanvasHandle } from '../map/map-canvas';
 import { PlaceMarker } from '../map/place-marker';
@@ -18,7 +18,7 @@ const MARKER_OVERLAP_DISTANCE_KM = 0.05;
 /** Centred on the user's position, or on their home while the position is unknown. */
 export function HomeMap() {
   const { t } = useTranslation('home');
-  const { links } = useServices();
+  const openSettings = useOpenSettings();
   const { confirm } = useOverlays();
   const home = useHomeWaypoint();
   const { position, locate } = useDevicePosition();
@@ -37,7 +37,7 @@ export function HomeMap() {
       confirmLabel: t('locationOff.confirm'),
       cancelLabel: t('locationOff.cancel'),
     });
-    if (shouldOpenSettings) await links.openSettings();
+    if (shouldOpenSettings) openSettings();
   }
 
   return (

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { useServices } from '../../contexts/services-context';
+import { useOpenSettings } from '../../hooks/use-open-settings';
 import { Notice } from '../shared/notice';
-import { useOverlays } from '../shared/overlay-provider';
 
 /**
  * From Android 14 only the user can allow exact alarms, and without them a reminder can be up to
@@ -11,18 +10,14 @@ import { useOverlays } from '../shared/overlay-provider';
  */
 export function LateRemindersNotice() {
   const { t } = useTranslation('notifications');
-  const { links } = useServices();
-  const { showError } = useOverlays();
+  const openSettings = useOpenSettings();
 
   if (Platform.OS !== 'android') return null;
   return (
     <Notice
       icon="alarm-outline"
       message={t('lateReminders.message')}
-      action={{
-        label: t('lateReminders.action'),
-        onPress: () => void links.openSettings().catch(showError),
-      }}
+      action={{ label: t('lateReminders.action'), onPress: openSettings }}
     />
   );
 }

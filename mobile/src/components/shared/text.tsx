@@ -8,7 +8,7 @@ import {
 } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';

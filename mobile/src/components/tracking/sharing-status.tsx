@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../contexts/services-context';
 import type { SharingConsent } from '../../hooks/tracking/use-sharing-consent';
+import { useOpenSettings } from '../../hooks/use-open-settings';
 import { DetailLine } from '../shared/detail-line';
 import { Notice } from '../shared/notice';
 import { useOverlays } from '../shared/overlay-provider';
@@ -16,7 +16,7 @@ interface SharingStatusProps {
 /** Shows the driver the location-sharing status, and the action that restores it. */
 export function SharingStatus({ consent, riderName: name, isUnderWay }: SharingStatusProps) {
   const { t } = useTranslation('tracking');
-  const { links } = useServices();
+  const openSettings = useOpenSettings();
   const { showError } = useOverlays();
 
   if (consent.blocker) {
@@ -25,10 +25,7 @@ export function SharingStatus({ consent, riderName: name, isUnderWay }: SharingS
         tone="error"
         icon="location-outline"
         message={t(`permission.${consent.blocker}`, { name })}
-        action={{
-          label: t('permission.openSettings'),
-          onPress: () => void links.openSettings().catch(showError),
-        }}
+        action={{ label: t('permission.openSettings'), onPress: openSettings }}
       />
     );
   }

@@ -1,5 +1,4 @@
 import { useCommunity } from '../../contexts/session-context';
-import { countQueue } from '../../utils/count-queue';
 import { usePagedQuery } from '../data/use-paged-query';
 import { useIsAdmin } from './use-is-admin';
 
@@ -9,7 +8,7 @@ const PAGE_SIZE = 50;
 export function useApplicants() {
   const community = useCommunity();
   const isAdmin = useIsAdmin();
-  const query = usePagedQuery(
+  return usePagedQuery(
     isAdmin
       ? {
           collection: 'memberships',
@@ -22,5 +21,4 @@ export function useApplicants() {
         }
       : null,
   );
-  return { ...query, ...countQueue(query) };
 }

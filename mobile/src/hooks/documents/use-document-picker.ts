@@ -7,7 +7,7 @@ import type { PhotoOptions, PickedFile } from '../../services/files/file-picker-
 /** Keeps the small print of an ID card legible, at about 1 MB. */
 const MAX_PHOTO_DIMENSION_PX = 2400;
 
-export type DocumentSource = PhotoOptions['source'] | 'pdf';
+type DocumentSource = PhotoOptions['source'] | 'pdf';
 
 export function useDocumentPicker(onPick: (file: PickedFile) => void) {
   const { filePicker } = useServices();

@@ -1,17 +1,16 @@
 import { findLicenceRefusal, getLicenceState } from '@liftgate/domain/driver-licence';
-import { toLocalDate } from '@liftgate/domain/time';
 
 import { useCommunity, useUserId } from '../../contexts/session-context';
 import { useLiveDocument } from '../data/use-live-document';
-import { useNow } from '../use-now';
+import { useToday } from '../use-today';
 
 /** The user's licence check. `state` is `null` while it loads, and where checks are off. */
 export function useLicence() {
-  const { safety, timeZone } = useCommunity();
+  const { safety } = useCommunity();
   const userId = useUserId();
   const isRequired = safety.isLicenceCheckRequired;
   const query = useLiveDocument('driverLicences', isRequired ? userId : null);
-  const today = toLocalDate(useNow(), timeZone);
+  const today = useToday();
   const licence = isRequired ? query.data : undefined;
 
   return {

@@ -7,10 +7,12 @@ import { useOverlays } from '../../components/shared/overlay-provider';
 import { useApi } from '../../contexts/api-context';
 import { useServices } from '../../contexts/services-context';
 import { CameraPermissionError, type PhotoOptions } from '../../services/files/file-picker-service';
+import { useOpenSettings } from '../use-open-settings';
 
 export function usePhotoEditor(hasPhoto: boolean) {
   const { t } = useTranslation('profile');
-  const { filePicker, links } = useServices();
+  const { filePicker } = useServices();
+  const openSettings = useOpenSettings();
   const { confirm, showActionSheet, showError, showToast } = useOverlays();
   const update = useMutation(
     useApi().accounts.updatePhoto.mutationOptions({
@@ -26,7 +28,7 @@ export function usePhotoEditor(hasPhoto: boolean) {
       message: t('photo.cameraDeniedMessage'),
       confirmLabel: t('photo.openSettings'),
     });
-    if (shouldOpen) await links.openSettings();
+    if (shouldOpen) openSettings();
   }
 
   async function pickPhoto(source: PhotoOptions['source']) {

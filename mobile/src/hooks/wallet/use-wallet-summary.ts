@@ -2,7 +2,7 @@ import { useCommunity, useUserId } from '../../contexts/session-context';
 import { useLiveDocument } from '../data/use-live-document';
 import { useChartMonths } from '../use-chart-months';
 
-export interface MonthlyEarnings {
+interface MonthlyEarnings {
   startMs: number;
   earnedMinor: number;
 }

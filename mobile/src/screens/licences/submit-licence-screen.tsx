@@ -1,6 +1,5 @@
 import { getLatestExpiryDate } from '@liftgate/domain/driver-licence';
 import { DOCUMENT_RETENTION_DAYS, MAX_DOCUMENT_SIZE_MB } from '@liftgate/domain/identity-document';
-import { toLocalDate } from '@liftgate/domain/time';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,14 +13,13 @@ import { ListGroup } from '../../components/shared/list-row';
 import { SectionHeading } from '../../components/shared/section-heading';
 import { Stack } from '../../components/shared/stack';
 import { Text } from '../../components/shared/text';
-import { useCommunity } from '../../contexts/session-context';
 import { useLicenceForm } from '../../hooks/licences/use-licence-form';
-import { useNow } from '../../hooks/use-now';
+import { useToday } from '../../hooks/use-today';
 import { getValidationMessage } from '../../utils/validation-message';
 
 export function SubmitLicenceScreen() {
   const { t } = useTranslation(['licence', 'communities']);
-  const today = toLocalDate(useNow(), useCommunity().timeZone);
+  const today = useToday();
   const { form, document, uploader, removeDocument, submit, isSubmitting, error } =
     useLicenceForm();
   const isUploading = uploader.upload?.status === 'uploading';
