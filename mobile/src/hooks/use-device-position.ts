@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../contexts/services-context';
 import { useLocationPermission } from './use-location-permission';
 
-/** The phone's position, where the permission is already granted. Only `locate` prompts. */
+/** The phone's position, where the permission is already granted. Only `locateDevice` prompts. */
 export function useDevicePosition() {
   const { location } = useServices();
   const { permission, requestPermission } = useLocationPermission();
@@ -18,11 +18,11 @@ export function useDevicePosition() {
   });
 
   /** Resolves to `null` when the user refuses or the phone has no fix. */
-  async function locate(): Promise<Coordinates | null> {
+  async function locateDevice(): Promise<Coordinates | null> {
     if ((await requestPermission()) !== 'granted') return null;
     const result = await refetch();
     return result.isSuccess ? result.data : null;
   }
 
-  return { position: isGranted ? (data ?? null) : null, permission, locate };
+  return { position: isGranted ? (data ?? null) : null, permission, locateDevice };
 }

@@ -14,7 +14,7 @@ export interface ListenerRegistry {
   /** Keeps `queryKey` current until the returned function is called. */
   subscribe(queryKey: QueryKey, startListener: StartListener): () => void;
   /** Starts the listener again if it has ended with an error. */
-  restart(queryKey: QueryKey, startListener: StartListener): void;
+  restartListener(queryKey: QueryKey, startListener: StartListener): void;
 }
 
 /** Runs one listener per query key, however many components read it, and feeds `queryClient`. */
@@ -22,7 +22,7 @@ export function createListenerRegistry(queryClient: QueryClient): ListenerRegist
   const listeners = new Map<string, SharedListener>();
   const findQuery = (queryKey: QueryKey) => queryClient.getQueryCache().get(hashKey(queryKey));
 
-  function restart(queryKey: QueryKey, startListener: StartListener) {
+  function restartListener(queryKey: QueryKey, startListener: StartListener) {
     const listener = listeners.get(hashKey(queryKey));
     if (!listener || listener.stop) return;
 
@@ -50,7 +50,7 @@ export function createListenerRegistry(queryClient: QueryClient): ListenerRegist
     const listener = listeners.get(hash) ?? { subscriberCount: 0, stop: null };
     listeners.set(hash, listener);
     listener.subscriberCount += 1;
-    restart(queryKey, startListener);
+    restartListener(queryKey, startListener);
 
     return () => {
       listener.subscriberCount -= 1;
@@ -60,5 +60,5 @@ export function createListenerRegistry(queryClient: QueryClient): ListenerRegist
     };
   }
 
-  return { subscribe, restart };
+  return { subscribe, restartListener };
 }

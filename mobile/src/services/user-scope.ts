@@ -30,7 +30,7 @@ export function watchUserScope(
       id: scopeCount,
       userId,
       storage: createUserStorage(storage, userId),
-      reset: () => enqueue(() => replaceScope(scope?.userId ?? null)),
+      reset: () => enqueueChange(() => replaceScope(scope?.userId ?? null)),
     };
     onScope(scope);
   }
@@ -53,19 +53,19 @@ export function watchUserScope(
 
   // Changes run one at a time, so that a deletion never overlaps the next scope's writes.
   let lastChange = Promise.resolve();
-  function enqueue(change: () => Promise<void>) {
+  function enqueueChange(change: () => Promise<void>) {
     lastChange = lastChange
       .then(change)
       .catch((error: unknown) => console.error('Updating the stored session failed.', error));
   }
 
-  enqueue(async () => {
+  enqueueChange(async () => {
     const lastUserId = await storage.getItem(LAST_USER_ID_KEY);
     if (lastUserId !== null) openScope(lastUserId);
   });
 
   return auth.onUserChange((userId) =>
-    enqueue(async () => {
+    enqueueChange(async () => {
       if (userId !== scope?.userId) await replaceScope(userId);
     }),
   );

@@ -42,7 +42,7 @@ export function copyRideToDraft(ride: Ride, nowMs: number): RideDraft {
   };
 }
 
-/** The way back, an hour after arrival, or now if that has passed. The note is for one direction. */
+/** The reverse trip, an hour after arrival or now if that has passed. The note is not copied. */
 export function createReturnDraft(ride: Ride, nowMs: number): RideDraft {
   const draft = copyRideToDraft(ride, nowMs);
   const earliestMs = ride.scheduledAt + ride.durationMin * MINUTE_MS + RETURN_DELAY_MS;

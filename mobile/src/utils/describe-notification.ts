@@ -7,7 +7,7 @@ import { formatMoney } from './format-number';
 import { getFirstName } from './format-text';
 import { formatDayAndTime } from './format-time';
 
-const translateText = i18n.getFixedT(null, 'notificationTexts');
+const t = i18n.getFixedT(null, 'notificationTexts');
 
 export function getMessageId({ params }: Notification): string | null {
   return typeof params.messageId === 'string' ? params.messageId : null;
@@ -22,12 +22,12 @@ export function describeNotification(
   const { amountMinor, currency } = params;
   const replace = {
     ...params,
-    name: actor?.name ? getFirstName(actor.name) : translateText('unknownNeighbour'),
+    name: actor?.name ? getFirstName(actor.name) : t('unknownNeighbour'),
     amount: typeof currency === 'string' ? formatMoney(Number(amountMinor), currency) : '',
   };
   return {
-    title: translateText(`${type}.title`, { replace }),
-    body: message?.body ?? translateText(`${type}.body`, { replace }),
+    title: t(`${type}.title`, { replace }),
+    body: message?.body ?? t(`${type}.body`, { replace }),
   };
 }
 

@@ -17,7 +17,7 @@ export interface SeriesDescription {
   details: string;
 }
 
-const translate = i18n.getFixedT(null, 'series');
+const t = i18n.getFixedT(null, 'series');
 
 const SERIES_TONES = {
   active: 'primary',
@@ -51,12 +51,12 @@ export function describeSeries(series: RideSeries, today: LocalDate): SeriesDesc
   const date = formatFullDate(series.endDate);
   return {
     title: formatSchedule(listWeekdays(schedule), schedule.timeOfDay),
-    status: { label: translate(`status.${status}`), tone: SERIES_TONES[status] },
+    status: { label: t(`status.${status}`), tone: SERIES_TONES[status] },
     pickup: series.pickup.address,
     destination: series.destination.address,
     details: joinDetails(
       i18n.t('seats', { count: schedule.seats }),
-      status === 'ended' ? translate('ended.endedOn', { date }) : translate('until', { date }),
+      status === 'ended' ? t('ended.endedOn', { date }) : t('until', { date }),
     ),
   };
 }
@@ -65,7 +65,7 @@ export function describeSeries(series: RideSeries, today: LocalDate): SeriesDesc
 export function formatTerms({ seats, contributionMinor, currency }: OpenRequest): string {
   return joinDetails(
     i18n.t('seats', { count: seats }),
-    translate('perRide', { amount: formatMoney(contributionMinor, currency) }),
+    t('perRide', { amount: formatMoney(contributionMinor, currency) }),
   );
 }
 
@@ -78,14 +78,12 @@ export function describeTerms(
   const endDate = status === 'ended' ? undefined : request.recurrence?.endDate;
   return {
     title: formatSchedule(weekdays, timeOfDay),
-    status: status
-      ? { label: translate(`drive.status.${status}`), tone: OFFER_TONES[status] }
-      : null,
+    status: status ? { label: t(`drive.status.${status}`), tone: OFFER_TONES[status] } : null,
     pickup: request.pickup.address,
     destination: request.destination.address,
     details: joinDetails(
       formatTerms(request),
-      endDate && translate('until', { date: formatFullDate(endDate) }),
+      endDate && t('until', { date: formatFullDate(endDate) }),
     ),
   };
 }

@@ -6,7 +6,7 @@ import { isSameAddress } from './is-same-address';
 /** For this long after a missed pickup time, a repeated request defaults to leaving now. */
 const REQUEST_AGAIN_WINDOW_MS = HOUR_MS;
 
-/** Whether `ride` fell through and can be posted again as it was, with no form. */
+/** Whether `ride` was cancelled or expired, and can be posted again unchanged, with no form. */
 export function canRequestAgain(ride: Ride, userId: string, nowMs: number): boolean {
   return (
     ride.riderId === userId &&

@@ -29,8 +29,8 @@ export function AddressShortcuts({
   const navigation = useAppNavigation();
   const openSettings = useOpenSettings();
   const { userDetails, community } = useSession();
-  const { permission, locate } = useDevicePosition();
-  const locating = useMutation({ mutationFn: locate });
+  const { permission, locateDevice } = useDevicePosition();
+  const locating = useMutation({ mutationFn: locateDevice });
 
   const home = userDetails.home ?? community?.gate;
   const hasLocatingFailed = locating.isError || locating.data === null;

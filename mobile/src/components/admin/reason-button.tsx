@@ -47,7 +47,7 @@ function ReasonSheet(props: ReasonPrompt & { isVisible: boolean; onClose: () => 
       onClose();
     },
   });
-  const submit = form.handleSubmit(({ reason }) => mutation.mutate(reason));
+  const submitForm = form.handleSubmit(({ reason }) => mutation.mutate(reason));
 
   return (
     <ModalSheet isVisible={isVisible} title={title} onDismiss={onClose}>
@@ -74,7 +74,7 @@ function ReasonSheet(props: ReasonPrompt & { isVisible: boolean; onClose: () => 
         variant="destructive"
         isLoading={mutation.isPending}
         requiresNetwork
-        onPress={() => void submit()}
+        onPress={() => void submitForm()}
       />
       <Button label={t('common:actions.cancel')} variant="secondary" onPress={onClose} />
     </ModalSheet>

@@ -29,7 +29,7 @@ const STEPPED_SETTINGS = [
 export function SettingsForm() {
   const { t } = useTranslation(['admin', 'common']);
   const { currency } = useCommunity().pricing;
-  const { control, errors, pricing, submit, isSubmitting, error } = useSettingsForm();
+  const { control, errors, pricing, submitForm, isSubmitting, error } = useSettingsForm();
 
   return (
     <FormScreen
@@ -38,7 +38,7 @@ export function SettingsForm() {
         <FormFooter
           label={t('common:actions.save')}
           isLoading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
           error={error}
           fieldErrors={errors}
         />

@@ -13,7 +13,7 @@ import { Notice } from '../shared/notice';
 
 export function AnnouncementForm() {
   const { t } = useTranslation('announcements');
-  const { control, setFocus, submit, isSubmitting, error } = useAnnouncementForm();
+  const { control, setFocus, submitForm, isSubmitting, error } = useAnnouncementForm();
 
   return (
     <FormScreen
@@ -22,7 +22,7 @@ export function AnnouncementForm() {
         <FormFooter
           label={t('form.submit')}
           isLoading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
           error={error}
         />
       }

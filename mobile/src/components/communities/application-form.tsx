@@ -26,7 +26,7 @@ interface ApplicationFormProps {
 export function ApplicationForm({ inviteCode, community }: ApplicationFormProps) {
   const { t } = useTranslation('communities');
   const rejectReason = useSession().membership?.rejectReason;
-  const { form, document, uploader, removeDocument, submit, isSubmitting, error } =
+  const { form, document, uploader, removeDocument, submitForm, isSubmitting, error } =
     useApplicationForm(inviteCode, community.countryCode);
   const isUploading = uploader.upload?.status === 'uploading';
 
@@ -39,7 +39,7 @@ export function ApplicationForm({ inviteCode, community }: ApplicationFormProps)
           label={t(isUploading ? 'apply.waitingForUpload' : 'apply.submit')}
           isDisabled={isUploading}
           isLoading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
           error={error}
           fieldErrors={form.formState.errors}
         />

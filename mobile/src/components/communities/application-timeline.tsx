@@ -26,14 +26,14 @@ export function ApplicationTimeline({ membership }: { membership: Membership }) 
   const styles = useStyles();
   const nowMs = useNow();
   const { submittedAt, reviewedAt, community } = membership;
-  const formatMoment = (timeMs: number) => formatDayAndTime(timeMs, community.timeZone, nowMs);
+  const formatStepTime = (timeMs: number) => formatDayAndTime(timeMs, community.timeZone, nowMs);
 
   const steps: Step[] = [
     {
       icon: 'checkmark',
       tone: 'primary',
       title: t('pending.sent'),
-      detail: formatMoment(submittedAt),
+      detail: formatStepTime(submittedAt),
     },
     reviewedAt === null
       ? {
@@ -46,7 +46,7 @@ export function ApplicationTimeline({ membership }: { membership: Membership }) 
           icon: 'close',
           tone: 'error',
           title: t('pending.rejected'),
-          detail: formatMoment(reviewedAt),
+          detail: formatStepTime(reviewedAt),
         },
     {
       icon: 'car-outline',

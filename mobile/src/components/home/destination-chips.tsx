@@ -11,7 +11,7 @@ import { ADDRESS_ICONS } from '../addresses/address-icons';
 import { CATEGORY_ICONS } from '../saved-addresses/category-icons';
 import { Chip, ChipRow } from '../shared/chip';
 
-/** Suggestions fill the row up to this count, which leaves the Add chip in sight. */
+/** Suggestions fill the row up to this count, which keeps the Add chip visible. */
 const MIN_CHIP_COUNT = 3;
 const MAX_RECENT_COUNT = 1;
 
@@ -26,7 +26,7 @@ export function DestinationChips() {
   const addSavedAddress = useAddSavedAddress();
   const { data: savedAddresses = [], isFull } = useSavedAddresses();
   const { recents, notables } = useDestinationSuggestions(MAX_RECENT_COUNT);
-  // The nearest school must not pass for the one that the user saved as "School".
+  // The nearest school must not share its label with a saved address named "School".
   const suggestions = [...recents, ...(notables.data ?? [])]
     .map((suggestion) => ({
       ...suggestion,

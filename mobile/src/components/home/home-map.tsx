@@ -21,13 +21,13 @@ export function HomeMap() {
   const openSettings = useOpenSettings();
   const { confirm } = useOverlays();
   const home = useHomeWaypoint();
-  const { position, locate } = useDevicePosition();
+  const { position, locateDevice } = useDevicePosition();
   const padding = useMapPadding();
   const mapRef = useRef<MapCanvasHandle>(null);
   const isAtHome = position !== null && getDistanceKm(position, home) < MARKER_OVERLAP_DISTANCE_KM;
 
   async function showPosition() {
-    const foundPosition = await locate();
+    const foundPosition = await locateDevice();
     mapRef.current?.recenter();
     if (foundPosition) return;
 

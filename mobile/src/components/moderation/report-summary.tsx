@@ -24,7 +24,7 @@ function ReportBadge({ outcome }: Pick<Report, 'outcome'>) {
   return <StatusTag tone={tone} label={t(`outcomes.${outcome}`)} />;
 }
 
-/** The content of a report's card. `lineCount` cuts the reporter's text short. */
+/** The content of a report's card. `lineCount` truncates the reporter's text. */
 export function ReportSummary({ report, lineCount }: { report: Report; lineCount?: number }) {
   const { t } = useTranslation(['moderation', 'common']);
   const { kind, category, details, status, outcome } = report;

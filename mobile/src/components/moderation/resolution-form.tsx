@@ -18,7 +18,7 @@ import { ReportDetails } from './report-details';
 export function ResolutionForm({ reportId }: { reportId: string }) {
   const { t } = useTranslation('moderation');
   const query = useLiveDocument('reports', reportId);
-  const { control, errors, submit, isSubmitting, error } = useResolutionForm(reportId);
+  const { control, errors, submitForm, isSubmitting, error } = useResolutionForm(reportId);
   const openReport = query.data?.status === 'open' ? query.data : null;
 
   return (
@@ -29,7 +29,7 @@ export function ResolutionForm({ reportId }: { reportId: string }) {
           <FormFooter
             label={t('resolution.submit')}
             isLoading={isSubmitting}
-            onPress={submit}
+            onPress={submitForm}
             error={error}
             fieldErrors={errors}
           />

@@ -43,7 +43,7 @@ export function VehicleForm({ savedVehicle }: { savedVehicle: Vehicle | null }) 
           label={t(`vehicle.${name}`)}
           placeholder={t(`vehicle.${name}Placeholder`)}
           autoCapitalize="words"
-          enterKeyHint="next"
+          returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus(DESCRIPTION_FIELDS[index + 1] ?? 'plate')}
           autoCorrect={false}

@@ -8,7 +8,7 @@ interface MoreOptionsProps {
   onChange: (changes: Partial<RideDraft>) => void;
 }
 
-/** The choices that most requests leave alone, one chip each. */
+/** The optional fields of a request, one chip each. */
 export function MoreOptions({ draft, onChange }: MoreOptionsProps) {
   return (
     <Row gap="sm" wrap>

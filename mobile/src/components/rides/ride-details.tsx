@@ -10,7 +10,7 @@ import { Notice } from '../shared/notice';
 import { PaymentStatus } from '../wallet/payment-status';
 import { CancelRideButton } from './cancel-ride-button';
 import { RideOffers } from './ride-offers';
-import { RideDetail } from './ride-overview';
+import { RideOverview } from './ride-overview';
 import { RideParty } from './ride-party';
 import { RiderShortcuts } from './rider-shortcuts';
 
@@ -22,7 +22,7 @@ export function RideDetails({ ride }: { ride: Ride }) {
 
   return (
     <>
-      <RideDetail ride={ride} isDriver={isDriver} />
+      <RideOverview ride={ride} isDriver={isDriver} />
       <PaymentStatus ride={ride} />
       {ride.seriesId && (
         <SeriesLink seriesId={ride.seriesId} recurrence={ride.recurrence} isDriver={isDriver} />

@@ -21,12 +21,12 @@ import { RideProgress } from './ride-progress';
 import { RideStatusTag } from './ride-status-tag';
 
 /** When, where and how much. */
-export function RideDetail({ ride, isDriver }: { ride: Ride; isDriver: boolean }) {
+export function RideOverview({ ride, isDriver }: { ride: Ride; isDriver: boolean }) {
   const { t } = useTranslation('rides');
   const formatRideTime = useRideTimeFormatter();
   useScreenReaderMessage(useRideStatus(ride).label);
 
-  const isCalledOff = ride.status === 'cancelled' || ride.status === 'expired';
+  const isCancelledOrExpired = ride.status === 'cancelled' || ride.status === 'expired';
   const shareLabel = isDriver ? t('detail.driverShare') : t('detail.riderShare');
 
   return (
@@ -38,7 +38,7 @@ export function RideDetail({ ride, isDriver }: { ride: Ride; isDriver: boolean }
         <RideStatusTag ride={ride} />
       </Row>
       <RideProgress status={ride.status} />
-      {isCalledOff && <RideOutcomeNotice ride={ride} />}
+      {isCancelledOrExpired && <RideOutcomeNotice ride={ride} />}
       <RouteEndpoints
         pickup={ride.pickup.address}
         destination={ride.destination.address}
@@ -51,7 +51,7 @@ export function RideDetail({ ride, isDriver }: { ride: Ride; isDriver: boolean }
             { value: formatInteger(ride.seats), label: t('detail.seats', { count: ride.seats }) },
             {
               value: formatMoney(ride.contributionMinor, ride.currency),
-              label: isCalledOff ? t('detail.unchargedShare') : shareLabel,
+              label: isCancelledOrExpired ? t('detail.unchargedShare') : shareLabel,
             },
           ]}
         />

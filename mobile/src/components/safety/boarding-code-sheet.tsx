@@ -54,7 +54,7 @@ export function BoardingCodeSheet({ ride, ...sheetProps }: BoardingCodeSheetProp
         requiresNetwork
         isDisabled={!form.isComplete}
         isLoading={form.isSubmitting}
-        onPress={form.submit}
+        onPress={form.submitForm}
       />
       <Button
         label={t('common:actions.cancel')}

@@ -19,7 +19,7 @@ const PHONE_FIELD_NAMES = ['emergencyNumber', 'gatehousePhone'] as const;
 
 export function SafetySettingsForm() {
   const { t } = useTranslation(['admin', 'common']);
-  const { control, submit, isSubmitting, error } = useSafetySettingsForm();
+  const { control, submitForm, isSubmitting, error } = useSafetySettingsForm();
 
   return (
     <FormScreen
@@ -28,7 +28,7 @@ export function SafetySettingsForm() {
         <FormFooter
           label={t('common:actions.save')}
           isLoading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
           error={error}
         />
       }

@@ -8,7 +8,7 @@ import { useNow } from '../../hooks/use-now';
 import { Button } from '../shared/button';
 import { useOverlays } from '../shared/overlay-provider';
 
-// Each new code counts towards the hourly limit, so the button waits for slow mail.
+// Each new code counts towards the hourly limit, so the delay allows for slow mail delivery.
 const RESEND_DELAY_MS = 30 * SECOND_MS;
 
 export function ResendCodeButton({ email, onResent }: { email: string; onResent: () => void }) {

@@ -22,7 +22,7 @@ export function DirectPaymentCard({ payment }: { payment: RideTransaction }) {
   const { canConfirm, confirmPayment, isPending, error } = useConfirmPayment(payment);
   const { instructions } = payment;
 
-  function getRiderAdvice() {
+  function getRiderInstructions() {
     if (canConfirm) return t('direct.rider.driverUnavailable');
     return t(`direct.rider.${instructions?.method ?? 'cash'}`, { name });
   }
@@ -33,7 +33,7 @@ export function DirectPaymentCard({ payment }: { payment: RideTransaction }) {
       title={t(`direct.${role}.title`, { name, amount })}
       message={formatTime(payment.createdAt)}
     >
-      {role === 'rider' && <Text>{getRiderAdvice()}</Text>}
+      {role === 'rider' && <Text>{getRiderInstructions()}</Text>}
       {role === 'rider' && instructions?.method === 'bank' && (
         <BankDetails account={instructions} />
       )}

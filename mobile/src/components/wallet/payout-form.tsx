@@ -17,13 +17,13 @@ const METHODS = [
 
 export function PayoutForm({ settings }: { settings: PaymentSettings }) {
   const { t } = useTranslation('wallet');
-  const { control, setFocus, method, submit, isPending, error } = usePayoutForm(settings);
+  const { control, setFocus, method, submitForm, isPending, error } = usePayoutForm(settings);
   const { mode } = settings;
 
   const footer = (
     <FormFooter
       label={t('payout.save')}
-      onPress={() => void submit()}
+      onPress={() => void submitForm()}
       isLoading={isPending}
       error={error}
     />

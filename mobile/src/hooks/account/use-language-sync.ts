@@ -6,7 +6,7 @@ import { i18n } from '../../locales/i18n';
 
 /**
  * Stores the phone's language for mail. It writes at most once a session, because two phones with
- * different languages would otherwise overwrite each other without end.
+ * different languages would otherwise overwrite each other in an infinite loop.
  */
 export function useLanguageSync(storedLanguage: string | undefined): void {
   const { store } = useServices();

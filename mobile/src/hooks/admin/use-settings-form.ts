@@ -49,7 +49,7 @@ export function useSettingsForm() {
   const { closeForm } = useDiscardGuard(isDirty);
   const mutation = useMutation(useApi().admin.updateSettings.mutationOptions());
 
-  const submit = form.handleSubmit((settings) => {
+  const submitForm = form.handleSubmit((settings) => {
     const changes = Object.entries(settings).filter(([name]) => name in dirtyFields);
     mutation.mutate(Object.fromEntries(changes), { onSuccess: () => closeForm(t('rules.saved')) });
   });
@@ -60,7 +60,7 @@ export function useSettingsForm() {
     errors,
     /** `null` while an amount is invalid. */
     pricing: typedPricing ? { ...community.pricing, ...typedPricing } : null,
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
     isSubmitting: mutation.isPending,
     error: mutation.error,
   };

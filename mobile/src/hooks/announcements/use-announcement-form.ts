@@ -24,20 +24,20 @@ export function useAnnouncementForm() {
   const { closeForm } = useDiscardGuard(form.formState.isDirty);
   const mutation = useMutation(useApi().admin.postAnnouncement.mutationOptions());
 
-  const submit = form.handleSubmit(async (text) => {
+  const submitForm = form.handleSubmit(async (text) => {
     const isConfirmed = await confirm({
       title: t('form.confirmTitle', { community }),
       message: t('form.confirmMessage'),
       confirmLabel: t('form.confirm'),
     });
-    if (isConfirmed)
-      mutation.mutate({ announcementId, ...text }, { onSuccess: () => closeForm(t('form.done')) });
+    if (!isConfirmed) return;
+    mutation.mutate({ announcementId, ...text }, { onSuccess: () => closeForm(t('form.done')) });
   });
 
   return {
     control: form.control,
     setFocus: form.setFocus,
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
     isSubmitting: mutation.isPending,
     error: mutation.error,
   };

@@ -38,7 +38,7 @@ export function useApplicationForm(inviteCode: string | null, countryCode: strin
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty || uploader.upload !== null);
   const mutation = useMutation(api.communities.submitApplication.mutationOptions());
 
-  const submit = form.handleSubmit((input) =>
+  const submitForm = form.handleSubmit((input) =>
     mutation.mutate(input, {
       // A first application needs no navigation: the new membership replaces the whole stack.
       onSuccess() {
@@ -53,7 +53,7 @@ export function useApplicationForm(inviteCode: string | null, countryCode: strin
     document,
     uploader,
     removeDocument,
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
     isSubmitting: mutation.isPending || mutation.isSuccess,
     error: mutation.error,
   };

@@ -53,7 +53,7 @@ export function useCreateCommunityForm(chosenCurrency: string | undefined) {
       onSuccess: () => setPendingUrl(COMMUNITY_CREATED_URL),
     }),
   );
-  const submit = form.handleSubmit((input) => mutation.mutate(input));
+  const submitForm = form.handleSubmit((input) => mutation.mutate(input));
 
   async function chooseGate() {
     const waypoint = await pickAddress({ purpose: 'gate' });
@@ -67,7 +67,7 @@ export function useCreateCommunityForm(chosenCurrency: string | undefined) {
     gate,
     currency,
     chooseGate: () => void chooseGate(),
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
     isSubmitting: mutation.isPending || mutation.isSuccess,
     error: mutation.error,
   };

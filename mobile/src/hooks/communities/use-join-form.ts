@@ -27,7 +27,7 @@ export function useJoinForm(linkedCode: string) {
       ),
   });
 
-  const submit = form.handleSubmit(({ code }) =>
+  const submitForm = form.handleSubmit(({ code }) =>
     lookup.mutate(code, {
       onSuccess: () => navigation.navigate('Apply', { inviteCode: code }),
       onError(error) {
@@ -38,7 +38,7 @@ export function useJoinForm(linkedCode: string) {
 
   return {
     control: form.control,
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
     isSubmitting: lookup.isPending,
     error: isUnknownCode(lookup.error) ? null : lookup.error,
   };

@@ -45,7 +45,7 @@ export function useListener<Data>(
     isPending: data === undefined && error === null,
     error,
     refetch() {
-      if (startListener) listeners.restart(queryKey, startListener);
+      if (startListener) listeners.restartListener(queryKey, startListener);
     },
   };
 }

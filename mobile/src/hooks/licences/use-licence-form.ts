@@ -22,7 +22,7 @@ export function useLicenceForm() {
   const { closeForm } = useDiscardGuard(form.formState.isDirty || uploader.upload !== null);
   const mutation = useMutation(useApi().licences.submitLicence.mutationOptions());
 
-  const submit = form.handleSubmit((input) =>
+  const submitForm = form.handleSubmit((input) =>
     mutation.mutate(input, { onSuccess: () => closeForm(t('form.sent')) }),
   );
 
@@ -31,7 +31,7 @@ export function useLicenceForm() {
     document,
     uploader,
     removeDocument,
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
     isSubmitting: mutation.isPending,
     error: mutation.error,
   };

@@ -24,7 +24,7 @@ export function useReportForm({ kind, targetId }: ReportTarget) {
   const { closeForm } = useDiscardGuard(form.formState.isDirty);
   const mutation = useMutation(api.reports.submitReport.mutationOptions());
 
-  const submit = form.handleSubmit((input) =>
+  const submitForm = form.handleSubmit((input) =>
     mutation.mutate(
       { ...input, hasSeenSupportEmail: supportEmail !== null },
       // The subject may have become the only admin since the form opened.
@@ -39,7 +39,7 @@ export function useReportForm({ kind, targetId }: ReportTarget) {
     route,
     control: form.control,
     errors: form.formState.errors,
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
     isSubmitting: mutation.isPending,
     error: mutation.error,
   };

@@ -16,14 +16,14 @@ export function useResolutionForm(reportId: string) {
   const { closeForm } = useDiscardGuard(form.formState.isDirty);
   const mutation = useMutation(useApi().admin.resolveReport.mutationOptions());
 
-  const submit = form.handleSubmit((input) =>
+  const submitForm = form.handleSubmit((input) =>
     mutation.mutate(input, { onSuccess: () => closeForm(t('resolution.closed')) }),
   );
 
   return {
     control: form.control,
     errors: form.formState.errors,
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
     isSubmitting: mutation.isPending,
     error: mutation.error,
   };

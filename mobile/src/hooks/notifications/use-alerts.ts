@@ -54,7 +54,7 @@ export function useAlerts(): void {
     return push.onMessage(userId, (notification) => void showAlert(notification).catch(logFailure));
   }, [push, userId]);
 
-  // A refused write returns to the unread list, and must not be repeated without end.
+  // A refused write returns to the unread list, and must not be retried in an infinite loop.
   const markedKeys = useRef(new Set<string>());
   useEffect(() => {
     if (!route || !isOnline) return;

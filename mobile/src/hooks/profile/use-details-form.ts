@@ -22,7 +22,7 @@ export function useDetailsForm() {
   const { closeForm } = useDiscardGuard(formState.isDirty);
   const update = useMutation(useApi().accounts.updateDetails.mutationOptions());
 
-  const submit = handleSubmit((details) =>
+  const submitForm = handleSubmit((details) =>
     update.mutate(details, { onSuccess: () => closeForm(t('details.saved')) }),
   );
 
@@ -31,6 +31,6 @@ export function useDetailsForm() {
     setFocus,
     error: update.error,
     isSaving: update.isPending,
-    saveDetails: () => void submit(),
+    saveDetails: () => void submitForm(),
   };
 }

@@ -22,7 +22,7 @@ export function usePhotoEditor(hasPhoto: boolean) {
     }),
   );
 
-  async function offerSettings() {
+  async function promptForSettings() {
     const shouldOpen = await confirm({
       title: t('photo.cameraDeniedTitle'),
       message: t('photo.cameraDeniedMessage'),
@@ -37,7 +37,7 @@ export function usePhotoEditor(hasPhoto: boolean) {
       const photo = await filePicker.pickPhoto(options);
       if (photo) update.mutate({ jpegBase64: photo.base64 });
     } catch (error) {
-      if (error instanceof CameraPermissionError) await offerSettings();
+      if (error instanceof CameraPermissionError) await promptForSettings();
       else showError(error);
     }
   }

@@ -23,7 +23,7 @@ export function useRatingForm(rideId: string, initialStars: number) {
   return {
     control,
     hasStars: useWatch({ control, name: 'stars' }) > 0,
-    submit: handleSubmit((values) =>
+    submitForm: handleSubmit((values) =>
       mutate(
         { ...values, rideId },
         { onSuccess: () => closeForm(t('sent', { points: KARMA_POINTS.rated })) },

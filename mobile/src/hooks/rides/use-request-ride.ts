@@ -52,7 +52,7 @@ export function useRequestRide(initialDraft: RideDraft) {
     }
   }
 
-  // An edit answers the error, and a payment blocker has its own notice with a link to the fix.
+  // An edit clears the error, and a payment blocker has its own notice with a link to the fix.
   const isSubmitErrorRelevant = submittedDraft === draft && riderBlocker === null;
 
   return {

@@ -6,7 +6,7 @@ import { useApi } from '../../contexts/api-context';
 import { getErrorReason } from '../../utils/error-message';
 import { extractDigits } from '../../utils/format-text';
 
-/** The last digit does not submit the code, because a slip of the thumb would use an attempt. */
+/** The last digit does not submit the code, because a mistyped digit would use an attempt. */
 export function useBoardingCodeForm(rideId: string) {
   const [code, setCode] = useState('');
   const tripStart = useMutation(
@@ -27,7 +27,7 @@ export function useBoardingCodeForm(rideId: string) {
     code,
     changeCode,
     isComplete: code.length === BOARDING_CODE_LENGTH,
-    submit: () => tripStart.mutate({ rideId, boardingCode: code }),
+    submitForm: () => tripStart.mutate({ rideId, boardingCode: code }),
     isSubmitting: tripStart.isPending || tripStart.isSuccess,
     error: tripStart.error,
   };

@@ -25,7 +25,7 @@ export function useSafetySettingsForm() {
   const { closeForm } = useDiscardGuard(isDirty);
   const mutation = useMutation(useApi().admin.updateSafetySettings.mutationOptions());
 
-  const submit = form.handleSubmit((input) => {
+  const submitForm = form.handleSubmit((input) => {
     const editedEntries = Object.entries(input).filter(([name]) => name in dirtyFields);
     mutation.mutate(Object.fromEntries(editedEntries), {
       onSuccess: () => closeForm(t('safety.saved')),
@@ -34,7 +34,7 @@ export function useSafetySettingsForm() {
 
   return {
     control: form.control,
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
     isSubmitting: mutation.isPending,
     error: mutation.error,
   };

@@ -18,7 +18,7 @@ export function useEndSeries(seriesId: string) {
     }),
   );
 
-  function askAboutMatchedRides() {
+  function promptForMatchedRides() {
     showActionSheet({
       title: t('end.title'),
       actions: [
@@ -40,7 +40,7 @@ export function useEndSeries(seriesId: string) {
   }
 
   async function endSeries() {
-    if (matchedCount > 0) return askAboutMatchedRides();
+    if (matchedCount > 0) return promptForMatchedRides();
     const isConfirmed = await confirm({
       title: t('end.title'),
       message: t('end.message'),

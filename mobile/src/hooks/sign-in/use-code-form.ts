@@ -45,7 +45,7 @@ export function useCodeForm(email: string) {
     code,
     changeCode,
     isComplete: code.length === SIGN_IN_CODE_LENGTH,
-    submit: () => signIn.mutate(code),
+    submitForm: () => signIn.mutate(code),
     isSigningIn,
     error: signIn.error,
     reset() {

@@ -13,14 +13,14 @@ export function useEmailForm() {
     defaultValues: { email: '' },
   });
 
-  const submit = handleSubmit(({ email }) => {
+  const submitForm = handleSubmit(({ email }) => {
     if (request.isPending) return;
     request.mutate(email, { onSuccess: () => navigation.navigate('SignInCode', { email }) });
   });
 
   return {
     control,
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
     isSending: request.isPending,
     error: request.error,
   };

@@ -6,7 +6,7 @@ import { useServices } from '../../contexts/services-context';
 import { useUserId } from '../../contexts/session-context';
 import { useMemberName } from '../use-member-name';
 
-/** Firestore shows each write at once, and takes it back if the server refuses it. */
+/** Firestore applies each write optimistically, and rolls it back if the server refuses it. */
 export function useTrustActions(driverId: string) {
   const { t } = useTranslation('trustedDrivers');
   const { store } = useServices();
@@ -26,7 +26,7 @@ export function useTrustActions(driverId: string) {
     else store.deleteDocument('trustedDrivers', id).catch(showError);
   }
 
-  function askToConfirm(key: 'childrenConfirm' | 'removeConfirm') {
+  function confirmChange(key: 'childrenConfirm' | 'removeConfirm') {
     return confirm({
       title: t(`${key}.title`, { name }),
       message: t(`${key}.message`, { name }),
@@ -36,11 +36,11 @@ export function useTrustActions(driverId: string) {
   }
 
   async function setTrustedWithChildren(isTrusted: boolean) {
-    if (!isTrusted || (await askToConfirm('childrenConfirm'))) writeTrust(isTrusted);
+    if (!isTrusted || (await confirmChange('childrenConfirm'))) writeTrust(isTrusted);
   }
 
   async function confirmRemoval() {
-    if (await askToConfirm('removeConfirm')) setTrusted(false);
+    if (await confirmChange('removeConfirm')) setTrusted(false);
   }
 
   return { name, setTrusted, setTrustedWithChildren, confirmRemoval };

@@ -32,7 +32,7 @@ export function usePayoutForm({ mode, payoutAccount }: PaymentSettings) {
     control,
     setFocus,
     method: useWatch({ control, name: 'method' }),
-    submit: handleSubmit((values) =>
+    submitForm: handleSubmit((values) =>
       mutate(values, { onSuccess: () => closeForm(t('payout.saved')) }),
     ),
     isPending,

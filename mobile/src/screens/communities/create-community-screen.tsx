@@ -15,9 +15,8 @@ import type { ScreenProps } from '../../navigation/types';
 
 export function CreateCommunityScreen({ route }: ScreenProps<'CreateCommunity'>) {
   const { t } = useTranslation('communities');
-  const { form, gate, currency, chooseGate, submit, isSubmitting, error } = useCreateCommunityForm(
-    route.params?.currency,
-  );
+  const { form, gate, currency, chooseGate, submitForm, isSubmitting, error } =
+    useCreateCommunityForm(route.params?.currency);
   const { errors } = form.formState;
 
   return (
@@ -27,7 +26,7 @@ export function CreateCommunityScreen({ route }: ScreenProps<'CreateCommunity'>)
         <FormFooter
           label={t('create.submit')}
           isLoading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
           error={error}
           fieldErrors={errors}
         />

@@ -17,7 +17,7 @@ export function JoinScreen({ route }: ScreenProps<'Join'>) {
   // An invite link opens this screen for these users too.
   const hasMembership = status === 'pending' || status === 'suspended';
   const linkedCode = route.params?.code ?? '';
-  const { control, submit, isSubmitting, error } = useJoinForm(linkedCode);
+  const { control, submitForm, isSubmitting, error } = useJoinForm(linkedCode);
 
   return (
     <FormScreen
@@ -27,7 +27,7 @@ export function JoinScreen({ route }: ScreenProps<'Join'>) {
           label={t('common:actions.continue')}
           isDisabled={hasMembership}
           isLoading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
           error={error}
         >
           {hasMembership && <Notice message={t('errors:alreadyInCommunity')} />}
@@ -50,7 +50,7 @@ export function JoinScreen({ route }: ScreenProps<'Join'>) {
         autoCorrect={false}
         autoFocus={linkedCode === ''}
         returnKeyType="go"
-        onSubmitEditing={hasMembership ? undefined : submit}
+        onSubmitEditing={hasMembership ? undefined : submitForm}
         style={[typography.heading, { letterSpacing: 4, textAlign: 'center' }]}
       />
     </FormScreen>

@@ -20,7 +20,7 @@ import { getValidationMessage } from '../../utils/validation-message';
 export function SubmitLicenceScreen() {
   const { t } = useTranslation(['licence', 'communities']);
   const today = useToday();
-  const { form, document, uploader, removeDocument, submit, isSubmitting, error } =
+  const { form, document, uploader, removeDocument, submitForm, isSubmitting, error } =
     useLicenceForm();
   const isUploading = uploader.upload?.status === 'uploading';
 
@@ -32,7 +32,7 @@ export function SubmitLicenceScreen() {
           label={isUploading ? t('communities:apply.waitingForUpload') : t('form.submit')}
           isDisabled={isUploading}
           isLoading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
           error={error}
         />
       }

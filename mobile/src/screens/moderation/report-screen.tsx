@@ -21,7 +21,7 @@ export function ReportScreen({ route: { params } }: ScreenProps<'Report'>) {
   const { t } = useTranslation('moderation');
   const { kind } = params;
   const { emergencyNumber } = useCommunity().safety;
-  const { route, control, errors, submit, isSubmitting, error } = useReportForm(params);
+  const { route, control, errors, submitForm, isSubmitting, error } = useReportForm(params);
   const name = useMemberName(route.data?.subjectId ?? null);
 
   return (
@@ -33,7 +33,7 @@ export function ReportScreen({ route: { params } }: ScreenProps<'Report'>) {
           <FormFooter
             label={t(route.data.supportEmail ? 'report.submitForLater' : 'report.submit')}
             isLoading={isSubmitting}
-            onPress={submit}
+            onPress={submitForm}
             error={error}
             fieldErrors={errors}
           />

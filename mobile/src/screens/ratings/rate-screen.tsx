@@ -57,7 +57,7 @@ export function RateScreen({ route, navigation }: ScreenProps<'Rate'>) {
   const footer = (
     <FormFooter
       label={t('send', { points: KARMA_POINTS.rated })}
-      onPress={() => void form.submit()}
+      onPress={() => void form.submitForm()}
       isLoading={form.isSending}
       isDisabled={!form.hasStars}
       error={form.error}

@@ -25,7 +25,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
       footer={
         <Button
           label={t('code.submit')}
-          onPress={form.submit}
+          onPress={form.submitForm}
           isDisabled={!form.isComplete}
           isLoading={form.isSigningIn}
           requiresNetwork

@@ -35,13 +35,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
-        enterKeyHint="send"
-        onSubmitEditing={form.submit}
+        returnKeyType="send"
+        onSubmitEditing={form.submitForm}
       />
       <ErrorNotice error={form.error} />
       <Button
         label={t('submit')}
-        onPress={form.submit}
+        onPress={form.submitForm}
         isLoading={form.isSending}
         requiresNetwork
       />

@@ -10,7 +10,7 @@ import { useSignOut } from '../../hooks/use-sign-out';
 import { useTheme } from '../../hooks/use-theme';
 import { StatusScreen } from './status-screen';
 
-/** Shown while a signed-in user has no cached session, with a way out if it never loads. */
+/** Shown while a signed-in user has no cached session, with a sign-out in case it never loads. */
 export function SessionLoadingScreen({ session }: { session: LiveResult<unknown> }) {
   const { t } = useTranslation(['app', 'common']);
   const { colors } = useTheme();
