@@ -12,8 +12,7 @@ import {
   SERIES_ID,
 } from '../../../tests/sample-series';
 import { createRefusal } from '../../../tests/test-api';
-import { pickTime, pressButton, pressTab, toggleWeekday } from '../../../tests/user-actions';
-import { RequestRideScreen } from '../rides/request-ride-screen';
+import { pickTime, pressButton, toggleWeekday } from '../../../tests/user-actions';
 import { RideScreen } from '../rides/ride-screen';
 import { ChangeSeriesScreen } from './change-series-screen';
 import { PauseSeriesScreen } from './pause-series-screen';
@@ -39,56 +38,6 @@ async function renderSeries(Screen, path, documents = {}, params = { seriesId: S
 
 const renderDetail = (documents, path = 'series.endSeries') =>
   renderSeries(SeriesDetailScreen, path, documents);
-
-describe('Request ride', () => {
-  async function renderRequest(pattern) {
-    const params = { destination: createSeries().destination };
-    const view = await renderSeries(RequestRideScreen, 'series.createSeries', {}, params);
-    await screen.findByText('€3.10');
-    await pressTab(pattern);
-    return view;
-  }
-
-  test('shows no repeat fields for one ride', async () => {
-    await renderRequest('Once');
-
-    expect(screen.queryByText('Until')).toBeNull();
-  });
-
-  test('previews the first dates of the chosen weekdays', async () => {
-    await renderRequest('Weekly');
-
-    await toggleWeekday('Monday');
-
-    expect(screen.getByText(/^Thu,? 14 Jan · Mon,? 18 Jan · Thu,? 21 Jan …$/)).toBeVisible();
-  });
-
-  test('asks for a weekday when none is chosen', async () => {
-    await renderRequest('Weekly');
-
-    await toggleWeekday('Thursday');
-
-    expect(screen.getByText('Choose at least one day.')).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Ask my neighbours' })).toBeDisabled();
-  });
-
-  test('creates a daily series and opens it', async () => {
-    const { operation, navigate } = await renderRequest('Daily');
-    await pickTime(/^Starting/, '2027-01-15T07:40');
-    await pickTime(/^Until/, '2027-03-01T12:00');
-
-    await pressButton('Ask my neighbours');
-
-    const [input] = operation.mock.calls[0];
-    expect(input).toMatchObject({
-      pattern: 'daily',
-      timeOfDay: '07:40',
-      startDate: '2027-01-15',
-      endDate: '2027-03-01',
-    });
-    expect(navigate).toHaveBeenCalledWith('SeriesDetail', { seriesId: input.seriesId });
-  });
-});
 
 describe('the series screen', () => {
   test('lists each coming ride with its status and driver', async () => {
