@@ -50,6 +50,7 @@ export function createTestServices({ api, userId, nowMs }: TestServicesOptions) 
   const user = createObservedValue(userId);
   const time = createObservedValue(nowMs);
   const openedUrl = createObservedValue('');
+  const fontScale = createObservedValue(1);
   const store = createMemoryStore(time.getValue);
   let idCount = 0;
 
@@ -92,5 +93,10 @@ export function createTestServices({ api, userId, nowMs }: TestServicesOptions) 
     },
     storage: createMemoryStorage(),
     store,
+    textSize: {
+      getFontScale: fontScale.getValue,
+      onChange: fontScale.subscribe,
+      setFontScale: fontScale.setValue,
+    },
   } satisfies AppServices;
 }

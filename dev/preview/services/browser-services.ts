@@ -9,6 +9,7 @@ import { browserDocumentViewerService, browserFilePickerService } from './browse
 import { browserLinkService } from './browser-link-service';
 import { browserPasskeyService } from './browser-passkey-service';
 import { browserSharingService } from './browser-sharing-service';
+import { createPreviewTextSizeService } from './preview-text-size-service';
 
 /** Session storage makes each tab a separate phone, and a reload its restart. */
 const tabStorage: KeyValueStorage = {
@@ -42,5 +43,6 @@ export function createBrowserDeviceServices(): DeviceServices {
     passkeys: browserPasskeyService,
     sharing: browserSharingService,
     storage: tabStorage,
+    textSize: createPreviewTextSizeService(),
   };
 }

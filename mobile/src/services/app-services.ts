@@ -16,6 +16,7 @@ import type { MapService } from './map/map-service';
 import type { PasskeyService } from './passkeys/passkey-service';
 import type { PushService } from './push/push-service';
 import type { SharingService } from './sharing-service';
+import type { TextSizeService } from './text-size-service';
 
 /** What the app needs from Firebase and the API. */
 export interface BackendServices {
@@ -41,6 +42,7 @@ export interface DeviceServices {
   passkeys: PasskeyService | null;
   sharing: SharingService;
   storage: KeyValueStorage;
+  textSize: TextSizeService;
 }
 
 export interface AppServices extends BackendServices, DeviceServices {

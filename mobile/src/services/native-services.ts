@@ -10,6 +10,7 @@ import { createNativeConnectivityService } from './native-connectivity-service';
 import { NativeDateTimePicker } from './native-date-time-picker';
 import { nativeLinkService } from './native-link-service';
 import { nativeSharingService } from './native-sharing-service';
+import { nativeTextSizeService } from './native-text-size-service';
 import { createNativePasskeyService } from './passkeys/native-passkey-service';
 import { createSecureStorage } from './secure-storage';
 
@@ -29,5 +30,6 @@ export function createNativeDeviceServices(): DeviceServices {
     passkeys: createNativePasskeyService(),
     sharing: nativeSharingService,
     storage: AsyncStorage,
+    textSize: nativeTextSizeService,
   };
 }

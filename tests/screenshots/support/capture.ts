@@ -4,34 +4,11 @@ import { resolveFromRoot } from '../../../dev/scripts/paths';
 import { getShownText } from '../../e2e/support/locators';
 import { listAccessibilityViolations, listSmallTargets } from './accessibility';
 import { enlargeText } from './large-text';
+import { waitUntilSettled } from './settle';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 /** Taller than a phone, to show what the larger text pushes below the fold. */
 const LARGE_TEXT_VIEWPORT = { width: 390, height: 1200 };
-const QUIET_PERIOD_MS = 150;
-const SETTLE_TIMEOUT_MS = 2_000;
-
-/** Waits until the DOM stops changing. A spinner never stops, hence the timeout. */
-async function waitUntilSettled(page: Page): Promise<void> {
-  await page.evaluate(
-    async ([quietPeriodMs, timeoutMs]) => {
-      await document.fonts.ready;
-      await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-      let observer;
-      await new Promise((resolve) => {
-        let quietTimer = setTimeout(resolve, quietPeriodMs);
-        observer = new MutationObserver(() => {
-          clearTimeout(quietTimer);
-          quietTimer = setTimeout(resolve, quietPeriodMs);
-        });
-        observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-        setTimeout(resolve, timeoutMs);
-      });
-      observer.disconnect();
-    },
-    [QUIET_PERIOD_MS, SETTLE_TIMEOUT_MS],
-  );
-}
 
 async function saveScreenshot(page: Page, fileName: string): Promise<void> {
   await waitUntilSettled(page);
@@ -44,7 +21,6 @@ async function saveVariants(page: Page, name: string): Promise<void> {
   await saveScreenshot(page, `${name}-small`);
 
   await page.setViewportSize(LARGE_TEXT_VIEWPORT);
-  await waitUntilSettled(page);
   const restoreText = await enlargeText(page);
   await saveScreenshot(page, `${name}-large-text`);
   await restoreText();

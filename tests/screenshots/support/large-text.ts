@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { waitUntilSettled } from './settle';
+
 const FONT_SCALE = 2;
 
 /**
@@ -7,6 +9,8 @@ const FONT_SCALE = 2;
  * ignores `maxFontSizeMultiplier` and `allowFontScaling`, so they are read from React's tree.
  */
 export async function enlargeText(page: Page): Promise<() => Promise<void>> {
+  await page.evaluate((fontScale) => setFontScale(fontScale), FONT_SCALE);
+  await waitUntilSettled(page);
   const animations = await page.evaluateHandle(
     (fontScale) =>
       // An icon is a hidden text element, and keeps its size.
@@ -28,5 +32,9 @@ export async function enlargeText(page: Page): Promise<() => Promise<void>> {
         .map(({ element, keyframe }) => element.animate(keyframe, { fill: 'forwards' })),
     FONT_SCALE,
   );
-  return () => animations.evaluate((list) => list.forEach((animation) => animation.cancel()));
+  return () =>
+    animations.evaluate((list) => {
+      list.forEach((animation) => animation.cancel());
+      setFontScale(1);
+    });
 }

@@ -1,9 +1,9 @@
 import type { User } from '@liftgate/domain/documents/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { sizes, spacing, typography } from '../../constants/theme';
+import { useFontScale } from '../../hooks/use-font-scale';
 import { formatInteger, formatRating } from '../../utils/format-number';
 import { estimateNameWidth, joinDetails } from '../../utils/format-text';
 import { Avatar } from '../shared/avatar';
@@ -27,7 +27,7 @@ interface MemberCardProps {
 export function MemberCard({ member, detail, trailing }: MemberCardProps) {
   const { t } = useTranslation(['profile', 'common']);
   const isRated = member.ratingCount > 0;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   // Below this width, the name and the trailing control wrap under the avatar.
   const flexBasis =
     estimateNameWidth(member.name, typography.subheading.fontSize * fontScale) +

@@ -1,9 +1,10 @@
 import type { User } from '@liftgate/domain/documents/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, typography } from '../../constants/theme';
+import { useFontScale } from '../../hooks/use-font-scale';
 import { useMember } from '../../hooks/use-member';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { formatInteger, formatRating } from '../../utils/format-number';
@@ -51,7 +52,7 @@ export function MemberRow({ userId, detail, trailing }: MemberRowProps) {
 function MemberLink({ member, detail }: { member: User; detail?: string }) {
   const { t } = useTranslation(['rides', 'common']);
   const navigation = useAppNavigation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const nameWidth = estimateNameWidth(member.name, typography.bodyStrong.fontSize * fontScale);
   const flexBasis = AVATAR_AND_GAP_WIDTH + Math.max(MIN_NAME_WIDTH, nameWidth);
   const isRated = member.ratingCount > 0;

@@ -2,15 +2,12 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, type Tone } from '../../constants/theme';
-import { useFontScale } from '../../hooks/use-font-scale';
+import { useHasLargeText } from '../../hooks/use-font-scale';
 import { Card, Divider } from './card';
 import { Icon, IconTile, type IconName } from './icon';
 import { Pressable, type PressableProps } from './pressable';
 import { Row, Stack } from './stack';
 import { Text } from './text';
-
-/** From this text size, the row drops its icon and wraps a wide trailing element. */
-const LARGE_FONT_SCALE = 1.6;
 
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
   title: string;
@@ -45,7 +42,7 @@ export function ListRow({
   isDisabled = false,
   ...accessibilityProps
 }: ListRowProps) {
-  const hasLargeText = useFontScale() >= LARGE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const rowStyle = [styles.row, hasLargeText && styles.wrappingRow];
   const content = (
     <>
