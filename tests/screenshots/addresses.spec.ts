@@ -4,6 +4,7 @@ import { createRide } from '../../dev/seed/builders/rides';
 import { expect, test } from '../e2e/support/fixtures';
 import { getButton, getShownText } from '../e2e/support/locators';
 import { openRequestForm } from '../e2e/support/rides';
+import { pressButton } from '../e2e/support/user-actions';
 import { capture } from './support/capture';
 
 const LAKE = { lat: 53.51, lng: 13.22 };
@@ -15,7 +16,7 @@ test('address search', async ({ community, openPhone }) => {
   const page = await openPhone(rider);
   const searchField = page.getByLabel('Search for an address');
 
-  await getButton(page, 'Where to?').click();
+  await pressButton(page, 'Where to?');
   await expect(getShownText(page, 'Recent')).toBeVisible();
   await expect(getShownText(page, 'Flughafen Trollenhagen')).toBeVisible();
   await capture(page, 'address-suggestions', { small: true });
@@ -52,14 +53,14 @@ test('pickup on the map', async ({ community, openPhone }) => {
   const page = await openPhone(await addRider(community));
   const labelField = page.getByLabel('Name of this spot');
   await openRequestForm(page, 'Flughafen Trollenhagen');
-  await getButton(page, /^Pickup: /).click();
+  await pressButton(page, /^Pickup: /);
 
   await page.evaluate(() => globalThis.locationSimulator.setPermission('denied'));
-  await getButton(page, 'Use my location').click();
+  await pressButton(page, 'Use my location');
   await expect(getButton(page, 'Open Settings')).toBeVisible();
   await capture(page, 'address-location-denied');
 
-  await getButton(page, 'Choose on map').click();
+  await pressButton(page, 'Choose on map');
   await expect(labelField).not.toHaveValue('');
   await capture(page, 'address-map', { small: true });
 
@@ -71,17 +72,17 @@ test('pickup on the map', async ({ community, openPhone }) => {
   await expect(labelField).toHaveValue(new RegExp(`^(?!${initialLabel}$).+`));
   await capture(page, 'address-map-moved');
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await page.evaluate((position) => {
     globalThis.locationSimulator.setPermission('granted');
     globalThis.locationSimulator.setPosition(position);
   }, LAKE);
-  await getButton(page, 'Use my location').click();
+  await pressButton(page, 'Use my location');
   await expect(getShownText(page, /^We don’t know a street here/)).toBeVisible();
   await capture(page, 'address-map-no-street', { small: true });
 
   await labelField.fill('Boat');
-  await getButton(page, 'Confirm pickup').click();
+  await pressButton(page, 'Confirm pickup');
   await expect(getShownText(page, 'Unavailable')).toBeVisible();
   await capture(page, 'address-off-road');
 });

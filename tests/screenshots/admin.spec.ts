@@ -3,6 +3,7 @@ import { PROFILES } from '../../dev/seed/profiles';
 import { getField } from '../e2e/support/communities';
 import { expect, test } from '../e2e/support/fixtures';
 import { getButton, getShownText } from '../e2e/support/locators';
+import { pressButton } from '../e2e/support/user-actions';
 import { capture } from './support/capture';
 
 function openTab(page, name: string) {
@@ -24,16 +25,16 @@ test('applicants', async ({ community, openPhone }) => {
   await expect(getShownText(page, 'Applicants 3')).toBeVisible();
   await capture(page, 'admin-applicants', { small: true });
 
-  await getButton(page, 'Reject').click();
-  await getButton(page, 'Unit not found').click();
+  await pressButton(page, 'Reject');
+  await pressButton(page, 'Unit not found');
   await capture(page, 'admin-reject', { small: true });
 
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
   await page.context().setOffline(true);
   await capture(page, 'admin-offline');
 
   await page.context().setOffline(false);
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await expect(getShownText(page, '3 applicants waiting')).toBeVisible();
   await capture(page, 'admin-home-card');
 });
@@ -55,17 +56,17 @@ test('members and activity', async ({ community, openPhone }) => {
   await expect(getShownText(page, 'Maya Okafor')).toBeVisible();
   await capture(page, 'admin-members', { small: true });
 
-  await page.getByRole('button', { name: /^Maya Okafor/ }).click();
+  await pressButton(page, /^Maya Okafor/);
   await expect(getButton(page, 'Make admin')).toBeVisible();
   await capture(page, 'admin-member');
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await openTab(page, 'Suspended');
-  await page.getByRole('button', { name: /^Daniel Lind/ }).click();
+  await pressButton(page, /^Daniel Lind/);
   await expect(getButton(page, 'Reinstate')).toBeVisible();
   await capture(page, 'admin-member-suspended');
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await openTab(page, 'Admins');
   await expect(page.getByRole('button', { name: /^Jonas Keller/ })).toBeVisible();
   await getField(page, 'Search by name or unit').fill('Zoe');
@@ -81,7 +82,7 @@ test('rules and invite code', async ({ community, openPhone }) => {
   await openTab(page, 'Rules');
   await capture(page, 'admin-rules');
 
-  await getButton(page, 'Edit rules').click();
+  await pressButton(page, 'Edit rules');
   await expect(getField(page, 'Base fare')).toBeVisible();
   await capture(page, 'admin-settings', { small: true });
 });

@@ -9,6 +9,7 @@ import { getField } from '../e2e/support/communities';
 import { expect, test } from '../e2e/support/fixtures';
 import { getButton, getShownText } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
+import { pressButton } from '../e2e/support/user-actions';
 import { capture } from './support/capture';
 
 const { schoolRun, gateClosure } = SAMPLE_ANNOUNCEMENTS;
@@ -42,21 +43,21 @@ test('overview and announcements in Admin', async ({ community, openPhone }) => 
   await expect(page.getByTestId('monthly-rides')).toHaveText('184');
   await capture(page, 'overview', { small: true });
 
-  await getButton(page, 'All sections').click();
+  await pressButton(page, 'All sections');
   await capture(page, 'admin-sections');
 
-  await getButton(page, /^Announcements, /).click();
+  await pressButton(page, /^Announcements, /);
   await expect(getShownText(page, 'No announcements')).toBeVisible();
   await capture(page, 'announcements-admin-empty');
 
   await postAnnouncement(community.admin, schoolRun);
-  await getButton(page, 'New announcement').click();
+  await pressButton(page, 'New announcement');
   await getField(page, 'Title').fill(gateClosure.title);
   await getField(page, 'Message (optional)').fill(gateClosure.body);
   await capture(page, 'announcements-form');
 
-  await getButton(page, 'Post announcement').click();
-  await getButton(page, 'Yes, post').click();
+  await pressButton(page, 'Post announcement');
+  await pressButton(page, 'Yes, post');
   await expect(getButton(page, `Remove ${gateClosure.title}`)).toBeVisible();
   await capture(page, 'announcements-admin', { small: true });
 });
@@ -71,7 +72,7 @@ test('announcements and changed rules for a member', async ({ community, openPho
   await expect(getShownText(page, gateClosure.title)).toBeVisible();
   await capture(page, 'announcements-home', { small: true });
 
-  await getButton(page, /^Notifications/).click();
+  await pressButton(page, /^Notifications/);
   await expect(getShownText(page, 'An announcement from your admins.')).toBeVisible();
   await capture(page, 'announcements-inbox');
 

@@ -5,6 +5,7 @@ import { createRide } from '../../dev/seed/builders/rides';
 import { PROFILES } from '../../dev/seed/profiles';
 import { expect, test } from '../e2e/support/fixtures';
 import { getButton } from '../e2e/support/locators';
+import { pressButton } from '../e2e/support/user-actions';
 import { capture } from './support/capture';
 
 test('chat', async ({ community, openPhone }) => {
@@ -19,7 +20,7 @@ test('chat', async ({ community, openPhone }) => {
   await sendMessage(driver, ride.id, 'No rush. I’ll wait by the gatehouse.');
   await expect(page.getByText('No rush.')).toBeVisible();
   await page.context().setOffline(true);
-  await getButton(page, 'Send “Coming out now”').click();
+  await pressButton(page, 'Send “Coming out now”');
   await capture(page, 'chat-offline', { small: true });
 
   await page.getByLabel('Message Jonas').fill('Too long. '.repeat(101));
@@ -49,6 +50,6 @@ test('a long chat opens at its end and loads earlier pages', async ({ community,
     await page.mouse.wheel(0, -800);
     await expect(getMessage(1)).toBeInViewport({ timeout: 500 });
   }).toPass();
-  await getButton(page, 'Send “On my way”').click();
+  await pressButton(page, 'Send “On my way”');
   await expect(page.getByRole('group', { name: /On my way/ })).toBeInViewport();
 });

@@ -5,13 +5,14 @@ import { getLocalTime } from '../../dev/seed/builders/time';
 import { expect, test } from '../e2e/support/fixtures';
 import { getButton } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
+import { pressButton } from '../e2e/support/user-actions';
 import { capture } from './support/capture';
 
 test('notifications', async ({ community, openPhone }) => {
   const [rider, driver] = [await addRider(community), await addDriver(community)];
   await createPastRide({ rider, driver, scheduledAt: getLocalTime(-1, '07:40') });
   const page = await openPhone(rider, { path: 'notifications' });
-  await getButton(page, 'Mark all as read').click();
+  await pressButton(page, 'Mark all as read');
   const scheduledAt = getLocalTime(1, '07:40');
   const ride = await createRide({ rider, driver, status: 'matched', scheduledAt });
   await sendMessage(driver, ride.id, 'See you at the gatehouse. Does Ada need a booster seat?');

@@ -10,6 +10,7 @@ import {
 } from '../e2e/support/communities';
 import { expect, test } from '../e2e/support/fixtures';
 import { getButton, getShownText } from '../e2e/support/locators';
+import { pressButton } from '../e2e/support/user-actions';
 import { capture } from './support/capture';
 
 const SPECIMEN_CARD_HTML = `<body style="margin:0;padding:48px;background:#DDE7F5;font:28px sans-serif">
@@ -28,8 +29,8 @@ test('creating a community', async ({ openPhone }) => {
   await expect(getButton(page, 'Create a community')).toBeVisible();
   await capture(page, 'community-choice', { small: true });
 
-  await getButton(page, 'Create a community').click();
-  await getButton(page, 'Create community').click();
+  await pressButton(page, 'Create a community');
+  await pressButton(page, 'Create community');
   await capture(page, 'community-create-errors');
 
   await getField(page, 'Community name').fill('Linden Park');
@@ -38,24 +39,24 @@ test('creating a community', async ({ openPhone }) => {
   await getField(page, 'Community name').scrollIntoViewIfNeeded();
   await capture(page, 'community-create', { small: true });
 
-  await page.getByRole('button', { name: /^Currency/ }).click();
+  await pressButton(page, /^Currency/);
   await getField(page, 'Search currencies').fill('eu');
   await capture(page, 'community-currency');
 
   await page.getByRole('radio', { name: 'Euro, EUR' }).click();
-  await getButton(page, 'Create community').click();
+  await pressButton(page, 'Create community');
   await expect(page.getByTestId('invite-code')).toBeVisible();
   await capture(page, 'community-created', { small: true });
 });
 
 test('joining a community', async ({ browser, community, openPhone }) => {
   const page = await openPhone(await createPerson(PROFILES.samir), { path: 'join?code=ABCD2345' });
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
   await expect(getShownText(page, 'Code not recognised')).toBeVisible();
   await capture(page, 'community-join-unknown-code');
 
   await getField(page, 'Invite code').fill(community.inviteCode);
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
   await fillResidentFields(page, PROFILES.samir);
   await capture(page, 'community-apply', { small: true });
 
@@ -68,13 +69,13 @@ test('joining a community', async ({ browser, community, openPhone }) => {
   await expect(page.getByText(/^Uploading · 50%/)).toBeVisible();
   await capture(page, 'community-apply-uploading');
 
-  await getButton(page, 'Remove this file').click();
+  await pressButton(page, 'Remove this file');
   await chooseFile(page, 'Photos', await createSpecimenPhoto(browser));
   await expect(getButton(page, 'View photo.jpg')).toBeVisible();
   await page.getByRole('checkbox').click();
   await capture(page, 'community-apply-photo');
 
-  await getButton(page, 'View photo.jpg').click();
+  await pressButton(page, 'View photo.jpg');
   await expect(page.getByRole('img', { name: 'Photo of the ID document' })).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await capture(page, 'document-image');

@@ -7,6 +7,7 @@ import { PROFILES } from '../../dev/seed/profiles';
 import { addVirtualAuthenticator } from '../e2e/support/authenticator';
 import { expect, test } from '../e2e/support/fixtures';
 import { openLink } from '../e2e/support/phone';
+import { pressButton } from '../e2e/support/user-actions';
 import { capture } from './support/capture';
 
 async function addReviewedDriver(community) {
@@ -27,11 +28,9 @@ async function addReviewedDriver(community) {
 }
 
 async function pressAndWait(page, buttonName, expectedText) {
-  await page.getByRole('button', { name: buttonName }).click();
+  await pressButton(page, buttonName);
   await expect(page.getByText(expectedText).first()).toBeVisible();
 }
-
-const goBack = (page) => page.getByRole('button', { name: 'Back', exact: true }).click();
 
 test('the profile of a driver', async ({ community, openPhone }) => {
   const driver = await addReviewedDriver(community);
@@ -42,10 +41,10 @@ test('the profile of a driver', async ({ community, openPhone }) => {
 
   await pressAndWait(page, /^Vehicle/, 'Remove vehicle');
   await capture(page, 'vehicle-saved');
-  await goBack(page);
+  await pressButton(page, 'Back');
   await pressAndWait(page, /^Home address/, 'Change address');
   await capture(page, 'home-address', { small: true });
-  await goBack(page);
+  await pressButton(page, 'Back');
   await pressAndWait(page, /^Your reviews/, PROFILES.longName.name);
   await capture(page, 'member-profile', { small: true });
 });
@@ -59,17 +58,17 @@ test('the profile of a new member', async ({ community, openPhone }) => {
   await capture(page, 'vehicle-new', { small: true });
   await pressAndWait(page, 'Save vehicle', 'Please fill this in.');
   await capture(page, 'vehicle-errors');
-  await goBack(page);
+  await pressButton(page, 'Back');
   await pressAndWait(page, /^Home address/, 'Set home address');
   await capture(page, 'home-address-unset');
-  await goBack(page);
+  await pressButton(page, 'Back');
   await pressAndWait(page, 'Edit your details', 'Save details');
   await capture(page, 'personal-details', { small: true });
   await pressAndWait(page, 'Add a photo', 'Take a photo');
   await capture(page, 'personal-details-photo');
 
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from your photos' }).click();
+  await pressButton(page, 'Choose from your photos');
   await (await fileChooser).setFiles(resolveFromRoot('mobile/assets/icon.png'));
   await expect(page.getByText('Change photo')).toBeVisible();
   await capture(page, 'personal-details-with-photo');
@@ -96,14 +95,14 @@ test('account and privacy', async ({ community, openPhone }) => {
 
   await pressAndWait(page, /^Privacy/, 'Your ID document');
   await capture(page, 'privacy');
-  await goBack(page);
+  await pressButton(page, 'Back');
   await pressAndWait(page, /^Delete account/, 'This can’t be undone');
   await capture(page, 'delete-account', { small: true });
   await pressAndWait(page, 'Delete my account', 'Delete your account?');
   await capture(page, 'delete-account-confirm');
   await pressAndWait(page, 'Delete for good', 'See rides');
   await capture(page, 'delete-account-refused');
-  await goBack(page);
+  await pressButton(page, 'Back');
 
   await addVirtualAuthenticator(page);
   await pressAndWait(page, 'Add a passkey', 'Browser preview');

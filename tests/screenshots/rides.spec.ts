@@ -9,6 +9,7 @@ import { setLocationPermission } from '../e2e/support/location';
 import { getButton } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
 import { openRequestForm } from '../e2e/support/rides';
+import { pressButton } from '../e2e/support/user-actions';
 import { capture, captureWhenShown } from './support/capture';
 
 const SMALL = { small: true };
@@ -26,13 +27,13 @@ test('Home and Request ride for a new member', async ({ community, openPhone }) 
 
   await openRequestForm(page, 'Flughafen Trollenhagen');
   await captureWhenShown(page, 'Your fuel share', 'request-ride-no-card', SMALL);
-  await getButton(page, /^Note for your driver/).click();
+  await pressButton(page, /^Note for your driver/);
   await captureWhenShown(page, 'Done', 'request-ride-note');
   await page.getByLabel('Your note').fill('Two suitcases');
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Back');
   await captureWhenShown(page, 'Discard your changes?', 'request-ride-discard');
-  await getButton(page, 'Discard').click();
+  await pressButton(page, 'Discard');
 
   await openLink(page, 'drive');
   await captureWhenShown(page, 'No open requests', 'drive-empty');
@@ -40,21 +41,21 @@ test('Home and Request ride for a new member', async ({ community, openPhone }) 
 
 test('Request ride', async ({ community, openPhone }) => {
   const page = await openPhone(await addRider(community));
-  await getButton(page, /^Request a ride/).click();
+  await pressButton(page, /^Request a ride/);
   await captureWhenShown(page, /^Choose both ends/, 'request-ride-no-destination');
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await openRequestForm(page, 'Flughafen Trollenhagen');
   await captureWhenShown(page, 'Your fuel share', 'request-ride', SMALL);
-  await getButton(page, 'When, Now').click();
+  await pressButton(page, 'When, Now');
   await captureWhenShown(page, 'Pickup time', 'request-ride-time');
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
   await page.context().setOffline(true);
   await captureWhenShown(page, /^You’re offline/, 'request-ride-offline');
   await page.context().setOffline(false);
 
   updateDevState({ routing: 'failing' });
-  await getButton(page, 'Increase seats').click();
+  await pressButton(page, 'Increase seats');
   await captureWhenShown(page, 'Unavailable', 'request-ride-unavailable');
 });
 
@@ -76,21 +77,21 @@ test('the rider’s rides', async ({ community, openPhone }) => {
   const page = await openPhone(rider);
   await expect(getButton(page, /^Ride to/).first()).toBeVisible();
   await captureWhenShown(page, '2 offers', 'home', SMALL);
-  await getButton(page, 'Show more details').click();
+  await pressButton(page, 'Show more details');
   await capture(page, 'home-expanded');
-  await getButton(page, 'See all upcoming rides').click();
-  await captureWhenShown(page, 'Riding and driving', 'upcoming-rides');
+  await pressButton(page, 'See all upcoming rides');
+  await captureWhenShown(page, 'Riding and driving', 'upcoming-rides', SMALL);
 
   await openLink(page, `rides/${waitingRide.id}`);
   await captureWhenShown(page, 'Asking your neighbours', 'ride-waiting', SMALL);
   await openLink(page, `rides/${ride.id}`);
   await captureWhenShown(page, PROFILES.longName.name, 'ride-offers', SMALL);
-  await getButton(page, 'Accept Jonas’s offer').click();
+  await pressButton(page, 'Accept Jonas’s offer');
   await captureWhenShown(page, 'Your driver', 'ride-matched', SMALL);
-  await getButton(page, 'Cancel ride').click();
+  await pressButton(page, 'Cancel ride');
   await captureWhenShown(page, 'Free to cancel', 'cancel-ride');
   await page.getByRole('radio', { name: 'Plans changed' }).click();
-  await getButton(page, 'Confirm cancellation').click();
+  await pressButton(page, 'Confirm cancellation');
   await captureWhenShown(page, 'Request again', 'ride-cancelled');
 
   await openLink(page, `rides/${pastRide.id}`);
@@ -105,7 +106,7 @@ test('the rider’s rides', async ({ community, openPhone }) => {
     `rides/${(await createRide({ rider, driver, status: 'driverArriving' })).id}`,
   );
   await captureWhenShown(page, 'Track your ride', 'ride-driver-arriving');
-  await getButton(page, 'Cancel ride').click();
+  await pressButton(page, 'Cancel ride');
   await captureWhenShown(page, /^Late cancellation fee/, 'cancel-ride-fee', SMALL);
 });
 
@@ -151,11 +152,11 @@ test('the later statuses of a ride, for each party', async ({ community, openPho
       await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
       await openLink(page, `rides/${ride.id}`);
       await captureWhenShown(page, /^Your (driver|rider)$/, `ride-status-${status}-${party}`);
-      await getButton(page, 'Back').click();
+      await pressButton(page, 'Back');
     }
   }
 
   await setLocationPermission(pages.rider, 'denied');
-  await getButton(pages.rider, 'Show my position').click();
+  await pressButton(pages.rider, 'Show my position');
   await captureWhenShown(pages.rider, 'Open Settings', 'home-location-denied');
 });

@@ -6,6 +6,7 @@ import { expect, test } from '../e2e/support/fixtures';
 import { getButton } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
 import { openRequestForm } from '../e2e/support/rides';
+import { pressButton } from '../e2e/support/user-actions';
 import { CHILD, listWrongCodes } from '../support/passengers';
 import { capture, captureWhenShown } from './support/capture';
 
@@ -25,8 +26,8 @@ test('a child’s ride', async ({ community, openPhone }) => {
 
   await openLink(riderPhone, `rides/${rideId}/tracking`);
   await openLink(driverPhone, `rides/${rideId}/tracking`);
-  await getButton(driverPhone, 'Start driving').click();
-  await getButton(driverPhone, 'Arrived').click();
+  await pressButton(driverPhone, 'Start driving');
+  await pressButton(driverPhone, 'Arrived');
   await captureWhenShown(riderPhone, /^Waiting for Ada/, 'safety-rider-code', { small: true });
   await captureWhenShown(driverPhone, 'Start trip', 'safety-driver-pickup', { small: true });
 
@@ -34,9 +35,9 @@ test('a child’s ride', async ({ community, openPhone }) => {
     await getBoardingCode(rideId),
     MAX_WRONG_BOARDING_CODES,
   );
-  await getButton(driverPhone, 'Start trip').click();
+  await pressButton(driverPhone, 'Start trip');
   await driverPhone.getByLabel('4-digit code').fill(firstCode);
-  await getButton(driverPhone, 'Check code and start').click();
+  await pressButton(driverPhone, 'Check code and start');
   await captureWhenShown(driverPhone, '4 tries left', 'safety-wrong-code');
 
   for (const boardingCode of otherCodes) {
@@ -48,25 +49,25 @@ test('a child’s ride', async ({ community, openPhone }) => {
   await captureWhenShown(riderPhone, 'Too many wrong codes', 'safety-rider-locked');
 
   await rider.api.trips.confirmBoarding({ rideId });
-  await getButton(driverPhone, 'Start trip').click();
-  await getButton(riderPhone, 'Safety').click();
+  await pressButton(driverPhone, 'Start trip');
+  await pressButton(riderPhone, 'Safety');
   await captureWhenShown(riderPhone, 'Call the gatehouse', 'safety-sheet');
 });
 
 test('choosing a passenger', async ({ community, openPhone }) => {
   const page = await openPhone(await addRider(community));
   await openRequestForm(page, 'Albert-Einstein-Gymnasium');
-  await getButton(page, 'For someone else').click();
+  await pressButton(page, 'For someone else');
   await page.getByLabel('Passenger’s name').fill('Ada');
   await page.getByRole('switch', { name: 'They’re a child' }).click();
   await captureWhenShown(page, 'Needs a child seat', 'safety-passenger');
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
   await captureWhenShown(page, 'For Ada', 'safety-request');
 });
 
 test('the safety settings', async ({ community, openPhone }) => {
   const page = await openPhone(community.admin, { path: 'admin?tab=rules' });
   await captureWhenShown(page, 'Children’s rides', 'safety-admin');
-  await getButton(page, 'Edit safety settings').click();
+  await pressButton(page, 'Edit safety settings');
   await captureWhenShown(page, 'Who to call', 'safety-settings');
 });

@@ -2,8 +2,8 @@ import { SAMPLE_WAYPOINTS } from '../../dev/fakes/server/sample-waypoints';
 import { createRide } from '../../dev/seed/builders/rides';
 import { seedCommunity } from '../../dev/seed/seed';
 import { test } from '../e2e/support/fixtures';
-import { getButton } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
+import { pressButton } from '../e2e/support/user-actions';
 import { captureWhenShown } from './support/capture';
 import { writePing } from './support/pings';
 
@@ -23,10 +23,10 @@ test('a community with five months of history', async ({ openPhone }) => {
 
   const page = await openPhone(maya);
   await captureSample(page, '2 offers', 'home');
-  await getButton(page, /^Ride to Airport/).click();
+  await pressButton(page, /^Ride to Airport/);
   await captureSample(page, 'Your fuel share', 'request');
-  await getButton(page, 'Back').click();
-  await getButton(page, /2 offers, from/).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, /2 offers, from/);
   await captureSample(page, 'Choose your driver', 'offers');
 
   await openLink(page, 'drive');

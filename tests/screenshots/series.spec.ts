@@ -8,6 +8,7 @@ import { expect, test } from '../e2e/support/fixtures';
 import { getButton } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
 import { openRequestForm } from '../e2e/support/rides';
+import { pressButton } from '../e2e/support/user-actions';
 import { captureScrolledTo } from './support/capture';
 
 const SMALL = { small: true };
@@ -27,7 +28,7 @@ test('requesting a series', async ({ community, openPhone }) => {
   await page.getByRole('tab', { name: 'Weekly' }).click();
   await page.getByRole('checkbox', { checked: false }).first().click();
   await captureScrolledTo(page, 'Until', 'series-request-weekly', SMALL);
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await openLink(page, 'history');
   await page.getByRole('tab', { name: 'Repeating' }).click();
@@ -61,23 +62,23 @@ test('the rider’s series', async ({ community, openPhone }) => {
     .last()
     .click();
   await captureScrolledTo(page, 'Skip this ride?', 'series-skip');
-  await getButton(page, 'Skip this ride').click();
+  await pressButton(page, 'Skip this ride');
   await captureScrolledTo(page, 'End repeating ride', 'series-rides');
 
-  await getButton(page, /^Change time/).click();
-  await getButton(page, 'Increase seats').click();
+  await pressButton(page, /^Change time/);
+  await pressButton(page, 'Increase seats');
   await captureScrolledTo(page, 'You’ll both need to agree again', 'series-change', SMALL);
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Discard').click();
-  await getButton(page, /^Pause for a while/).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Discard');
+  await pressButton(page, /^Pause for a while/);
   await captureScrolledTo(page, 'Pause rides', 'series-pause');
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await getButton(page, /Confirmed · Jonas/)
     .first()
     .click();
   await captureScrolledTo(page, 'Part of a repeating ride', 'series-occurrence');
-  await getButton(page, /^Part of a repeating ride/).click();
+  await pressButton(page, /^Part of a repeating ride/);
 
   await getDevServices().database.doc(`paymentAccounts/${rider.id}`).update({ card: null });
   await rider.api.series.pauseSeries({
@@ -86,9 +87,9 @@ test('the rider’s series', async ({ community, openPhone }) => {
     endDate: getLocalDate(26),
   });
   await captureScrolledTo(page, 'On hold', 'series-on-hold');
-  await getButton(page, 'End repeating ride').click();
+  await pressButton(page, 'End repeating ride');
   await captureScrolledTo(page, 'End this repeating ride?', 'series-end');
-  await getButton(page, /^End, but keep/).click();
+  await pressButton(page, /^End, but keep/);
   await captureScrolledTo(page, 'Ended', 'series-ended');
 
   await openLink(page, 'history');
@@ -102,10 +103,10 @@ test('the driver’s series', async ({ community, openPhone }) => {
   const seriesId = await createWeeklySeries(rider, TRIP, SCHEDULE);
   const page = await openPhone(driver, { path: 'drive' });
   await captureScrolledTo(page, PROFILES.maya.name, 'series-drive-request');
-  await getButton(page, 'Offer to drive Maya’s repeating ride').click();
+  await pressButton(page, 'Offer to drive Maya’s repeating ride');
   await page.getByRole('checkbox', { name: 'Friday' }).click();
   await captureScrolledTo(page, 'Drive every week', 'series-drive-offer', SMALL);
-  await getButton(page, 'Offer every week').click();
+  await pressButton(page, 'Offer every week');
   await captureScrolledTo(page, 'Withdraw regular offer', 'series-drive-pending');
 
   await acceptRegularDriver(rider, driver, seriesId);
@@ -122,7 +123,7 @@ test('the driver’s series', async ({ community, openPhone }) => {
     expectedContributionMinor: (await rider.api.rides.getQuote(TRIP)).contributionMinor,
   });
   await captureScrolledTo(page, 'This ride has changed', 'series-drive-changed');
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'My offers' }).click();
   await captureScrolledTo(page, 'Agree again', 'series-drive-offers');
   await openLink(page, 'series/unknown/drive');

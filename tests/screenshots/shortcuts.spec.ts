@@ -7,6 +7,7 @@ import { PROFILES } from '../../dev/seed/profiles';
 import { expect, test } from '../e2e/support/fixtures';
 import { getButton, getShownText } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
+import { pressButton } from '../e2e/support/user-actions';
 import { capture, captureScrolledTo } from './support/capture';
 
 const SMALL = { small: true };
@@ -24,21 +25,21 @@ test('saved addresses', async ({ community, openPhone }) => {
   await captureScrolledTo(page, 'No saved places yet', 'saved-addresses-empty');
 
   await saveAddresses(rider);
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await expect(getButton(page, /^Ride to School, /)).toBeVisible();
   await capture(page, 'home-saved-addresses');
-  await getButton(page, 'Add a place').click();
+  await pressButton(page, 'Add a place');
   await pickAddress(page, 'Lindetalcenter');
   await page.getByRole('radio', { name: 'Shops' }).click();
   await captureScrolledTo(page, 'Save this place', 'saved-address-new', SMALL);
-  await getButton(page, 'Save place').click();
-  await getButton(page, 'Where to?').click();
+  await pressButton(page, 'Save place');
+  await pressButton(page, 'Where to?');
   await captureScrolledTo(page, 'Saved', 'address-search-saved');
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await openLink(page, 'saved-places');
   await captureScrolledTo(page, /^These appear on Home/, 'saved-addresses');
-  await getButton(page, /^Shops, /).click();
+  await pressButton(page, /^Shops, /);
   await page.context().setOffline(true);
   await captureScrolledTo(page, /^You’re offline/, 'saved-address-edit-offline');
   await page.context().setOffline(false);
@@ -53,7 +54,7 @@ test('trusted drivers', async ({ community, openPhone }) => {
 
   await openLink(page, `rides/${ride.id}`);
   await captureScrolledTo(page, 'Add return trip', 'ride-rebooking');
-  await getButton(page, 'Rate this ride').click();
+  await pressButton(page, 'Rate this ride');
   await page.getByRole('radio', { name: /^5/ }).click();
   await captureScrolledTo(page, 'Trust Jonas as a driver', 'rate-trust');
   await page.getByRole('switch', { name: 'Trust Jonas as a driver' }).click();
@@ -90,21 +91,21 @@ test('commutes', async ({ community, openPhone }) => {
   });
   const page = await openPhone(await addDriver(community), { path: 'drive' });
   await captureScrolledTo(page, 'See who’s going your way', 'drive-no-commute');
-  await getButton(page, 'See who’s going your way').click();
+  await pressButton(page, 'See who’s going your way');
   await captureScrolledTo(page, 'Where do you drive anyway?', 'commutes-empty');
 
-  await getButton(page, 'Add a commute').click();
-  await getButton(page, 'Save commute').click();
+  await pressButton(page, 'Add a commute');
+  await pressButton(page, 'Save commute');
   await captureScrolledTo(page, /^Choose where you start/, 'commute-invalid', SMALL);
-  await getButton(page, 'Destination: Where to?').click();
+  await pressButton(page, 'Destination: Where to?');
   await pickAddress(page, 'Lindetalcenter');
-  await getButton(page, 'Save commute').click();
+  await pressButton(page, 'Save commute');
   await captureScrolledTo(page, 'Add the way back', 'commutes', SMALL);
-  await getButton(page, /^Edit your commute, /).click();
+  await pressButton(page, /^Edit your commute, /);
   await captureScrolledTo(page, 'Remove commute', 'commute-edit');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
   await page.getByRole('radio', { name: 'Least detour' }).click();
   await expect(getShownText(page, 'On your way')).toBeVisible();
   await capture(page, 'drive-detours', SMALL);

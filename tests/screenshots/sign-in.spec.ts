@@ -4,6 +4,7 @@ import { expect, test } from '../e2e/support/fixtures';
 import { waitForSignInCode } from '../e2e/support/inbox';
 import { getButton } from '../e2e/support/locators';
 import { restartOffline } from '../e2e/support/restart';
+import { pressButton } from '../e2e/support/user-actions';
 import { capture } from './support/capture';
 
 test('sign in', async ({ openPhone }) => {
@@ -14,11 +15,11 @@ test('sign in', async ({ openPhone }) => {
   await capture(page, 'sign-in', { small: true });
 
   await emailField.fill('maya@example');
-  await getButton(page, 'Email me a code').click();
+  await pressButton(page, 'Email me a code');
   await capture(page, 'sign-in-invalid');
 
   await emailField.fill(email);
-  await getButton(page, 'Email me a code').click();
+  await pressButton(page, 'Email me a code');
   await page.getByLabel('Sign-in code').fill('481');
   await capture(page, 'sign-in-code', { small: true });
 

@@ -13,6 +13,7 @@ import {
   setPosition,
 } from '../e2e/support/location';
 import { openLink } from '../e2e/support/phone';
+import { pressButton } from '../e2e/support/user-actions';
 import { capture } from './support/capture';
 import { writePing } from './support/pings';
 
@@ -38,7 +39,7 @@ test('live tracking for the rider', async ({ community, openPhone }) => {
   await writePing(ride, position);
   await captureTracking(page, /reaches you at/, 'rider-to-pickup', { small: true });
 
-  await page.getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'Close');
   await writePing(ride, position);
   await captureTracking(page, /^Jonas is \d+ min away/, 'ride-bar', { small: true });
   await page.getByTestId('active-ride-bar').click();
@@ -54,7 +55,7 @@ test('live tracking for the rider', async ({ community, openPhone }) => {
   await writePing(ride, findPositionAlong(decodePolyline(ride.polyline), 1.5));
   await captureTracking(page, /to go$/, 'rider-to-destination');
 
-  await page.getByRole('button', { name: 'Safety' }).click();
+  await pressButton(page, 'Safety');
   await captureTracking(page, 'Share this trip', 'safety');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
@@ -79,16 +80,15 @@ test('live tracking for the driver', async ({ community, openPhone }) => {
   const note = 'Two children, one booster seat.';
   const ride = await createRide({ rider, driver, status: 'matched', seats: 2, note });
   const page = await openPhone(driver, { path: getTrackingPath(laterRide) });
-  const pressButton = (name) => page.getByRole('button', { name, exact: true }).last().click();
   await expect(page.getByTestId('base-map').last()).toBeVisible();
   await captureTracking(page, /^You can start at/, 'driver-too-early');
 
   await openLink(page, getTrackingPath(ride));
   await captureTracking(page, /will see your location/, 'driver-scheduled');
   await setLocationPermission(page, 'undetermined', 'denied');
-  await pressButton('Start driving');
+  await pressButton(page, 'Start driving');
   await captureTracking(page, 'Share your location for this ride', 'driver-permission');
-  await pressButton('Continue');
+  await pressButton(page, 'Continue');
   await captureTracking(page, 'Open Settings', 'driver-denied', { small: true });
 
   await setLocationPermission(page, 'granted');
@@ -96,16 +96,16 @@ test('live tracking for the driver', async ({ community, openPhone }) => {
   await page.evaluate(() =>
     document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
   );
-  await pressButton('Start driving');
+  await pressButton(page, 'Start driving');
   await captureTracking(page, /^\d+ min · [\d.]+ km$/, 'driver-to-pickup', { small: true });
 
   await setPosition(page, ride.pickup);
   await expect(page.getByText(/^1 min · 0\.0 km$/)).toBeVisible();
-  await pressButton('Arrived');
+  await pressButton(page, 'Arrived');
   await captureTracking(page, 'You’ve arrived', 'driver-at-pickup');
 
   await followRoute(page, ride.polyline);
-  await pressButton('Start trip');
+  await pressButton(page, 'Start trip');
   await captureTracking(page, 'Complete trip', 'driver-to-destination');
   await page.context().setOffline(true);
   await pausePings(page);
@@ -114,9 +114,9 @@ test('live tracking for the driver', async ({ community, openPhone }) => {
   await writePing(ride, ride.pickup, 90_000);
   await captureTracking(page, /can’t see you moving/, 'driver-stale');
 
-  await pressButton('Complete trip');
+  await pressButton(page, 'Complete trip');
   await captureTracking(page, 'Complete the trip here?', 'driver-early-completion');
-  await pressButton('Yes, complete it');
+  await pressButton(page, 'Yes, complete it');
   await captureTracking(page, 'Rate Maya', 'driver-completed');
 
   const longName = await addRider(community, PROFILES.longName);

@@ -5,8 +5,9 @@ import { createPastRide, createRide } from '../../dev/seed/builders/rides';
 import { getLocalTime } from '../../dev/seed/builders/time';
 import { PROFILES } from '../../dev/seed/profiles';
 import { expect, test } from '../e2e/support/fixtures';
-import { getButton, getShownText } from '../e2e/support/locators';
+import { getShownText } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
+import { pressButton } from '../e2e/support/user-actions';
 import { capture, captureWhenShown } from './support/capture';
 
 const { airport, school, station, shoppingCentre } = SAMPLE_WAYPOINTS;
@@ -44,7 +45,7 @@ test('a member with earnings and history', async ({ community, openPhone }) => {
   await page.getByRole('radio', { name: '5 stars' }).click();
   await page.getByLabel('Comment (optional)').fill('Right on time, and the kids loved the dog.');
   await captureWhenShown(page, 'Excellent', 'rate', { small: true });
-  await getButton(page, 'Send rating · +2 karma').click();
+  await pressButton(page, 'Send rating · +2 karma');
   await expect(getShownText(page, 'How was your ride with Lena?')).toBeVisible();
   await openLink(page, `rides/${ride.id}/rate`);
   await captureWhenShown(page, 'You rated Jonas', 'rate-sent');
@@ -54,9 +55,9 @@ test('a member with earnings and history', async ({ community, openPhone }) => {
 
   await openLink(page, 'wallet');
   await captureWhenShown(page, 'Rode with Jonas', 'wallet', { small: true });
-  await getButton(page, 'Statement').click();
+  await pressButton(page, 'Statement');
   await captureWhenShown(page, 'Share a CSV statement', 'wallet-statement');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
   await getShownText(page, 'Transactions').hover();
   await page.mouse.wheel(0, 500);
   await capture(page, 'wallet-transactions');
@@ -64,18 +65,18 @@ test('a member with earnings and history', async ({ community, openPhone }) => {
   await openLink(page, `receipts/${ride.id}`);
   await captureWhenShown(page, 'You saved', 'receipt', { small: true });
   await openLink(page, `receipts/${drivenRide.id}`);
-  await getButton(page, 'Refund this payment').click();
+  await pressButton(page, 'Refund this payment');
   await capture(page, 'receipt-refund');
-  await getButton(page, /^Refund €/).click();
+  await pressButton(page, /^Refund €/);
   await captureWhenShown(page, 'Refunded on', 'receipt-refunded');
   await openLink(page, 'card');
   await captureWhenShown(page, 'Replace card', 'card');
 
   await openLink(page, 'history');
   await captureWhenShown(page, 'As rider', 'history', { small: true });
-  await getButton(page, 'Any date').click();
+  await pressButton(page, 'Any date');
   await captureWhenShown(page, 'Choose dates', 'history-date-choices');
-  await getButton(page, 'Choose dates').click();
+  await pressButton(page, 'Choose dates');
   await page.getByRole('checkbox', { name: 'As driver' }).click();
   await captureWhenShown(page, 'From', 'history-filtered', { small: true });
   await page.getByRole('checkbox', { name: 'As rider' }).click();
@@ -92,12 +93,12 @@ test('a new member', async ({ community, openPhone }) => {
   await captureWhenShown(page, 'No karma yet', 'karma-empty');
   await openLink(page, 'card');
   await captureWhenShown(page, 'No card yet', 'card-empty');
-  await getButton(page, 'Add a card').click();
+  await pressButton(page, 'Add a card');
   await captureWhenShown(page, 'Choose a test card', 'card-test-sheet');
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
   await openLink(page, 'payout-account');
   await page.getByLabel('Account details').fill('DE89 3704 0044 0532 0310 00');
-  await getButton(page, 'Save payout account').click();
+  await pressButton(page, 'Save payout account');
   await captureWhenShown(page, /^That IBAN.*/, 'payout-account-error', { small: true });
 });
 
