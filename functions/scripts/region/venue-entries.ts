@@ -111,6 +111,7 @@ export function createVenueEntries(features: MapFeature[], localities: LocalityF
       qualifiers: listDistinctValues(qualifiers),
       houses: [],
       roadPositions: [],
+      ...(kind === 'hospital' && tags.emergency === 'yes' && { hasEmergencyDepartment: true }),
     };
   }
 

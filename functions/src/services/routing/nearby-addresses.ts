@@ -84,10 +84,15 @@ export function createReverseGeocoder(addressFile: AddressFile) {
   };
 }
 
+/** Medical centres are often mapped as hospitals. An emergency department marks a real one. */
+function listNotableEntries(entries: AddressEntry[], kind: VenueKind): AddressEntry[] {
+  const venues = entries.filter((entry) => entry.kind === kind);
+  const emergencyHospitals = venues.filter((venue) => venue.hasEmergencyDepartment);
+  return emergencyHospitals.length > 0 ? emergencyHospitals : venues;
+}
+
 export function createNotableDestinationFinder({ entries }: AddressFile) {
-  const indexes = NOTABLE_KINDS.map(
-    (kind) => new SpatialIndex(entries.filter((entry) => entry.kind === kind)),
-  );
+  const indexes = NOTABLE_KINDS.map((kind) => new SpatialIndex(listNotableEntries(entries, kind)));
   return (near: Coordinates): AddressSuggestion[] =>
     indexes.flatMap((index) => index.findNearest(near) ?? []).map(createEntrySuggestion);
 }

@@ -20,6 +20,8 @@ export interface AddressEntry extends Coordinates {
   houses: House[];
   /** Points along a street, for reverse geocoding. */
   roadPositions: Position[];
+  /** Present only on a hospital that the map marks as having one. */
+  hasEmergencyDepartment?: true;
 }
 
 export interface AddressFile {
