@@ -7,5 +7,5 @@ export const SAMPLE_WAYPOINTS = {
   school: { address: 'Albert-Einstein-Gymnasium', lat: 53.566243, lng: 13.268048 },
   airport: { address: 'Flughafen Trollenhagen', lat: 53.604494, lng: 13.299445 },
   station: { address: 'Neubrandenburg station', lat: 53.562029, lng: 13.261358 },
-  shoppingCentre: { address: 'Lindetalcenter', lat: 53.554643, lng: 13.293427 },
+  shoppingCentre: { address: 'Lindetalcenter', lat: 53.554769, lng: 13.293535 },
 } satisfies Record<string, Waypoint>;

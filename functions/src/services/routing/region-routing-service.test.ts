@@ -102,6 +102,13 @@ describe('getNearestAddress', () => {
     expect(await routing.getNearestAddress(venue)).toEqual(venue);
   });
 
+  test.each([school, airport, station, shoppingCentre])(
+    'gives the sample venue $address its own public name',
+    async (venue) => {
+      expect(await routing.getNearestAddress(venue)).toMatchObject({ publicName: venue.address });
+    },
+  );
+
   test('names only the street where no building is close', async () => {
     expect(await routing.getNearestAddress({ lat: 53.564357, lng: 13.216905 })).toMatchObject({
       address: 'Weitiner Straße',
@@ -124,6 +131,14 @@ test('lists one notable destination of each kind', async () => {
     'supermarket',
     'hospital',
   ]);
+});
+
+test('suggests the hospital with an emergency department over a nearer medical centre', async () => {
+  const destinations = await routing.listNotableDestinations(home);
+
+  expect(destinations.find(({ kind }) => kind === 'hospital').address).toBe(
+    'Dr.-Bonhoeffer-Klinikum',
+  );
 });
 
 test('names the covered area after its main town', async () => {
