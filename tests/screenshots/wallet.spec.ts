@@ -92,10 +92,9 @@ test('a new member', async ({ community, openPhone }) => {
   await openLink(page, 'karma');
   await captureWhenShown(page, 'No karma yet', 'karma-empty');
   await openLink(page, 'card');
-  await captureWhenShown(page, 'No card yet', 'card-empty');
-  await pressButton(page, 'Add a card');
   await captureWhenShown(page, 'Choose a test card', 'card-test-sheet');
   await pressButton(page, 'Cancel');
+  await captureWhenShown(page, 'No card yet', 'card-empty');
   await openLink(page, 'payout-account');
   await page.getByLabel('Account details').fill('DE89 3704 0044 0532 0310 00');
   await pressButton(page, 'Save payout account');

@@ -13,7 +13,7 @@ import { SavedCardFace } from './saved-card-face';
 export function CardManager({ card }: { card: SavedCard | null }) {
   const { t } = useTranslation('wallet');
   const { CardCollector } = useServices();
-  const actions = useCardActions();
+  const actions = useCardActions(card !== null);
 
   const footer = (
     <>

@@ -5,13 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../components/shared/overlay-provider';
 import { useApi } from '../../contexts/api-context';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useIsOnline } from '../use-is-online';
 
-export function useCardActions() {
+/** Without a card, the collector starts open: the user has just pressed "Add a card". */
+export function useCardActions(hasCard: boolean) {
   const { t } = useTranslation('wallet');
   const api = useApi();
   const navigation = useAppNavigation();
   const { confirm, showToast } = useOverlays();
-  const [isCollectorOpen, setIsCollectorOpen] = useState(false);
+  const isOnline = useIsOnline();
+  const [isCollectorOpen, setIsCollectorOpen] = useState(!hasCard && isOnline);
   const save = useMutation(api.payments.saveCard.mutationOptions());
   const remove = useMutation(api.payments.removeCard.mutationOptions());
 

@@ -23,8 +23,7 @@ function renderWith(Screen, { mode = 'card', account = null, api = {}, transacti
 describe('Card', () => {
   async function collectCard(saveCard) {
     const view = await renderWith(CardScreen, { api: { 'payments.saveCard': saveCard } });
-    await pressButton('Add a card');
-    fireEvent(screen.getByTestId('card-collector'), 'collect', 'token-1');
+    fireEvent(await screen.findByTestId('card-collector'), 'collect', 'token-1');
     return view;
   }
 
@@ -35,6 +34,19 @@ describe('Card', () => {
 
     await waitFor(() => expect(goBack).toHaveBeenCalled());
     expect(saveCard).toHaveBeenCalledWith({ token: 'token-1' });
+  });
+
+  test('opens the collector at once when there is no card', async () => {
+    await renderWith(CardScreen);
+
+    expect(await screen.findByTestId('card-collector')).toBeOnTheScreen();
+  });
+
+  test('shows a saved card without opening the collector', async () => {
+    await renderWith(CardScreen, { account: { card: CARD } });
+
+    expect(await screen.findByRole('button', { name: 'Remove card' })).toBeOnTheScreen();
+    expect(screen.queryByTestId('card-collector')).toBeNull();
   });
 
   test('shows why a card was not saved', async () => {
