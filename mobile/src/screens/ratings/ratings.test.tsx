@@ -135,6 +135,19 @@ describe('Karma', () => {
     expect(navigate).toHaveBeenCalledWith('RideDetail', { rideId: 'ride-1' });
   });
 
+  test('says that the total failed to load', async () => {
+    await renderScreen(KarmaScreen, { failures: { users: new Error('Timeout') } });
+
+    expect(await screen.findByText('Your total didn’t load.')).toBeOnTheScreen();
+  });
+
+  test('leaves out a total that is not cached while offline', async () => {
+    await renderScreen(KarmaScreen, { isOnline: false, failures: { users: 'pending' } });
+
+    expect(screen.getByText('per drive')).toBeOnTheScreen();
+    expect(screen.queryByText('points for being a good neighbour')).toBeNull();
+  });
+
   test('has an empty state', async () => {
     await renderScreen(KarmaScreen);
 
