@@ -7,7 +7,7 @@ import { useServices } from '../contexts/services-context';
 export function useCallNumber(): (phone: string) => void {
   const { t } = useTranslation('tracking');
   const { links } = useServices();
-  const { showToast } = useOverlays();
+  const { showErrorMessage } = useOverlays();
   return (phone) =>
-    void links.openUrl(`tel:${phone}`).catch(() => showToast(t('callFailed', { phone })));
+    void links.openUrl(`tel:${phone}`).catch(() => showErrorMessage(t('callFailed', { phone })));
 }

@@ -8,6 +8,8 @@ import { Toast, type ToastContent } from './toast';
 
 interface Overlays {
   showToast: (message: string) => void;
+  /** For a failure that has its own message. `showError` derives the message from an error. */
+  showErrorMessage: (message: string) => void;
   showError: (error: unknown) => void;
   /** Resolves to `false` when the dialog is cancelled or dismissed. */
   confirm: (options: ConfirmOptions) => Promise<boolean>;
@@ -35,6 +37,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
 
     return {
       showToast: (message) => setToast({ message, isError: false }),
+      showErrorMessage: (message) => setToast({ message, isError: true }),
       showError: (error) => setToast({ message: getErrorMessage(error), isError: true }),
       showActionSheet: (options) =>
         showDialog(<ActionSheet {...options} onDismiss={() => setDialog(null)} />),

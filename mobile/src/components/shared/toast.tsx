@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { floatingShadow, radii, spacing } from '../../constants/theme';
+import { floatingShadow, radii, sizes, spacing } from '../../constants/theme';
+import { useScreenPadding } from '../../hooks/use-screen-padding';
 import { useScreenReaderMessage } from '../../hooks/use-screen-reader-message';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { Icon } from './icon';
@@ -18,7 +18,8 @@ export interface ToastContent {
 
 export function Toast({ content, onExpire }: { content: ToastContent; onExpire: () => void }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  // Under the header's buttons, so that Back stays in sight.
+  const top = useScreenPadding().top + sizes.touchTarget + spacing.screen;
   const color = content.isError ? 'onError' : 'background';
   useScreenReaderMessage(content.message);
 
@@ -28,10 +29,7 @@ export function Toast({ content, onExpire }: { content: ToastContent; onExpire: 
   }, [content, onExpire]);
 
   return (
-    <Row
-      gap="sm"
-      style={[styles.toast, content.isError && styles.error, { top: insets.top + spacing.sm }]}
-    >
+    <Row gap="sm" style={[styles.toast, content.isError && styles.error, { top }]}>
       <Icon name={content.isError ? 'alert-circle' : 'checkmark-circle'} color={color} />
       <Text role="alert" variant="label" color={color}>
         {content.message}

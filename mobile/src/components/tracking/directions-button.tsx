@@ -10,12 +10,12 @@ import { useOverlays } from '../shared/overlay-provider';
 export function DirectionsButton({ ride }: { ride: Ride }) {
   const { t } = useTranslation('tracking');
   const { links } = useServices();
-  const { showToast } = useOverlays();
+  const { showErrorMessage } = useOverlays();
 
   function openDirections() {
     links
       .openUrl(createDirectionsUrl(getNextStop(ride)))
-      .catch(() => showToast(t('directionsFailed')));
+      .catch(() => showErrorMessage(t('directionsFailed')));
   }
 
   return (

@@ -15,7 +15,7 @@ import { useSharingRideId } from './use-sharing-ride-id';
 export function useLocationSharing() {
   const { location } = useServices();
   const { t } = useTranslation('tracking');
-  const { showToast } = useOverlays();
+  const { showErrorMessage } = useOverlays();
   const { permission } = useLocationPermission();
   const { sharingRideId } = useSharingRideId();
   const rides = useRidesUnderWay();
@@ -24,7 +24,7 @@ export function useLocationSharing() {
   const startSharing = useEffectEvent((id: string) => {
     location
       .startSharing(id, { title: t('sharing.noticeTitle'), body: t('sharing.noticeBody') })
-      .catch(() => showToast(t('sharing.failed')));
+      .catch(() => showErrorMessage(t('sharing.failed')));
   });
 
   useEffect(() => {
