@@ -34,6 +34,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     locales: NATIVE_TEXTS,
     ios: {
       bundleIdentifier: applicationId,
+      appStoreUrl: env.APP_STORE_URL || undefined,
       associatedDomains: env.PASSKEY_DOMAIN ? [`webcredentials:${env.PASSKEY_DOMAIN}`] : undefined,
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -42,6 +43,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     },
     android: {
       package: applicationId,
+      playStoreUrl: `https://play.google.com/store/apps/details?id=${applicationId}`,
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
         backgroundColor: BRAND_COLOR,

@@ -79,6 +79,7 @@ export function createTestServices({ api, userId, nowMs }: TestServicesOptions) 
       onUrl: openedUrl.subscribe,
       emitUrl: openedUrl.setValue,
       openUrl: jest.fn(async () => {}),
+      storeUrl: 'https://store.example.com/liftgate',
       openSettings: jest.fn(async () => {}),
     },
     location: createTestLocationService(),

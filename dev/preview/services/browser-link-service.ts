@@ -21,5 +21,6 @@ export const browserLinkService: LinkService = {
   },
 
   openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
+  storeUrl: 'https://play.google.com/store/apps/details?id=app.liftgate',
   openSettings: async () => window.alert('On a phone, this opens Liftgate’s page in Settings.'),
 };

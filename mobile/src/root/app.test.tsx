@@ -83,6 +83,16 @@ describe('session states', () => {
     expect(await screen.findByText('Time to update Liftgate')).toBeOnTheScreen();
   });
 
+  test('the update screen opens the app’s store page', async () => {
+    const { services } = await renderApp({
+      api: { 'status.getMinimumApiVersion': () => API_VERSION + 1 },
+    });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Update Liftgate' }));
+
+    expect(services.links.openUrl).toHaveBeenCalledWith('https://store.example.com/liftgate');
+  });
+
   test('a session that cannot load offline explains why and offers to sign out', async () => {
     await renderApp({ isOnline: false, failures: { memberships: 'pending' } });
     expect(screen.getByText('You’re offline')).toBeOnTheScreen();

@@ -5,6 +5,8 @@ export interface LinkService {
   onUrl(listener: (url: string) => void): () => void;
   /** Hands an https:, tel: or maps URL to another app. Rejects when no app accepts it. */
   openUrl(url: string): Promise<void>;
+  /** This app's page in the phone's app store, or null when the build names none. */
+  storeUrl: string | null;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
 }

@@ -1,4 +1,5 @@
-import { Linking } from 'react-native';
+import Constants from 'expo-constants';
+import { Linking, Platform } from 'react-native';
 
 import type { LinkService } from './link-service';
 
@@ -9,5 +10,9 @@ export const nativeLinkService: LinkService = {
     return () => subscription.remove();
   },
   openUrl: (url) => Linking.openURL(url),
+  get storeUrl() {
+    const { ios, android } = Constants.expoConfig ?? {};
+    return (Platform.OS === 'ios' ? ios?.appStoreUrl : android?.playStoreUrl) ?? null;
+  },
   openSettings: () => Linking.openSettings(),
 };

@@ -6,7 +6,7 @@ import { File } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { Linking, Platform } from 'react-native';
+import { Dimensions, Linking, Platform } from 'react-native';
 
 import { createMemoryStore } from '../../tests/memory-store';
 import { createMemoryStorage } from '../../tests/test-services';
@@ -14,6 +14,7 @@ import { createNativeConnectivityService } from './native-connectivity-service';
 import { NativeDateTimePicker } from './native-date-time-picker';
 import { nativeLinkService } from './native-link-service';
 import { nativeSharingService } from './native-sharing-service';
+import { nativeTextSizeService } from './native-text-size-service';
 import { createNativePushService } from './push/native-push-service';
 import { readConfiguration } from './read-configuration';
 import { createSecureStorage } from './secure-storage';
@@ -188,6 +189,25 @@ test('the link service reports a URL opened while the app runs', () => {
   Linking.addEventListener.mock.lastCall[1]({ url: 'liftgate://wallet' });
 
   expect(listener).toHaveBeenCalledWith('liftgate://wallet');
+});
+
+test('the link service takes the platform’s store page from the app config', () => {
+  Constants.expoConfig.ios = { appStoreUrl: 'https://store.example.com/ios' };
+  Constants.expoConfig.android = { playStoreUrl: 'https://store.example.com/android' };
+
+  expect(nativeLinkService.storeUrl).toBe(`https://store.example.com/${Platform.OS}`);
+});
+
+test('the text size service reports a change of the phone’s setting', () => {
+  const fontScales = [];
+  const unsubscribe = nativeTextSizeService.onChange(() =>
+    fontScales.push(nativeTextSizeService.getFontScale()),
+  );
+
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1.3 } });
+  unsubscribe();
+
+  expect(fontScales).toEqual([1.3]);
 });
 
 test('a shared file holds its text until the shared files are deleted', async () => {
