@@ -11,7 +11,7 @@ export function useFontScale(): number {
   return Math.min(useSyncExternalStore(textSize.onChange, textSize.getFontScale), MAX_FONT_SCALE);
 }
 
-/** Whether text is so large that side-by-side parts must stack. */
+/** Whether text is so large that columns of text must stack. */
 export function useHasLargeText(): boolean {
   return useFontScale() >= LARGE_FONT_SCALE;
 }

@@ -1,6 +1,3 @@
-/** The semi-bold font's average character width, as a share of its size, rounded up. */
-const CHARACTER_WIDTH_RATIO = 0.62;
-
 function splitWords(name: string): string[] {
   return name.trim().split(/\s+/);
 }
@@ -19,10 +16,9 @@ export function getInitials(name: string): string {
     .toUpperCase();
 }
 
-/** The width that `name` needs at `fontSize` for none of its words to be broken. */
-export function estimateNameWidth(name: string, fontSize: number): number {
-  const maxWordLength = Math.max(...splitWords(name).map((word) => word.length));
-  return maxWordLength * fontSize * CHARACTER_WIDTH_RATIO;
+/** For a date that starts a line, in a language that writes months and weekdays in lower case. */
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Joins the present parts of a detail line: "4.2 km · 5 min · 1 seat". */

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { type ScrollView, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip, ChipRow } from '../shared/chip';
 
@@ -13,12 +14,13 @@ interface TabChipsProps {
 export function TabChips({ tabs, selectedName, onSelect }: TabChipsProps) {
   const row = useRef<ScrollView>(null);
   const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
   const [centersByName, setCentersByName] = useState<Record<string, number>>({});
   const offset = Math.max(0, (centersByName[selectedName] ?? 0) - width / 2);
 
   useEffect(() => {
-    row.current?.scrollTo({ x: offset });
-  }, [offset]);
+    row.current?.scrollTo({ x: offset, animated: !isMotionReduced });
+  }, [offset, isMotionReduced]);
 
   return (
     <ChipRow ref={row} role="tablist">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCommunity, useUserId } from '../../contexts/session-context';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { capitalizeFirstLetter } from '../../utils/format-text';
 import { formatDate } from '../../utils/format-time';
 import { RideSummaryCard } from '../rides/ride-summary-card';
 import { Button } from '../shared/button';
@@ -31,7 +32,9 @@ export function PastRideItem({ ride, previousRide }: { ride: Ride; previousRide?
 
   return (
     <Stack gap="sm">
-      {(!previousRide || formatMonth(previousRide) !== month) && <SectionHeading title={month} />}
+      {(!previousRide || formatMonth(previousRide) !== month) && (
+        <SectionHeading title={capitalizeFirstLetter(month)} />
+      )}
       <RideSummaryCard ride={ride} action={isRider && bookAgainButton} />
     </Stack>
   );

@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useCommunity } from '../../contexts/session-context';
+import { useFontScale } from '../../hooks/use-font-scale';
 import {
   formatDistance,
   formatDuration,
@@ -20,7 +21,7 @@ import { type IconName, IconTile } from '../shared/icon';
 import { Row, Stack } from '../shared/stack';
 import { Text } from '../shared/text';
 
-/** Two tiles fit side by side on a 320-point screen. */
+/** Two tiles fit side by side on a 320-point screen, at the default text size. */
 const MIN_TILE_WIDTH = 132;
 
 interface FigureTileProps {
@@ -31,8 +32,9 @@ interface FigureTileProps {
 }
 
 function FigureTile({ icon, label, value, detail }: FigureTileProps) {
+  const minWidth = MIN_TILE_WIDTH * useFontScale();
   return (
-    <Card style={styles.tile}>
+    <Card style={[styles.tile, { minWidth }]}>
       <IconTile name={icon} size={32} />
       <Stack accessible gap="none">
         <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
@@ -96,5 +98,5 @@ export function FigureTiles({ counts }: { counts: OverviewCounts }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', minWidth: MIN_TILE_WIDTH, gap: spacing.sm },
+  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.sm },
 });

@@ -2,10 +2,9 @@ import type { User } from '@liftgate/domain/documents/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sizes, spacing, typography } from '../../constants/theme';
-import { useFontScale } from '../../hooks/use-font-scale';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { formatInteger, formatRating } from '../../utils/format-number';
-import { estimateNameWidth, joinDetails } from '../../utils/format-text';
+import { joinDetails } from '../../utils/format-text';
 import { Avatar } from '../shared/avatar';
 import { Card, Divider } from '../shared/card';
 import { Icon } from '../shared/icon';
@@ -27,31 +26,29 @@ interface MemberCardProps {
 export function MemberCard({ member, detail, trailing }: MemberCardProps) {
   const { t } = useTranslation(['profile', 'common']);
   const isRated = member.ratingCount > 0;
-  const fontScale = useFontScale();
-  // Below this width, the name and the trailing control wrap under the avatar.
-  const flexBasis =
-    estimateNameWidth(member.name, typography.subheading.fontSize * fontScale) +
-    BADGE_SIZE +
-    (trailing ? spacing.md + sizes.touchTarget : 0);
+  // A compact screen has no room for a name between the avatar and a control.
+  const isStacked = useIsCompact() && trailing !== undefined;
+  const identity = (
+    <Stack gap="none" fill={!isStacked}>
+      <Text role="heading" variant="subheading" accessibilityLabel={member.name}>
+        <Text variant="subheading">{member.name}</Text>
+        {NO_BREAK_SPACE}
+        <Icon name="checkmark-circle" size={BADGE_SIZE} color="primary" />
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {joinDetails(t('verified'), detail)}
+      </Text>
+    </Stack>
+  );
 
   return (
     <Card>
-      <Row wrap>
+      <Row justify="space-between">
         <Avatar name={member.name} photoUrl={member.photoUrl} size="large" />
-        <Row style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
-          <Stack gap="none" fill>
-            <Text role="heading" variant="subheading" accessibilityLabel={member.name}>
-              <Text variant="subheading">{member.name}</Text>
-              {NO_BREAK_SPACE}
-              <Icon name="checkmark-circle" size={BADGE_SIZE} color="primary" />
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {joinDetails(t('verified'), detail)}
-            </Text>
-          </Stack>
-          {trailing}
-        </Row>
+        {!isStacked && identity}
+        {trailing}
       </Row>
+      {isStacked && identity}
       <Divider />
       <StatRow
         stats={[

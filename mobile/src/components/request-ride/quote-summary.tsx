@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { QuoteState } from '../../hooks/rides/use-quote';
+import { useHasLargeText } from '../../hooks/use-font-scale';
 import { useScreenReaderMessage } from '../../hooks/use-screen-reader-message';
 import { getErrorMessage, getErrorReason } from '../../utils/error-message';
 import { formatDistance, formatDuration, formatMoney } from '../../utils/format-number';
@@ -48,22 +49,27 @@ export function QuoteSummary({ state, isRepeating }: { state: QuoteState; isRepe
 }
 
 function QuoteFigures({ quote, shareLabel }: { quote: Quote; shareLabel: string }) {
-  const { t } = useTranslation('rides');
+  const hasLargeText = useHasLargeText();
   const contribution = formatMoney(quote.contributionMinor, quote.currency);
   useScreenReaderMessage(joinDetails(shareLabel, contribution));
 
+  if (hasLargeText) {
+    return (
+      <Row accessible gap="sm" justify="space-between">
+        <Text variant="caption" color="textSecondary">
+          {shareLabel}
+        </Text>
+        <Text variant="subheading" color="primary" style={styles.amount}>
+          {contribution}
+        </Text>
+      </Row>
+    );
+  }
+
   return (
     <Row justify="space-between" align="flex-end" style={styles.summary}>
-      <Stack gap="none" fill>
-        <Text variant="label">
-          {joinDetails(formatDistance(quote.distanceKm), formatDuration(quote.durationMin))}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {t('request.equivalentFare')}{' '}
-          <Text variant="caption" color="textSecondary" style={styles.struck}>
-            {formatMoney(quote.equivalentFareMinor, quote.currency)}
-          </Text>
-        </Text>
+      <Stack fill>
+        <TripFigures quote={quote} />
       </Stack>
       <Stack accessible gap="none" align="flex-end">
         <Text variant="caption" color="textSecondary">
@@ -74,6 +80,29 @@ function QuoteFigures({ quote, shareLabel }: { quote: Quote; shareLabel: string 
         </Text>
       </Stack>
     </Row>
+  );
+}
+
+/** For a form's scrolling body: what `QuoteSummary` leaves out of the footer when text is large. */
+export function QuoteDetails({ state }: { state: QuoteState }) {
+  const hasLargeText = useHasLargeText();
+  return hasLargeText && state.status === 'ready' ? <TripFigures quote={state.quote} /> : null;
+}
+
+function TripFigures({ quote }: { quote: Quote }) {
+  const { t } = useTranslation('rides');
+  return (
+    <Stack gap="none">
+      <Text variant="label">
+        {joinDetails(formatDistance(quote.distanceKm), formatDuration(quote.durationMin))}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {t('request.equivalentFare')}{' '}
+        <Text variant="caption" color="textSecondary" style={styles.struck}>
+          {formatMoney(quote.equivalentFareMinor, quote.currency)}
+        </Text>
+      </Text>
+    </Stack>
   );
 }
 
@@ -93,6 +122,7 @@ function QuoteSkeleton() {
 
 const styles = StyleSheet.create({
   summary: { minHeight: SUMMARY_HEIGHT },
+  amount: { flexShrink: 0 },
   struck: { textDecorationLine: 'line-through' },
 });
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRequestRide } from '../../hooks/rides/use-request-ride';
 import type { RideDraft } from '../../hooks/rides/use-ride-draft';
+import { useHasLargeText } from '../../hooks/use-font-scale';
 import { RouteMap } from '../rides/route-map';
 import { Button } from '../shared/button';
 import { ListGroup } from '../shared/list-row';
@@ -11,26 +12,27 @@ import { RiderPaymentNotice } from '../wallet/readiness-notices';
 import { EndpointsCard } from './endpoints-card';
 import { MoreOptions } from './more-options';
 import { PickupTimeRow } from './pickup-time-row';
-import { QuoteSummary } from './quote-summary';
+import { QuoteDetails, QuoteSummary } from './quote-summary';
 import { RepeatFields } from './repeat-fields';
 import { SeatsRow } from './seats-row';
 
-const REPEATING_SHEET_RATIO = 0.8;
+const TALL_SHEET_RATIO = 0.8;
 
 export function RequestRideForm({ initialDraft }: { initialDraft: RideDraft }) {
   const { t } = useTranslation('rides');
   const form = useRequestRide(initialDraft);
   const { draft, updateDraft, quoteState, plan } = form;
+  const hasLargeText = useHasLargeText();
   const polyline = 'quote' in quoteState ? quoteState.quote?.polyline : undefined;
 
   return (
     <MapScreen
       map={<RouteMap pickup={draft.pickup} destination={draft.destination} polyline={polyline} />}
-      maxSheetRatio={plan ? REPEATING_SHEET_RATIO : undefined}
+      maxSheetRatio={plan || hasLargeText ? TALL_SHEET_RATIO : undefined}
       footer={
         <>
           <ErrorNotice error={form.submitError} />
-          <RiderPaymentNotice />
+          {!hasLargeText && <RiderPaymentNotice />}
           <QuoteSummary state={quoteState} isRepeating={plan !== null} />
           <Button
             label={t('request.submit')}
@@ -42,6 +44,7 @@ export function RequestRideForm({ initialDraft }: { initialDraft: RideDraft }) {
         </>
       }
     >
+      {hasLargeText && <RiderPaymentNotice />}
       <EndpointsCard draft={draft} onPick={form.pickEndpoint} onSwap={form.swapEndpoints} />
       <ListGroup>
         <PickupTimeRow
@@ -62,6 +65,7 @@ export function RequestRideForm({ initialDraft }: { initialDraft: RideDraft }) {
         />
       </ListGroup>
       <MoreOptions draft={draft} onChange={updateDraft} />
+      <QuoteDetails state={quoteState} />
     </MapScreen>
   );
 }

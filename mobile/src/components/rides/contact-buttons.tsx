@@ -16,7 +16,7 @@ export function ContactButtons({ ride }: { ride: Ride }) {
   const callOtherParty = useCallOtherParty(ride);
 
   return (
-    <Row>
+    <Row wrap>
       <Button
         label={t('detail.chat')}
         icon="chatbubble-outline"
@@ -38,4 +38,4 @@ export function ContactButtons({ ride }: { ride: Ride }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, typography } from '../../constants/theme';
-import { useFontScale } from '../../hooks/use-font-scale';
+import { sizes, spacing } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { useMember } from '../../hooks/use-member';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { formatInteger, formatRating } from '../../utils/format-number';
-import { estimateNameWidth, joinDetails } from '../../utils/format-text';
+import { joinDetails } from '../../utils/format-text';
 import { Avatar } from '../shared/avatar';
 import { DetailLine } from '../shared/detail-line';
 import { Pressable } from '../shared/pressable';
@@ -16,45 +16,47 @@ import { Skeleton } from '../shared/skeleton';
 import { Row, Stack } from '../shared/stack';
 import { Text } from '../shared/text';
 
-const AVATAR_AND_GAP_WIDTH = 56;
-const MIN_NAME_WIDTH = 92;
-
 interface MemberRowProps {
   userId: string;
   /** Follows the rating, in place of the rating count and karma. */
   detail?: string;
+  /** Goes beside the name, or across the full width under `children` on a compact screen. */
   trailing?: ReactNode;
+  /** Details under the row. */
+  children?: ReactNode;
 }
 
 /** A neighbour's avatar, name and rating. Pressing them opens the neighbour's profile. */
-export function MemberRow({ userId, detail, trailing }: MemberRowProps) {
+export function MemberRow({ userId, detail, trailing, children }: MemberRowProps) {
   const { t } = useTranslation();
   const member = useMember(userId);
+  const isCompact = useIsCompact();
   return (
-    <Row gap="sm" justify="flex-end" wrap>
-      {member?.name ? (
-        <MemberLink member={member} detail={detail} />
-      ) : (
-        <View style={styles.member}>
-          <Avatar name={null} />
-          {member === undefined ? (
-            <Skeleton width="50%" />
-          ) : (
-            <Text variant="bodyStrong">{t('formerNeighbour')}</Text>
-          )}
-        </View>
-      )}
-      {trailing}
-    </Row>
+    <Stack>
+      <Row gap="sm">
+        {member?.name ? (
+          <MemberLink member={member} detail={detail} />
+        ) : (
+          <View style={styles.member}>
+            <Avatar name={null} />
+            {member === undefined ? (
+              <Skeleton width="50%" />
+            ) : (
+              <Text variant="bodyStrong">{t('formerNeighbour')}</Text>
+            )}
+          </View>
+        )}
+        {!isCompact && trailing}
+      </Row>
+      {children}
+      {isCompact && trailing}
+    </Stack>
   );
 }
 
 function MemberLink({ member, detail }: { member: User; detail?: string }) {
   const { t } = useTranslation(['rides', 'common']);
   const navigation = useAppNavigation();
-  const fontScale = useFontScale();
-  const nameWidth = estimateNameWidth(member.name, typography.bodyStrong.fontSize * fontScale);
-  const flexBasis = AVATAR_AND_GAP_WIDTH + Math.max(MIN_NAME_WIDTH, nameWidth);
   const isRated = member.ratingCount > 0;
   const rating = isRated ? formatRating(member.ratingAvg) : t('common:rating.none');
   const shownRating =
@@ -70,11 +72,11 @@ function MemberLink({ member, detail }: { member: User; detail?: string }) {
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigation.navigate('MemberProfile', { userId: member.id })}
-      style={[styles.member, { flexBasis }]}
+      style={styles.member}
     >
       <Avatar name={member.name} photoUrl={member.photoUrl} />
       <Stack gap="none" fill>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={3}>
           {member.name}
         </Text>
         <DetailLine
@@ -88,11 +90,8 @@ function MemberLink({ member, detail }: { member: User; detail?: string }) {
 }
 
 const styles = StyleSheet.create({
-  // Below its basis, the trailing control wraps onto its own line.
   member: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: AVATAR_AND_GAP_WIDTH + MIN_NAME_WIDTH,
+    flex: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -89,15 +89,16 @@ function OfferCard({ offer, acceptingDriverId, onAccept }: OfferCardProps) {
             onPress={onAccept}
           />
         }
-      />
-      <DetailLine
-        icon="car-outline"
-        text={joinDetails(
-          formatVehicle(offer.vehicle),
-          hasDrivenRider && t('offers.sharedRides', { count: offer.sharedRideCount }),
-        )}
-      />
-      <LicenceBadge offer={offer} />
+      >
+        <DetailLine
+          icon="car-outline"
+          text={joinDetails(
+            formatVehicle(offer.vehicle),
+            hasDrivenRider && t('offers.sharedRides', { count: offer.sharedRideCount }),
+          )}
+        />
+        <LicenceBadge offer={offer} />
+      </MemberRow>
     </Card>
   );
 }

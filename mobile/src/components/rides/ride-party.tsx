@@ -1,13 +1,11 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
 import { useTranslation } from 'react-i18next';
 
-import { formatVehicle } from '../../utils/format-vehicle';
 import { Card } from '../shared/card';
-import { DetailLine } from '../shared/detail-line';
 import { SectionHeading } from '../shared/section-heading';
 import { ContactButtons } from './contact-buttons';
-import { LicencePlate } from './licence-plate';
 import { MemberRow } from './member-row';
+import { VehicleLine } from './vehicle-line';
 
 /** The other person on a matched ride. The rider also sees the car. */
 export function RideParty({ ride, isDriver }: { ride: Ride; isDriver: boolean }) {
@@ -19,11 +17,8 @@ export function RideParty({ ride, isDriver }: { ride: Ride; isDriver: boolean })
     <>
       <SectionHeading title={isDriver ? t('detail.yourRider') : t('detail.yourDriver')} />
       <Card>
-        <MemberRow
-          userId={isDriver ? ride.riderId : ride.driverId}
-          trailing={vehicle && <LicencePlate plate={vehicle.plate} />}
-        />
-        {vehicle && <DetailLine icon="car-outline" text={formatVehicle(vehicle)} />}
+        <MemberRow userId={isDriver ? ride.riderId : ride.driverId} />
+        {vehicle && <VehicleLine vehicle={vehicle} />}
       </Card>
       <ContactButtons ride={ride} />
     </>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useChangeForm } from '../../hooks/series/use-change-form';
 import { useMemberName } from '../../hooks/use-member-name';
 import { formatCalendarDate } from '../../utils/format-schedule';
-import { QuoteSummary } from '../request-ride/quote-summary';
+import { QuoteDetails, QuoteSummary } from '../request-ride/quote-summary';
 import { SeatsRow } from '../request-ride/seats-row';
 import { Button } from '../shared/button';
 import { Card } from '../shared/card';
@@ -66,6 +66,7 @@ export function ChangeForm({ series }: { series: RideSeries }) {
           onChange={(weekdays) => updateChange({ weekdays })}
         />
       </Card>
+      <QuoteDetails state={form.quoteState} />
       {form.lapsingArrangements.map(({ id, driverId }) => (
         <AgreeAgainNotice key={id} driverId={driverId} />
       ))}

@@ -61,7 +61,13 @@ export function RegularDriverCard({ offer }: { offer: SeriesOffer }) {
     <Card isHighlighted={isPending} style={!isPending && styles.endsInTextButton}>
       <MemberRow
         userId={offer.driverId}
-        trailing={offer.status === 'accepted' && <StatusTag label={t('drivers.agreed')} />}
+        trailing={
+          offer.status === 'accepted' && (
+            <Row>
+              <StatusTag label={t('drivers.agreed')} />
+            </Row>
+          )
+        }
       />
       <Stack gap="xs">
         <DetailLine icon="repeat" text={terms} />
@@ -87,7 +93,7 @@ function OfferButtons({ offer }: { offer: SeriesOffer }) {
   const { t } = useTranslation('series');
   const { otherPartyName: name, ...actions } = useSeriesOfferActions(offer);
   return (
-    <Row gap="sm">
+    <Row gap="sm" wrap>
       <Button
         label={t('drivers.decline')}
         accessibilityLabel={t('drivers.declineLabel', { name })}
@@ -114,6 +120,6 @@ function OfferButtons({ offer }: { offer: SeriesOffer }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  button: { flexGrow: 1 },
   endsInTextButton: { paddingBottom: spacing.xs },
 });

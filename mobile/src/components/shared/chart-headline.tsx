@@ -1,3 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+import { useHasLargeText } from '../../hooks/use-font-scale';
 import { Row, Stack } from './stack';
 import { Text } from './text';
 
@@ -9,6 +12,7 @@ interface Figure {
 
 /** The selected bar's figure and the total, for the top of a chart. */
 export function ChartHeadline({ selected, total }: { selected: Figure; total: Figure }) {
+  const hasLargeText = useHasLargeText();
   return (
     <Row justify="space-between" align="flex-end" wrap>
       <Stack accessible gap="none">
@@ -19,7 +23,7 @@ export function ChartHeadline({ selected, total }: { selected: Figure; total: Fi
           {selected.value}
         </Text>
       </Stack>
-      <Stack accessible gap="none" align="flex-end" style={{ marginLeft: 'auto' }}>
+      <Stack accessible gap="none" style={hasLargeText ? styles.ownLine : styles.farEnd}>
         <Text variant="caption" color="textSecondary">
           {total.label}
         </Text>
@@ -30,3 +34,8 @@ export function ChartHeadline({ selected, total }: { selected: Figure; total: Fi
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  farEnd: { marginLeft: 'auto', alignItems: 'flex-end' },
+  ownLine: { width: '100%' },
+});

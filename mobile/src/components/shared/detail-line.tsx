@@ -19,7 +19,7 @@ export function DetailLine({
   accessibilityLabel,
 }: DetailLineProps) {
   return (
-    <Row gap="xs" align="flex-start">
+    <Row gap="xs" align="flex-start" style={{ flexShrink: 1 }}>
       <LineIcon textVariant="caption" name={icon} size={14} color={iconColor} />
       <Text variant="caption" color="textSecondary" accessibilityLabel={accessibilityLabel}>
         {text}

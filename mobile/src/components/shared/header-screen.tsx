@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../constants/theme';
+import { useIsOnline } from '../../hooks/use-is-online';
 import { useRideBarClearance } from '../../hooks/use-screen-padding';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { HeroHeader, type HeroHeaderProps } from './hero-header';
@@ -64,6 +65,7 @@ export function HeaderListScreen<Item>({
 }: HeaderListScreenProps<Item>) {
   const styles = useStyles();
   const { isScrolled, scrollProps } = useScrollTracking();
+  const hasHeaderContent = !useIsOnline() || Boolean(children);
   const itemStyle = [styles.margin, itemGap !== 'none' && { paddingBottom: spacing[itemGap] }];
   return (
     <View style={styles.screen}>
@@ -76,7 +78,7 @@ export function HeaderListScreen<Item>({
         ListHeaderComponent={
           <>
             <HeroHeader {...{ title, subtitle, variant, hasBackButton, headerRight }} />
-            <Stack style={[styles.margin, styles.listHeader]}>
+            <Stack style={[styles.margin, hasHeaderContent && styles.listHeader]}>
               <OfflineBanner isInset />
               {children}
             </Stack>

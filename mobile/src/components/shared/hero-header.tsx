@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/use-font-scale';
 import { useScreenPadding } from '../../hooks/use-screen-padding';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { Landscape } from './artwork';
@@ -31,10 +32,14 @@ export function HeroHeader({
 }: HeroHeaderProps) {
   const styles = useStyles();
   const padding = useScreenPadding();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.header, { paddingTop: padding.top }]}>
       {variant === 'illustrated' && <Landscape scene="header" />}
-      <Row style={[styles.titleRow, styles[variant]]}>
+      <Row
+        align={hasLargeText ? 'flex-start' : 'center'}
+        style={[styles.titleRow, styles[variant]]}
+      >
         {hasBackButton && <GoBackButton variant="onHeader" />}
         <Stack gap="none" fill>
           {subtitle ? (

@@ -79,8 +79,16 @@ export function ListRow({
   );
 }
 
-/** A label with its value at the far end. */
+/** A label with its value at the far end, or under it when the text is large. */
 export function ValueRow({ label, value }: { label: string; value: string }) {
+  if (useHasLargeText()) {
+    return (
+      <Stack gap="none" style={styles.valueRow}>
+        <Text color="textSecondary">{label}</Text>
+        <Text variant="bodyStrong">{value}</Text>
+      </Stack>
+    );
+  }
   return (
     <Row justify="space-between" style={styles.valueRow}>
       <Text color="textSecondary">{label}</Text>

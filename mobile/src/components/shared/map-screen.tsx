@@ -9,6 +9,9 @@ import { MapSheet } from './map-sheet';
 import { ScreenFooter } from './screen-footer';
 import { ScreenStatusBar } from './screen-status-bar';
 
+/** Under the floating controls: room for two markers and the map's credit. */
+const MIN_MAP_HEIGHT = 100;
+
 interface MapScreenProps {
   /** Fills the area above the sheet, which overlaps its bottom edge by `radii.sheet`. */
   map: ReactNode;
@@ -42,6 +45,7 @@ export function MapScreen({
   const [height, setHeight] = useState(window.height);
   const rideBarClearance = useRideBarClearance();
   const edgePadding = isTabScreen ? rideBarClearance : padding.bottom;
+  const heightUnderControls = height - padding.top - sizes.touchTarget;
 
   return (
     <View style={styles.screen}>
@@ -57,8 +61,8 @@ export function MapScreen({
         </View>
         <MapSheet
           key={sheetKey}
-          restingHeight={height * maxSheetRatio}
-          expandedHeight={height - padding.top - sizes.touchTarget - spacing.md}
+          restingHeight={Math.min(height * maxSheetRatio, heightUnderControls - MIN_MAP_HEIGHT)}
+          expandedHeight={heightUnderControls - spacing.md}
           bottomPadding={footer ? spacing.lg : edgePadding}
         >
           {children}

@@ -5,6 +5,7 @@ import { useScreenReaderMessage } from '../../hooks/use-screen-reader-message';
 import { useTheme } from '../../hooks/use-theme';
 import { getErrorMessage } from '../../utils/error-message';
 import { Icon, type IconName } from './icon';
+import { LineIcon } from './line-icon';
 import { Pressable } from './pressable';
 import { Row, Stack } from './stack';
 import { Text } from './text';
@@ -40,7 +41,7 @@ export function Notice({
   const style = [styles.notice, { backgroundColor: colors[background] }];
   const content = (
     <>
-      <Icon name={icon} color={foreground} />
+      <LineIcon textVariant={title ? 'bodyStrong' : 'label'} name={icon} color={foreground} />
       {/* The action wraps below a message that does not leave room for it. */}
       <Row gap="xs" justify="space-between" fill wrap style={styles.body}>
         <Stack gap="none" style={styles.text}>

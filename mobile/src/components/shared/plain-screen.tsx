@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/use-font-scale';
 import { useScreenPadding } from '../../hooks/use-screen-padding';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { GoBackButton, type BackIcon } from './go-back-button';
@@ -33,10 +34,12 @@ export function PlainScreen({
 }: PlainScreenProps) {
   const styles = useStyles();
   const padding = useScreenPadding();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.screen}>
       <ScreenStatusBar />
       <Row
+        align={hasLargeText ? 'flex-start' : 'center'}
         style={[
           styles.header,
           title !== undefined && styles.titledHeader,

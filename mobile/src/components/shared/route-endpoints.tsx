@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/use-font-scale';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { Icon } from './icon';
 import { Pressable } from './pressable';
@@ -13,7 +14,7 @@ interface RouteEndpointsProps {
   destination: string | null;
   onPressPickup?: () => void;
   onPressDestination?: () => void;
-  /** Lines per address before it is cut short. */
+  /** Lines per address before it is cut short. Large text gets one more. */
   numberOfLines?: number;
 }
 
@@ -55,6 +56,7 @@ function Endpoint({ kind, address, numberOfLines, onPress }: EndpointProps) {
   // A ride's addresses are erased when its rider deletes their account.
   const text = address === '' ? t('route.removed') : (address ?? t(`route.prompts.${kind}`));
   const label = t(`route.${kind}`, { address: text });
+  const lineCount = useHasLargeText() ? numberOfLines + 1 : numberOfLines;
   const isPickup = kind === 'pickup';
 
   const content = (
@@ -71,7 +73,7 @@ function Endpoint({ kind, address, numberOfLines, onPress }: EndpointProps) {
       <Text
         variant="bodyStrong"
         color={address === null ? 'primary' : 'text'}
-        numberOfLines={numberOfLines}
+        numberOfLines={lineCount}
         accessibilityLabel={onPress ? undefined : label}
         style={styles.address}
       >

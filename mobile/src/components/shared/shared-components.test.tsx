@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
@@ -6,10 +6,13 @@ import { renderScreen } from '../../../tests/render-screen';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { Button } from './button';
 import { FormScreen } from './form-screen';
+import { IconTile } from './icon';
+import { ListRow } from './list-row';
 import { useOverlays } from './overlay-provider';
 import { QueryState } from './query-state';
 import { SwitchRow } from './switch-row';
 import { Text } from './text';
+import { WeekdayPicker } from './weekday-picker';
 
 const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 const renderElement = (element, options) => renderScreen(() => element, options);
@@ -49,6 +52,26 @@ test('going offline is announced', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'You’re offline. Reconnect to make changes.',
   );
+});
+
+test.each([
+  [316, 45],
+  [246, 49],
+])('in a row %d points wide, each weekday is %d wide', async (width, expectedWidth) => {
+  await renderElement(<WeekdayPicker label="Days" value={[]} onChange={jest.fn()} />);
+
+  fireEvent(screen.getByLabelText('Days'), 'layout', { nativeEvent: { layout: { width } } });
+
+  expect(screen.getByRole('checkbox', { name: 'Monday' })).toHaveStyle({ width: expectedWidth });
+});
+
+test('a list row drops its icon when the text size becomes large', async () => {
+  const { services } = await renderElement(<ListRow icon="car-outline" title="Vehicle" />);
+  expect(screen.UNSAFE_queryByType(IconTile)).not.toBeNull();
+
+  await act(async () => services.textSize.setFontScale(2));
+
+  expect(screen.UNSAFE_queryByType(IconTile)).toBeNull();
 });
 
 describe('QueryState', () => {

@@ -1,13 +1,20 @@
 import { ALL_WEEKDAYS } from '@liftgate/domain/series-schedule';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
 
-import { radii, sizes, spacing } from '../../constants/theme';
+import { radii, sizes, spacing, typography } from '../../constants/theme';
+import { useFontScale } from '../../hooks/use-font-scale';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { formatWeekday } from '../../utils/format-schedule';
 import { FieldError } from './field-error';
 import { Pressable } from './pressable';
 import { Row, Stack } from './stack';
 import { Text } from './text';
+
+/** In order of preference: one row, then the weekend on a second row. */
+const COLUMN_COUNTS = [7, 5];
+const MIN_COLUMN_COUNT = 4;
+const DAY_MARGIN = 2;
 
 interface WeekdayPickerProps {
   /** Names the group for screen readers. */
@@ -27,6 +34,22 @@ export function WeekdayPicker({
   error,
 }: WeekdayPickerProps) {
   const styles = useStyles();
+  const [rowWidth, setRowWidth] = useState(ALL_WEEKDAYS.length * sizes.touchTarget);
+  const textHeight = typography.bodyStrong.lineHeight * useFontScale();
+  const targetSize = Math.max(sizes.touchTarget, textHeight + spacing.md);
+  const columnCount =
+    COLUMN_COUNTS.find((count) => count * targetSize <= rowWidth) ?? MIN_COLUMN_COUNT;
+  const targetStyle = { width: Math.floor(rowWidth / columnCount), height: targetSize };
+  const days = ALL_WEEKDAYS.map((weekday) => ({
+    weekday,
+    name: formatWeekday(weekday, 'long'),
+    initial: formatWeekday(weekday, 'narrow'),
+  }));
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A hidden screen has no width.
+    if (layout.width > 0) setRowWidth(layout.width);
+  }
 
   function toggleWeekday(weekday: number) {
     onChange(
@@ -38,12 +61,10 @@ export function WeekdayPicker({
 
   return (
     <Stack gap="xs">
-      <Row role="group" aria-label={label} gap="none">
-        {ALL_WEEKDAYS.map((weekday) => {
+      <Row role="group" aria-label={label} gap="none" wrap onLayout={handleLayout}>
+        {days.map(({ weekday, name, initial }) => {
           const isSelected = value.includes(weekday);
           const isDisabled = !enabledWeekdays.includes(weekday);
-          const name = formatWeekday(weekday, 'long');
-          const initial = formatWeekday(weekday, 'narrow');
           return (
             <Pressable
               key={weekday}
@@ -52,7 +73,7 @@ export function WeekdayPicker({
               label={name}
               disabled={isDisabled}
               onPress={() => toggleWeekday(weekday)}
-              style={styles.target}
+              style={[styles.target, targetStyle]}
             >
               <View
                 style={[styles.day, isSelected && styles.selected, isDisabled && styles.disabled]}
@@ -71,9 +92,10 @@ export function WeekdayPicker({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs / 2 },
+  target: { alignItems: 'center', paddingVertical: DAY_MARGIN },
   day: {
-    flexGrow: 1,
+    height: '100%',
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,

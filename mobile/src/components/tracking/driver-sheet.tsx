@@ -7,9 +7,11 @@ import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter'
 import { useCallOtherParty } from '../../hooks/tracking/use-call-other-party';
 import { useOtherParty } from '../../hooks/tracking/use-other-party';
 import { useSharingConsent } from '../../hooks/tracking/use-sharing-consent';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { formatMoney } from '../../utils/format-number';
 import { CancelRideButton } from '../rides/cancel-ride-button';
+import { ContactButtons } from '../rides/contact-buttons';
 import { MemberRow } from '../rides/member-row';
 import { RideProgress } from '../rides/ride-progress';
 import { PassengerCard } from '../safety/passenger-card';
@@ -29,11 +31,12 @@ export function DriverSheet({ ride, phase }: { ride: Ride; phase: TripPhase }) {
   const { blocker, isSharingEnabled } = useSharingConsent(ride.id, name);
   const callRider = useCallOtherParty(ride);
   const unreadCount = useUnreadMessageCount(ride.id);
+  const isCompact = useIsCompact();
   const fareBadge = (
     <StatusTag label={formatMoney(ride.contributionMinor, ride.currency)} isLarge />
   );
 
-  const contactButtons = (
+  const contactIcons = (
     <Row gap="sm">
       <IconButton
         icon="chatbubble-outline"
@@ -69,7 +72,7 @@ export function DriverSheet({ ride, phase }: { ride: Ride; phase: TripPhase }) {
         <MemberRow
           userId={ride.riderId}
           detail={t('common:seats', { count: ride.seats })}
-          trailing={contactButtons}
+          trailing={isCompact ? <ContactButtons ride={ride} /> : contactIcons}
         />
       </Card>
       {ride.note !== '' && phase !== 'toDestination' && (

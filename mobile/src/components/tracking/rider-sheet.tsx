@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useRideTimeFormatter } from '../../hooks/rides/use-ride-time-formatter';
 import { useOtherParty } from '../../hooks/tracking/use-other-party';
-import { formatVehicle } from '../../utils/format-vehicle';
 import { getPassengerWording } from '../../utils/passenger-wording';
 import { CancelRideButton } from '../rides/cancel-ride-button';
 import { ContactButtons } from '../rides/contact-buttons';
-import { LicencePlate } from '../rides/licence-plate';
 import { MemberRow } from '../rides/member-row';
 import { RideProgress } from '../rides/ride-progress';
+import { VehicleLine } from '../rides/vehicle-line';
 import { RiderBoarding } from '../safety/rider-boarding';
 import { Card } from '../shared/card';
 import { Notice } from '../shared/notice';
@@ -36,11 +35,8 @@ export function RiderSheet({ ride, phase }: { ride: Ride; phase: TripPhase }) {
       <RideProgress status={ride.status} />
       {driverId && vehicle && (
         <Card>
-          <MemberRow
-            userId={driverId}
-            detail={formatVehicle(vehicle)}
-            trailing={<LicencePlate plate={vehicle.plate} />}
-          />
+          <MemberRow userId={driverId} />
+          <VehicleLine vehicle={vehicle} />
         </Card>
       )}
       <RiderBoarding ride={ride} />

@@ -7,7 +7,8 @@ import { Text } from '../shared/text';
 export function TripHeadline({ title, subtitle, badge }: TripDescription & { badge?: ReactNode }) {
   return (
     <Stack gap="none">
-      <Row gap="sm" justify="space-between" wrap>
+      {/* A badge that does not fit goes above the title, and not between it and the subtitle. */}
+      <Row gap="xs" justify="space-between" style={{ flexWrap: 'wrap-reverse' }}>
         <Text role="heading" variant="headline">
           {title}
         </Text>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useFontScale } from '../../hooks/use-font-scale';
 import { usePaymentSettings, type PaymentSettings } from '../../hooks/wallet/use-payment-settings';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { PressableCard } from '../shared/card';
@@ -11,6 +12,8 @@ import { QueryState } from '../shared/query-state';
 import { RowSkeletons } from '../shared/skeleton';
 import { Row, Stack } from '../shared/stack';
 import { Text } from '../shared/text';
+
+const MIN_TILE_WIDTH = 120;
 
 export function AccountTiles() {
   const { t } = useTranslation('wallet');
@@ -21,7 +24,7 @@ export function AccountTiles() {
       failureNotice={t('tiles.loadFailed')}
     >
       {(settings) => (
-        <Row align="stretch">
+        <Row align="stretch" wrap>
           <CardTile settings={settings} />
           <PayoutTile settings={settings} />
         </Row>
@@ -77,8 +80,13 @@ interface TileProps {
 }
 
 function Tile({ icon, title, subtitle, onPress }: TileProps) {
+  const minWidth = MIN_TILE_WIDTH * useFontScale();
   return (
-    <PressableCard label={`${title}, ${subtitle}`} onPress={onPress} style={styles.tile}>
+    <PressableCard
+      label={`${title}, ${subtitle}`}
+      onPress={onPress}
+      style={[styles.tile, { minWidth }]}
+    >
       <Icon name={icon} color="primary" />
       <Stack gap="none">
         <Text variant="bodyStrong">{title}</Text>

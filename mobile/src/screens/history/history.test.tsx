@@ -56,6 +56,15 @@ test("groups rides by the community's month", async () => {
   ]);
 });
 
+test('starts a month’s heading with a capital in Spanish', async () => {
+  const getLocales = jest.spyOn(jest.requireMock('expo-localization'), 'getLocales');
+  getLocales.mockReturnValue([{ languageTag: 'es-ES' }]);
+  await renderHistory();
+  getLocales.mockRestore();
+
+  expect(screen.getByText('Enero de 2027')).toBeOnTheScreen();
+});
+
 test('filters by role', async () => {
   await renderHistory();
 

@@ -53,6 +53,15 @@ describe('the trip', () => {
     expect(getButton(`Pickup: ${createCommunity().gate.address}`)).toBeVisible();
   });
 
+  test('keeps the distance and the fuel share on screen with large text', async () => {
+    const { services } = await renderForm();
+
+    await act(async () => services.textSize.setFontScale(2));
+
+    expect(await screen.findByText('€6.15')).toBeVisible();
+    expect(screen.getByText(/^10\.0.km/)).toBeVisible();
+  });
+
   test('swaps pickup and destination', async () => {
     await renderForm();
 
