@@ -1,3 +1,4 @@
+import { interpolateCoordinates } from '@liftgate/domain/route-progress';
 import path from 'node:path';
 
 import { type Coordinates, getDistanceKm } from '@liftgate/domain/geography';
@@ -70,9 +71,8 @@ function sampleLine(points: Coordinates[]): Coordinates[] {
   let offsetKm = stepKm / 2;
   for (const { start, end, lengthKm } of segments) {
     for (; offsetKm < lengthKm; offsetKm += stepKm) {
-      const fraction = offsetKm / lengthKm;
-      const lat = start.lat + (end.lat - start.lat) * fraction;
-      samples.push(createCoordinates(lat, start.lng + (end.lng - start.lng) * fraction));
+      const { lat, lng } = interpolateCoordinates(start, end, offsetKm / lengthKm);
+      samples.push(createCoordinates(lat, lng));
     }
     offsetKm -= lengthKm;
   }

@@ -134,7 +134,7 @@ describe('delivery', () => {
 });
 
 describe('removal', () => {
-  test('deletes the announcement and recalls its notifications', async () => {
+  test('deletes the announcement and its notifications', async () => {
     const { backend, admin, announcementId, post, listNotifications } = await createScenario();
     await post();
     await runAnnouncementTasks(backend);
@@ -166,7 +166,7 @@ describe('removal', () => {
     expect(await backend.listDocuments('announcements')).toHaveLength(1);
   });
 
-  test("the author's account deletion recalls the notifications", async () => {
+  test("the author's account deletion deletes the notifications", async () => {
     const { backend, admin, post, listNotifications } = await createScenario();
     await createMember(backend, { role: 'admin' });
     await post();

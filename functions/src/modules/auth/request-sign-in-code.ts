@@ -1,5 +1,3 @@
-import { randomInt } from 'node:crypto';
-
 import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MS,
@@ -12,6 +10,7 @@ import * as logger from 'firebase-functions/logger';
 import { ProcedureError } from '../../api/procedure-error';
 import { translateText } from '../../locales/translate';
 import { describeError } from '../../services/describe-error';
+import { generateDigitCode } from '../../services/generate-digit-code';
 import type { Services } from '../../services/services';
 import { consumeRateLimit } from '../rate-limits/consume-rate-limit';
 import { hashEmail, hashSignInCode } from './sign-in-code';
@@ -39,7 +38,7 @@ export async function requestSignInCode(
   const emailHash = hashEmail(config, request.email);
   await consumeRateLimit(services, SIGN_IN_CODE_LIMIT, emailHash);
 
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  const code = generateDigitCode(SIGN_IN_CODE_LENGTH);
   // Sending comes first, so that a failed resend leaves the previous code valid.
   await sendCode(services, request, code);
   await database

@@ -1,5 +1,3 @@
-import { randomInt } from 'node:crypto';
-
 import {
   BOARDING_CODE_LENGTH,
   getBoardingStatus,
@@ -10,6 +8,7 @@ import type { ErrorReason } from '@liftgate/domain/error-reasons/error-reason';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { requireData } from '../../database/read-documents';
+import { generateDigitCode } from '../../services/generate-digit-code';
 import type { Services } from '../../services/services';
 import { getCommunity } from '../communities/get-community';
 import { writeRideNotification } from '../rides/write-ride-notification';
@@ -24,7 +23,7 @@ export function writeBoardingCode(
     rideId: id,
     communityId,
     riderId,
-    code: String(randomInt(10 ** BOARDING_CODE_LENGTH)).padStart(BOARDING_CODE_LENGTH, '0'),
+    code: generateDigitCode(BOARDING_CODE_LENGTH),
     wrongCodes: [],
   });
 }

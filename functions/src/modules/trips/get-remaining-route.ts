@@ -1,5 +1,6 @@
 import type { Coordinates, Route } from '@liftgate/domain/geography';
 import { UNDER_WAY_STATUSES } from '@liftgate/domain/ride-status';
+import { getNextStop } from '@liftgate/domain/tracking';
 
 import type { MemberContext } from '../../api/trpc';
 import { requireOwnRide } from '../rides/read-rides';
@@ -14,5 +15,5 @@ export async function getRemainingRoute(
   const snapshot = await database.collection('rides').doc(rideId).get();
   const ride = requireOwnRide(snapshot.data(), context, 'party');
   requireRideStatus(ride, UNDER_WAY_STATUSES, clock.getTime());
-  return routing.getRoute(from, ride.status === 'inProgress' ? ride.destination : ride.pickup);
+  return routing.getRoute(from, getNextStop(ride));
 }
