@@ -33,18 +33,20 @@ export async function blockMember(
   const block = await database.runTransaction(async (transaction) => {
     const existingBlock = await readDocument(transaction, reference);
     if (existingBlock) return existingBlock;
-    const { status } = await readCommunityMembership(transaction, context, blockedId);
+    const [{ status }, recordUse, ownBlocks, rides] = await Promise.all([
+      readCommunityMembership(transaction, context, blockedId),
+      checkRateLimit(transaction, services, BLOCK_LIMIT, blockerId),
+      transaction.get(blocks.where('blockerId', '==', blockerId).count()),
+      readDocuments(
+        transaction,
+        queryCommittedRides(services, { riderId: blockerId, driverId: blockedId }),
+      ),
+    ]);
     if (!VERIFIED_STATUSES.includes(status)) throw new ProcedureError('notFound');
-    const recordUse = await checkRateLimit(transaction, services, BLOCK_LIMIT, blockerId);
-    const ownBlocks = await transaction.get(blocks.where('blockerId', '==', blockerId).count());
     if (ownBlocks.data().count >= MAX_BLOCK_COUNT) {
       throw new ProcedureError('tooManyBlocks', { maxCount: MAX_BLOCK_COUNT });
     }
     const now = clock.getTime();
-    const rides = await readDocuments(
-      transaction,
-      queryCommittedRides(services, { riderId: blockerId, driverId: blockedId }),
-    );
     const feeMinor = calculateBlockFee(rides, blockerId, now);
     if (feeMinor > expectedFeeMinor) {
       throw new ProcedureError('cancellationFeeChanged', { feeMinor });

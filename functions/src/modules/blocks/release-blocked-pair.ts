@@ -1,48 +1,66 @@
 import { calculateBlockFee } from '@liftgate/domain/blocks';
 import { type Block, getBlockId } from '@liftgate/domain/documents/moderation';
 import { canTransition, COMMITTED_STATUSES } from '@liftgate/domain/ride-status';
-import { FieldValue } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { listAll, updateAll } from '../../database/bulk-operations';
 import { readDocuments } from '../../database/read-documents';
 import { processDocuments } from '../../jobs/process-documents';
 import type { Services } from '../../services/services';
+import { writeOfferClosure } from '../offers/pending-offers';
 import { collectPayment } from '../payments/collect-payment';
 import { readRide } from '../rides/read-rides';
 import { writeCancellation } from '../rides/write-cancellation';
 import { writeSeriesOfferClosure } from '../series-offers/close-series-offers';
-import { queryLiveSeriesOffers } from '../series-offers/read-series-offers';
+import { queryCurrentSeriesOffers } from '../series-offers/read-series-offers';
 
 interface Parties {
   riderId: string;
   driverId: string;
 }
 
-function closeOffers(services: Services, { riderId, driverId }: Parties, blockerId: string) {
-  const { database } = services;
-  return database.runTransaction(async (transaction) => {
-    const offers = await readDocuments(
+/** Either of the pair can be the rider. */
+function listPartyRoles({ blockerId, blockedId }: Block): Parties[] {
+  return [
+    { riderId: blockerId, driverId: blockedId },
+    { riderId: blockedId, driverId: blockerId },
+  ];
+}
+
+function readCurrentOffers(
+  transaction: Transaction,
+  services: Services,
+  { riderId, driverId }: Parties,
+) {
+  return Promise.all([
+    readDocuments(
       transaction,
-      database
+      services.database
         .collection('offers')
         .where('riderId', '==', riderId)
         .where('driverId', '==', driverId)
         .where('status', '==', 'pending'),
-    );
-    const seriesOffers = await readDocuments(
+    ),
+    readDocuments(
       transaction,
-      queryLiveSeriesOffers(services, 'driverId', driverId).where('riderId', '==', riderId),
-    );
+      queryCurrentSeriesOffers(services, 'driverId', driverId).where('riderId', '==', riderId),
+    ),
+  ]);
+}
 
-    const status = blockerId === driverId ? 'withdrawn' : 'declined';
-    for (const { id, rideId } of offers) {
-      transaction.update(database.collection('offers').doc(id), { status });
-      transaction.update(database.collection('rides').doc(rideId), {
-        pendingOfferCount: FieldValue.increment(-1),
-      });
-    }
-    for (const offer of seriesOffers) {
-      writeSeriesOfferClosure(transaction, services, offer, blockerId);
+function closeOffers(services: Services, block: Block): Promise<void> {
+  return services.database.runTransaction(async (transaction) => {
+    const currentOffers = await Promise.all(
+      listPartyRoles(block).map((parties) => readCurrentOffers(transaction, services, parties)),
+    );
+    for (const [offers, seriesOffers] of currentOffers) {
+      for (const offer of offers) {
+        const status = offer.driverId === block.blockerId ? 'withdrawn' : 'declined';
+        writeOfferClosure(transaction, services, offer, status);
+      }
+      for (const offer of seriesOffers) {
+        writeSeriesOfferClosure(transaction, services, offer, block.blockerId);
+      }
     }
   });
 }
@@ -98,13 +116,8 @@ async function closeRides(services: Services, parties: Parties, block: Block) {
  */
 export async function releaseBlockedPair(services: Services, block: Block): Promise<void> {
   const { blockerId, blockedId } = block;
-  for (const parties of [
-    { riderId: blockerId, driverId: blockedId },
-    { riderId: blockedId, driverId: blockerId },
-  ]) {
-    await closeOffers(services, parties, blockerId);
-    await closeRides(services, parties, block);
-  }
+  await closeOffers(services, block);
+  await Promise.all(listPartyRoles(block).map((parties) => closeRides(services, parties, block)));
   const reference = services.database.collection('blocks').doc(getBlockId(blockerId, blockedId));
   await services.database.runTransaction(async (transaction) => {
     const isStillBlocked = (await transaction.get(reference)).exists;

@@ -1,5 +1,6 @@
 import type { Membership } from '@liftgate/domain/documents/community';
 
+import { deleteAll } from '../../database/bulk-operations';
 import { iteratePages } from '../../database/iterate-pages';
 import { readDocument } from '../../database/read-documents';
 import { processDocuments } from '../../jobs/process-documents';
@@ -31,10 +32,7 @@ async function finishClosure(services: Services, communityId: string): Promise<v
     for (const snapshot of page) await dismissUser(services, snapshot.data());
   }
   for (const name of ['auditEntries', 'reports', 'suspensions', 'monthlyTotals'] as const) {
-    const records = database.collection(name).where('communityId', '==', communityId);
-    for await (const page of iteratePages(records)) {
-      await Promise.all(page.map((snapshot) => snapshot.ref.delete()));
-    }
+    await deleteAll(database.collection(name).where('communityId', '==', communityId));
   }
   await deleteAnnouncements(services, 'communityId', communityId);
   await database.collection('communityClosures').doc(communityId).delete();

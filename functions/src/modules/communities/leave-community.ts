@@ -2,7 +2,7 @@ import { ProcedureError } from '../../api/procedure-error';
 import type { UserContext } from '../../api/trpc';
 import { readDocument } from '../../database/read-documents';
 import { deleteExpiredUserDocuments } from '../identity-documents/delete-documents';
-import { isSoleMember, prepareMembershipEnd } from '../memberships/end-membership';
+import { isSoleMember, prepareDeparture } from '../memberships/end-membership';
 import { finishRideRelease, writeRideRelease } from '../memberships/ride-releases';
 import { hasUnsettledPayment } from '../payments/payment-readiness';
 import { applyMemberRideDeadlines } from '../rides/apply-ride-deadlines';
@@ -18,20 +18,23 @@ export async function leaveCommunity(
     const reference = services.database.collection('memberships').doc(userId);
     const membership = await readDocument(transaction, reference);
     if (!membership || membership.status === 'left') return;
-    if ((await isSoleMember(transaction, services, membership)) !== isClosing) {
+    const [isSole, hasRide, hasPayment] = await Promise.all([
+      isSoleMember(transaction, services, membership),
+      hasCommittedRide(transaction, services, userId),
+      hasUnsettledPayment(transaction, services, userId),
+    ]);
+    if (isSole !== isClosing) {
       throw new ProcedureError(isClosing ? 'communityHasMembers' : 'soleMember');
     }
-    if (await hasCommittedRide(transaction, services, userId)) {
-      throw new ProcedureError('leaveBlockedByRide');
-    }
-    if (await hasUnsettledPayment(transaction, services, userId)) {
-      throw new ProcedureError('leaveBlockedByPayment');
-    }
-    const endMembership = await prepareMembershipEnd(transaction, services, userId);
+    if (hasRide) throw new ProcedureError('leaveBlockedByRide');
+    if (hasPayment) throw new ProcedureError('leaveBlockedByPayment');
+    const endMembership = await prepareDeparture(transaction, services, membership, isClosing);
 
     endMembership();
     writeRideRelease(transaction, services, userId);
   });
-  await finishRideRelease(services, userId);
-  await deleteExpiredUserDocuments(services, userId);
+  await Promise.all([
+    finishRideRelease(services, userId),
+    deleteExpiredUserDocuments(services, userId),
+  ]);
 }

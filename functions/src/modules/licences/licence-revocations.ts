@@ -1,11 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { listAll } from '../../database/bulk-operations';
 import { processDocuments } from '../../jobs/process-documents';
 import type { Services } from '../../services/services';
 import { withdrawPendingOffers } from '../offers/withdraw-offer';
 import { queryDriverRides } from '../rides/read-rides';
-import { cancelRideIf } from '../rides/write-cancellation';
+import { cancelRides } from '../rides/write-cancellation';
 import { closeSeriesOffers } from '../series-offers/close-series-offers';
 
 /**
@@ -26,14 +25,11 @@ export function writeLicenceRevocation(
 
 /** Leaves a trip in progress, and the rides that the driver has requested as a rider. */
 async function releaseDriverRides(services: Services, driverId: string): Promise<void> {
-  const rides = await listAll(queryDriverRides(services, driverId, ['matched', 'driverArriving']));
-  for (const { id } of rides) {
-    await cancelRideIf(services, id, () => true, {
-      cancelledBy: null,
-      reason: 'memberUnavailable',
-      shouldReplace: true,
-    });
-  }
+  await cancelRides(services, queryDriverRides(services, driverId, ['matched', 'driverArriving']), {
+    cancelledBy: null,
+    reason: 'memberUnavailable',
+    shouldReplace: true,
+  });
   await closeSeriesOffers(services, 'driverId', driverId, driverId);
   await withdrawPendingOffers(services, driverId);
 }

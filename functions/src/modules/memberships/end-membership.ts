@@ -32,13 +32,15 @@ export async function prepareMembershipRemoval(
   { userId, idDocument }: Membership,
 ): Promise<() => void> {
   const { database, clock } = services;
-  const expireDocument = await prepareDocumentExpiry(
-    transaction,
-    services,
-    { ownerId: userId, summary: idDocument },
-    clock.getTime(),
-  );
-  const removeLicence = await prepareLicenceRemoval(transaction, services, userId);
+  const [expireDocument, removeLicence] = await Promise.all([
+    prepareDocumentExpiry(
+      transaction,
+      services,
+      { ownerId: userId, summary: idDocument },
+      clock.getTime(),
+    ),
+    prepareLicenceRemoval(transaction, services, userId),
+  ]);
   return () => {
     expireDocument();
     removeLicence();
@@ -59,27 +61,23 @@ export async function prepareMembershipRemoval(
 }
 
 /**
- * Returns the write that ends the membership of `userId`, if they have one. A sole member's
- * departure closes the community; otherwise the last admin is refused with `lastAdmin`.
+ * Returns the write that ends `membership`. A sole member's departure closes the community, as
+ * `isClosing` states; otherwise the last admin is refused with `lastAdmin`.
  */
-export async function prepareMembershipEnd(
+export async function prepareDeparture(
   transaction: Transaction,
   services: Services,
-  userId: string,
+  membership: Membership,
+  isClosing: boolean,
 ): Promise<() => void> {
   const { database } = services;
-  const membership = await readDocument(
-    transaction,
-    database.collection('memberships').doc(userId),
-  );
-  if (!membership || membership.status === 'left') return () => {};
-
   const { communityId } = membership;
   const communityReference = database.collection('communities').doc(communityId);
-  const isClosing = await isSoleMember(transaction, services, membership);
   if (!isClosing) await requireAnotherAdmin(transaction, services, membership);
-  const isCommunityOpen = (await transaction.get(communityReference)).exists;
-  const removeMembership = await prepareMembershipRemoval(transaction, services, membership);
+  const [openCommunity, removeMembership] = await Promise.all([
+    readDocument(transaction, communityReference),
+    prepareMembershipRemoval(transaction, services, membership),
+  ]);
 
   return () => {
     removeMembership();
@@ -87,8 +85,21 @@ export async function prepareMembershipEnd(
       transaction.delete(communityReference);
       transaction.delete(database.collection('inviteCodes').doc(communityId));
       transaction.set(database.collection('communityClosures').doc(communityId), { communityId });
-    } else if (isCommunityOpen && VERIFIED_STATUSES.includes(membership.status)) {
+    } else if (openCommunity && VERIFIED_STATUSES.includes(membership.status)) {
       transaction.update(communityReference, { memberCount: FieldValue.increment(-1) });
     }
   };
+}
+
+/** Returns the write that ends the membership of `userId`, if they have one. */
+export async function prepareMembershipEnd(
+  transaction: Transaction,
+  services: Services,
+  userId: string,
+): Promise<() => void> {
+  const reference = services.database.collection('memberships').doc(userId);
+  const membership = await readDocument(transaction, reference);
+  if (!membership || membership.status === 'left') return () => {};
+  const isClosing = await isSoleMember(transaction, services, membership);
+  return prepareDeparture(transaction, services, membership, isClosing);
 }

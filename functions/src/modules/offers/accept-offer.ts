@@ -3,7 +3,7 @@ import type { MemberContext } from '../../api/trpc';
 import { readOwnRide } from '../rides/read-rides';
 import { writeRideNotification } from '../rides/write-ride-notification';
 import { checkPairing } from './check-pairing';
-import { writeOfferWithdrawal } from './pending-offers';
+import { readPendingOffers, writeOfferClosure } from './pending-offers';
 import { readOffer } from './read-offer';
 import { writeMatch } from './write-match';
 
@@ -14,19 +14,24 @@ export async function acceptOffer(
   const { services } = context;
 
   const isAccepted = await services.database.runTransaction(async (transaction) => {
-    const ride = await readOwnRide(transaction, context, rideId, 'rider');
-    const offer = await readOffer(transaction, services, rideId, driverId);
+    const [ride, offer] = await Promise.all([
+      readOwnRide(transaction, context, rideId, 'rider'),
+      readOffer(transaction, services, rideId, driverId),
+    ]);
     if (offer?.status === 'accepted') return ride.status !== 'cancelled';
     if (offer?.status !== 'pending') return false;
 
-    const pairing = await checkPairing(transaction, services, ride, driverId);
+    const [pairing, pendingOffers] = await Promise.all([
+      checkPairing(transaction, services, ride, driverId),
+      readPendingOffers(transaction, services, ride),
+    ]);
     if ('refusal' in pairing) {
       // Committed before the refusal is thrown, so that the offer leaves the rider's list.
-      writeOfferWithdrawal(transaction, services, offer);
+      writeOfferClosure(transaction, services, offer, 'withdrawn');
       return false;
     }
 
-    await writeMatch(transaction, services, ride, offer, pairing);
+    writeMatch(transaction, services, ride, offer, pairing, pendingOffers);
     writeRideNotification(transaction, services, ride, {
       userId: driverId,
       type: 'offerAccepted',

@@ -3,6 +3,7 @@ import type { Vehicle } from '@liftgate/domain/documents/user';
 import type { ErrorReason } from '@liftgate/domain/error-reasons/error-reason';
 import { getEffectiveStatus, getFreeSeatCount, hasTimeConflict } from '@liftgate/domain/ride-rules';
 import { COMMITTED_STATUSES } from '@liftgate/domain/ride-status';
+import type { EpochMs } from '@liftgate/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { readDocument } from '../../database/read-documents';
@@ -55,24 +56,32 @@ export async function checkParties(
   return { driverId, vehicle, phones: { rider: rider.phone, driver: driver.phone }, ...licence };
 }
 
-/** Applies every driver limit. Offering and each way of matching go through it. */
-export async function checkPairing(
-  transaction: Transaction,
-  services: Services,
+/** Adds the limits that `checkParties` leaves out. `driverRides` are the driver's committed rides. */
+export function checkAvailability(
+  pairing: Pairing | PairingRefusal,
   ride: Ride,
-  driverId: string,
-): Promise<Pairing | PairingRefusal> {
-  const now = services.clock.getTime();
+  driverRides: Ride[],
+  now: EpochMs,
+): Pairing | PairingRefusal {
   if (getEffectiveStatus(ride, now) !== 'open') return { refusal: 'requestUnavailable' };
-
-  const [pairing, driverRides] = await Promise.all([
-    checkParties(transaction, services, ride, driverId),
-    readDriverRides(transaction, services, driverId, COMMITTED_STATUSES),
-  ]);
   if ('refusal' in pairing) return pairing;
 
   const hasConflict = driverRides.some(
     (other) => getEffectiveStatus(other, now) === other.status && hasTimeConflict(ride, other),
   );
   return hasConflict ? { refusal: 'driverTimeConflict' } : pairing;
+}
+
+/** Applies every driver limit to one ride. */
+export async function checkPairing(
+  transaction: Transaction,
+  services: Services,
+  ride: Ride,
+  driverId: string,
+): Promise<Pairing | PairingRefusal> {
+  const [pairing, driverRides] = await Promise.all([
+    checkParties(transaction, services, ride, driverId),
+    readDriverRides(transaction, services, driverId, COMMITTED_STATUSES),
+  ]);
+  return checkAvailability(pairing, ride, driverRides, services.clock.getTime());
 }

@@ -6,19 +6,28 @@ import { toOpenRequest } from '../rides/write-open-ride';
 /** Firestore bills a count at one read for each 1,000 entries. */
 const MAX_SHARED_RIDE_COUNT = 999;
 
-export async function createOffer(
-  { database, clock }: Services,
-  ride: Ride,
-  { driverId, vehicle, isLicenceChecked }: Pick<Offer, 'driverId' | 'vehicle' | 'isLicenceChecked'>,
-): Promise<Offer> {
+export async function countSharedRides(
+  { database }: Services,
+  riderId: string,
+  driverId: string,
+): Promise<number> {
   const sharedRides = await database
     .collection('rides')
-    .where('riderId', '==', ride.riderId)
+    .where('riderId', '==', riderId)
     .where('driverId', '==', driverId)
     .where('status', '==', 'completed')
     .limit(MAX_SHARED_RIDE_COUNT)
     .count()
     .get();
+  return sharedRides.data().count;
+}
+
+export function createOffer(
+  { clock }: Services,
+  ride: Ride,
+  { driverId, vehicle, isLicenceChecked }: Pick<Offer, 'driverId' | 'vehicle' | 'isLicenceChecked'>,
+  sharedRideCount: number,
+): Offer {
   return {
     id: getOfferId(ride.id, driverId),
     rideId: ride.id,
@@ -28,7 +37,7 @@ export async function createOffer(
     status: 'pending',
     request: toOpenRequest(ride),
     vehicle: { make: vehicle.make, model: vehicle.model, colour: vehicle.colour },
-    sharedRideCount: sharedRides.data().count,
+    sharedRideCount,
     isLicenceChecked,
     createdAt: clock.getTime(),
   };

@@ -9,8 +9,9 @@ import { checkRateLimit } from '../rate-limits/consume-rate-limit';
 import { readRide } from '../rides/read-rides';
 import { writeRideNotification } from '../rides/write-ride-notification';
 import { checkPairing } from './check-pairing';
-import { createOffer } from './create-offer';
+import { countSharedRides, createOffer } from './create-offer';
 import { isTrustedDriver } from './is-trusted-driver';
+import { readPendingOffers } from './pending-offers';
 import { readOffer } from './read-offer';
 import { writeMatch } from './write-match';
 
@@ -36,21 +37,25 @@ export function offerRide(context: MemberContext, rideId: string): Promise<{ isM
   const { services, userId: driverId } = context;
 
   return services.database.runTransaction(async (transaction) => {
-    const ride = await readCommunityRide(transaction, context, rideId);
-    const existingOffer = await readOffer(transaction, services, rideId, driverId);
+    const [ride, existingOffer] = await Promise.all([
+      readCommunityRide(transaction, context, rideId),
+      readOffer(transaction, services, rideId, driverId),
+    ]);
     if (existingOffer?.status === 'pending') return { isMatched: false };
     if (existingOffer?.status === 'accepted') return { isMatched: true };
 
     const recordOffer = await checkRateLimit(transaction, services, OFFER_RATE_LIMIT, driverId);
-    const [pairing, isTrusted] = await Promise.all([
+    const [pairing, isTrusted, sharedRideCount] = await Promise.all([
       checkPairing(transaction, services, ride, driverId),
       isTrustedDriver(transaction, services, ride, driverId),
+      countSharedRides(services, ride.riderId, driverId),
     ]);
     if ('refusal' in pairing) throw new ProcedureError(pairing.refusal);
-    const offer = await createOffer(services, ride, pairing);
+    const offer = createOffer(services, ride, pairing, sharedRideCount);
 
     if (isTrusted) {
-      await writeMatch(transaction, services, ride, offer, pairing);
+      const pendingOffers = await readPendingOffers(transaction, services, ride);
+      writeMatch(transaction, services, ride, offer, pairing, pendingOffers);
       writeRideNotification(transaction, services, ride, {
         userId: driverId,
         type: 'offerAccepted',

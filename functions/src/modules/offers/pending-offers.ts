@@ -30,12 +30,14 @@ export function declineOffers(transaction: Transaction, services: Services, offe
   }
 }
 
-export function writeOfferWithdrawal(
+/** Closes a pending offer on a ride that stays open. It notifies nobody. */
+export function writeOfferClosure(
   transaction: Transaction,
   { database }: Services,
   offer: Offer,
+  status: 'withdrawn' | 'declined',
 ): void {
-  transaction.update(database.collection('offers').doc(offer.id), { status: 'withdrawn' });
+  transaction.update(database.collection('offers').doc(offer.id), { status });
   transaction.update(database.collection('rides').doc(offer.rideId), {
     pendingOfferCount: FieldValue.increment(-1),
   });

@@ -4,7 +4,7 @@ import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { listAll } from '../../database/bulk-operations';
 import type { Services } from '../../services/services';
-import { writeOfferWithdrawal } from './pending-offers';
+import { writeOfferClosure } from './pending-offers';
 import { readOffer } from './read-offer';
 
 /** Withdraws the offer if it is pending, and returns the status that it had. */
@@ -15,7 +15,7 @@ function withdrawDriverOffer(
 ): Promise<OfferStatus | undefined> {
   return services.database.runTransaction(async (transaction) => {
     const offer = await readOffer(transaction, services, rideId, driverId);
-    if (offer?.status === 'pending') writeOfferWithdrawal(transaction, services, offer);
+    if (offer?.status === 'pending') writeOfferClosure(transaction, services, offer, 'withdrawn');
     return offer?.status;
   });
 }

@@ -6,17 +6,17 @@ import type { Services } from '../../services/services';
 import { writeRideStatus } from '../rides/write-ride-status';
 import { writeBoardingCode } from '../trips/boarding-code';
 import type { Pairing } from './check-pairing';
-import { declineOffers, readPendingOffers } from './pending-offers';
+import { declineOffers } from './pending-offers';
 
-/** Accepts `offer` and declines the rest. Reads, then writes. */
-export async function writeMatch(
+/** Accepts `offer` and declines the rest of the ride's `pendingOffers`. */
+export function writeMatch(
   transaction: Transaction,
   services: Services,
   ride: Ride,
   offer: Offer,
   { driverId, vehicle, phones }: Pairing,
-): Promise<void> {
-  const pendingOffers = await readPendingOffers(transaction, services, ride);
+  pendingOffers: Offer[],
+): void {
   declineOffers(
     transaction,
     services,

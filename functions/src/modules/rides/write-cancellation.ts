@@ -1,8 +1,9 @@
 import type { CancellationReason, Ride } from '@liftgate/domain/documents/ride';
 import { getOtherPartyId } from '@liftgate/domain/ride-rules';
 import { canTransition } from '@liftgate/domain/ride-status';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Query, Transaction } from 'firebase-admin/firestore';
 
+import { iteratePages } from '../../database/iterate-pages';
 import { readDocument } from '../../database/read-documents';
 import type { Services } from '../../services/services';
 import { isActiveMember } from '../memberships/require-membership';
@@ -29,6 +30,56 @@ async function canReplaceRide(transaction: Transaction, { database, clock }: Ser
   return isActiveMember(await readDocument(transaction, reference), ride.communityId);
 }
 
+function notifyParties(
+  transaction: Transaction,
+  services: Services,
+  ride: Ride,
+  cancelledBy: string | null,
+  replacement: Ride | null,
+): void {
+  for (const userId of ride.partyIds.filter((partyId) => partyId !== cancelledBy)) {
+    const isReplaced = replacement !== null && userId === ride.riderId;
+    writeRideNotification(transaction, services, isReplaced ? replacement : ride, {
+      userId,
+      type: isReplaced ? 'rideReplaced' : 'rideCancelled',
+      actorId: getOtherPartyId(ride, userId),
+    });
+  }
+}
+
+/** Returns the write that cancels `ride`, without the payment of its fee. */
+async function prepareCancellation(
+  transaction: Transaction,
+  services: Services,
+  ride: Ride,
+  cancellation: Cancellation,
+): Promise<() => void> {
+  const { cancelledBy, reason, feeMinor = 0 } = cancellation;
+  const { shouldReplace = cancelledBy !== null && cancelledBy === ride.driverId } = cancellation;
+  const isReplaced = shouldReplace && (await canReplaceRide(transaction, services, ride));
+  const replacedByRideId = isReplaced ? getReplacementRideId(ride.id) : null;
+  const pendingOffers = await readPendingOffers(transaction, services, ride);
+
+  return () => {
+    declineOffers(transaction, services, pendingOffers);
+    writeRideStatus(transaction, services, ride, {
+      status: 'cancelled',
+      cancelledBy,
+      cancellationReason: reason,
+      cancellationFeeMinor: feeMinor,
+      replacedByRideId,
+    });
+    const replacement = replacedByRideId
+      ? writeOpenRide(transaction, services, {
+          ...ride,
+          id: replacedByRideId,
+          replacesRideId: ride.id,
+        })
+      : null;
+    notifyParties(transaction, services, ride, cancelledBy, replacement);
+  };
+}
+
 /** Reads, then writes: call it after the transaction's other reads and before its other writes. */
 export async function writeCancellation(
   transaction: Transaction,
@@ -36,64 +87,41 @@ export async function writeCancellation(
   ride: Ride,
   cancellation: Cancellation,
 ): Promise<void> {
-  const { cancelledBy, reason, feeMinor = 0 } = cancellation;
-  const { shouldReplace = cancelledBy !== null && cancelledBy === ride.driverId } = cancellation;
-  const isReplaced = shouldReplace && (await canReplaceRide(transaction, services, ride));
-  const replacedByRideId = isReplaced ? getReplacementRideId(ride.id) : null;
-
-  const pendingOffers = await readPendingOffers(transaction, services, ride);
-  if (feeMinor > 0) {
+  const cancelRide = await prepareCancellation(transaction, services, ride, cancellation);
+  if (cancellation.feeMinor) {
     await createRideTransaction(transaction, services, ride, {
       kind: 'cancellationFee',
-      amountMinor: feeMinor,
+      amountMinor: cancellation.feeMinor,
     });
   }
-  declineOffers(transaction, services, pendingOffers);
-  writeRideStatus(transaction, services, ride, {
-    status: 'cancelled',
-    cancelledBy,
-    cancellationReason: reason,
-    cancellationFeeMinor: feeMinor,
-    replacedByRideId,
-  });
-
-  const replacement =
-    replacedByRideId &&
-    writeOpenRide(transaction, services, {
-      ...ride,
-      id: replacedByRideId,
-      replacesRideId: ride.id,
-    });
-
-  for (const userId of ride.partyIds.filter((partyId) => partyId !== cancelledBy)) {
-    const actorId = getOtherPartyId(ride, userId);
-    if (replacement && userId === ride.riderId) {
-      writeRideNotification(transaction, services, replacement, {
-        userId,
-        type: 'rideReplaced',
-        actorId,
-      });
-    } else {
-      writeRideNotification(transaction, services, ride, {
-        userId,
-        type: 'rideCancelled',
-        actorId,
-      });
-    }
-  }
+  cancelRide();
 }
 
-/** Cancels the ride with no fee if `shouldCancel` holds for its state inside the transaction. */
-export function cancelRideIf(
+/**
+ * Cancels, with no fee, each result of `query` for which `shouldCancel` holds. One transaction
+ * reads a page of rides again and cancels them.
+ */
+export async function cancelRides(
   services: Services,
-  rideId: string,
-  shouldCancel: (ride: Ride) => boolean,
+  query: Query<Ride, Ride>,
   cancellation: Omit<Cancellation, 'feeMinor'>,
+  shouldCancel: (ride: Ride) => boolean = () => true,
 ): Promise<void> {
-  return services.database.runTransaction(async (transaction) => {
-    const ride = await readRide(transaction, services, rideId);
-    if (ride && canTransition(ride.status, 'cancelled') && shouldCancel(ride)) {
-      await writeCancellation(transaction, services, ride, cancellation);
-    }
-  });
+  for await (const page of iteratePages(query)) {
+    const candidates = page.filter((snapshot) => shouldCancel(snapshot.data()));
+    if (candidates.length === 0) continue;
+
+    await services.database.runTransaction(async (transaction) => {
+      const rides = await Promise.all(
+        candidates.map(({ id }) => readRide(transaction, services, id)),
+      );
+      const writes = await Promise.all(
+        rides
+          .filter((ride) => ride !== undefined)
+          .filter((ride) => canTransition(ride.status, 'cancelled') && shouldCancel(ride))
+          .map((ride) => prepareCancellation(transaction, services, ride, cancellation)),
+      );
+      for (const cancelRide of writes) cancelRide();
+    });
+  }
 }

@@ -20,8 +20,11 @@ export async function acceptSeriesOffer(
   const { seriesId, driverId } = input;
 
   const isAccepted = await services.database.runTransaction(async (transaction) => {
-    const series = requireOwnSeries(await readSeries(transaction, services, seriesId), context);
-    const offer = await readSeriesOffer(transaction, services, input);
+    const [storedSeries, offer] = await Promise.all([
+      readSeries(transaction, services, seriesId),
+      readSeriesOffer(transaction, services, input),
+    ]);
+    const series = requireOwnSeries(storedSeries, context);
     if (!series.active || offer?.createdAt !== input.createdAt) return false;
     if (offer.status !== 'pending') return offer.status === 'accepted';
 

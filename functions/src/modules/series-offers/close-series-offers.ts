@@ -3,7 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { readDocuments } from '../../database/read-documents';
 import type { Services } from '../../services/services';
-import { queryLiveSeriesOffers } from './read-series-offers';
+import { queryCurrentSeriesOffers } from './read-series-offers';
 import { writeSeriesOffer, writeSeriesOfferNotification } from './write-series-offer';
 
 /** Ends an arrangement, or declines or withdraws a pending one, on behalf of `closedBy`. */
@@ -33,7 +33,10 @@ export function closeSeriesOffers(
   closedBy: string,
 ): Promise<void> {
   return services.database.runTransaction(async (transaction) => {
-    const offers = await readDocuments(transaction, queryLiveSeriesOffers(services, field, value));
+    const offers = await readDocuments(
+      transaction,
+      queryCurrentSeriesOffers(services, field, value),
+    );
     for (const offer of offers) writeSeriesOfferClosure(transaction, services, offer, closedBy);
   });
 }

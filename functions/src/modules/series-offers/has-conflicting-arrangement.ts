@@ -6,7 +6,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { readDocuments } from '../../database/read-documents';
 import type { Services } from '../../services/services';
-import { queryLiveSeriesOffers } from './read-series-offers';
+import { queryCurrentSeriesOffers } from './read-series-offers';
 
 /**
  * Whether another arrangement of the driver conflicts with `offer` every week. Accepting it would
@@ -19,7 +19,7 @@ export async function hasConflictingArrangement(
   timeZone: string,
 ): Promise<boolean> {
   const localDate = toLocalDate(offer.request.scheduledAt, timeZone);
-  const query = queryLiveSeriesOffers(services, 'driverId', offer.driverId);
+  const query = queryCurrentSeriesOffers(services, 'driverId', offer.driverId);
 
   return (await readDocuments(transaction, query)).some(
     ({ status, weekdays, timeOfDay, request }) =>

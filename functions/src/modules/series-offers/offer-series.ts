@@ -7,7 +7,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { checkParties } from '../offers/check-pairing';
-import { createOffer } from '../offers/create-offer';
+import { countSharedRides, createOffer } from '../offers/create-offer';
 import { isTrustedDriver } from '../offers/is-trusted-driver';
 import { OFFER_RATE_LIMIT, readCommunityRide } from '../offers/offer-ride';
 import { checkRateLimit } from '../rate-limits/consume-rate-limit';
@@ -43,10 +43,11 @@ async function writeNewOffer(
   }
 
   const recordOffer = await checkRateLimit(transaction, services, OFFER_RATE_LIMIT, driverId);
-  const [pairing, isTrusted, overlappingOffers] = await Promise.all([
+  const [pairing, isTrusted, overlappingOffers, sharedRideCount] = await Promise.all([
     checkParties(transaction, services, ride, driverId),
     isTrustedDriver(transaction, services, ride, driverId),
     readOverlappingOffers(transaction, services, { seriesId, driverId, weekdays }),
+    countSharedRides(services, ride.riderId, driverId),
   ]);
   if ('refusal' in pairing) throw new ProcedureError(pairing.refusal);
   if (overlappingOffers.some(({ status }) => status === 'accepted')) {
@@ -54,7 +55,7 @@ async function writeNewOffer(
   }
 
   const offer: SeriesOffer = {
-    ...(await createOffer(services, ride, pairing)),
+    ...createOffer(services, ride, pairing, sharedRideCount),
     id: getSeriesOfferId(seriesId, driverId),
     seriesId,
     status: isTrusted ? 'accepted' : 'pending',

@@ -18,7 +18,7 @@ export function readSeriesOffer(
   return readDocument(transaction, database.collection('seriesOffers').doc(id));
 }
 
-export function queryLiveSeriesOffers(
+export function queryCurrentSeriesOffers(
   { database }: Services,
   field: 'seriesId' | 'driverId',
   value: string,
@@ -35,7 +35,7 @@ export async function readOverlappingOffers(
   services: Services,
   offer: Pick<SeriesOffer, 'seriesId' | 'driverId' | 'weekdays'>,
 ): Promise<SeriesOffer[]> {
-  const query = queryLiveSeriesOffers(services, 'seriesId', offer.seriesId);
+  const query = queryCurrentSeriesOffers(services, 'seriesId', offer.seriesId);
   return (await readDocuments(transaction, query)).filter(
     ({ driverId, weekdays }) =>
       driverId !== offer.driverId && weekdays.some((weekday) => offer.weekdays.includes(weekday)),
@@ -46,6 +46,6 @@ export async function listArrangements(
   services: Services,
   seriesId: string,
 ): Promise<SeriesOffer[]> {
-  const { docs } = await queryLiveSeriesOffers(services, 'seriesId', seriesId).get();
+  const { docs } = await queryCurrentSeriesOffers(services, 'seriesId', seriesId).get();
   return docs.map((snapshot) => snapshot.data()).filter(({ status }) => status === 'accepted');
 }

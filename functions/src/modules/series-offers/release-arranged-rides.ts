@@ -4,8 +4,8 @@ import { getLocalWeekday } from '@liftgate/domain/time';
 
 import { processDocuments } from '../../jobs/process-documents';
 import type { Services } from '../../services/services';
-import { cancelRideIf } from '../rides/write-cancellation';
-import { canCancelWithSeries, listUnstartedRides } from '../series/cancel-obsolete-rides';
+import { cancelRides } from '../rides/write-cancellation';
+import { canCancelWithSeries, queryUnstartedRides } from '../series/cancel-obsolete-rides';
 import { readSeriesOffer } from './read-series-offers';
 
 /** Posts the matched rides of an ended arrangement again, if that is still to do. Idempotent. */
@@ -19,14 +19,12 @@ export async function releaseArrangedRides(services: Services, offer: SeriesOffe
     offer.weekdays.includes(getLocalWeekday(ride.scheduledAt, ride.timeZone)) &&
     canCancelWithSeries(ride, cancelledBy, clock.getTime());
 
-  const rides = await listUnstartedRides(services, offer.seriesId);
-  for (const { id } of rides.filter(isArrangedRide)) {
-    await cancelRideIf(services, id, isArrangedRide, {
-      cancelledBy,
-      reason: 'arrangementEnded',
-      shouldReplace: true,
-    });
-  }
+  await cancelRides(
+    services,
+    queryUnstartedRides(services, offer.seriesId),
+    { cancelledBy, reason: 'arrangementEnded', shouldReplace: true },
+    isArrangedRide,
+  );
 
   await database.runTransaction(async (transaction) => {
     const current = await readSeriesOffer(transaction, services, offer);

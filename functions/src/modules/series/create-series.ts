@@ -55,11 +55,13 @@ export async function createSeries(
 
     const now = services.clock.getTime();
     const calendar = createCalendar(input, community.timeZone, now);
-    await requireActiveMember(transaction, services, context);
-    await requireRiderCanPay(transaction, services, userId);
-    const activeSeries = await transaction.get(queryActiveSeries(services, userId).count());
+    const [recordRequest, activeSeries] = await Promise.all([
+      checkRateLimit(transaction, services, REQUEST_RATE_LIMIT, userId),
+      transaction.get(queryActiveSeries(services, userId).count()),
+      requireActiveMember(transaction, services, context),
+      requireRiderCanPay(transaction, services, userId),
+    ]);
     if (activeSeries.data().count >= MAX_ACTIVE_SERIES) throw new ProcedureError('tooManySeries');
-    const recordRequest = await checkRateLimit(transaction, services, REQUEST_RATE_LIMIT, userId);
     const quote = await quoteTrip(services, input, community.pricing);
     requireExpectedContribution(quote, input.expectedContributionMinor);
 

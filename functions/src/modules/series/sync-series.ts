@@ -2,10 +2,14 @@ import {
   type RideSeries,
   ROUTE_REFUSALS,
   type RouteRefusal,
-  type SeriesOffer,
 } from '@liftgate/domain/documents/series';
+import type { Pricing } from '@liftgate/domain/fare';
 import { SERIES_HORIZON_MS } from '@liftgate/domain/recurrence';
-import { listNextOccurrences, listSeriesOccurrences } from '@liftgate/domain/series-schedule';
+import {
+  listNextOccurrences,
+  listSeriesOccurrences,
+  type SeriesOccurrence,
+} from '@liftgate/domain/series-schedule';
 import { DAY_MS, type EpochMs, MINUTE_MS, toLocalDate } from '@liftgate/domain/time';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
@@ -23,7 +27,7 @@ import { matchRegularDriver } from '../series-offers/match-regular-driver';
 import { listArrangements } from '../series-offers/read-series-offers';
 import { syncArrangementPauses } from '../series-offers/sync-arrangement-pauses';
 import { cancelObsoleteRides } from './cancel-obsolete-rides';
-import { generateOccurrence } from './generate-occurrence';
+import { generateOccurrences } from './generate-occurrences';
 
 const HOLD_CHECK_INTERVAL_MS = 15 * MINUTE_MS;
 
@@ -39,17 +43,13 @@ function getNextSyncTime(series: RideSeries, now: EpochMs): EpochMs {
 async function generateRides(
   services: Services,
   series: RideSeries,
-  arrangements: SeriesOffer[],
-  now: EpochMs,
+  occurrences: SeriesOccurrence[],
+  pricing: Pricing,
 ): Promise<RouteRefusal | null> {
-  const community = await getCommunity(services, series.communityId);
   try {
-    for (const occurrence of listSeriesOccurrences(series, now)) {
-      const rides = await generateOccurrence(services, series, occurrence, community);
-      await matchRegularDriver(services, arrangements, occurrence, rides);
-    }
-    // During a pause the loop routes nothing, which must not end the hold.
-    if (series.holdReason) await quoteTrip(services, series, community.pricing);
+    await generateOccurrences(services, series, occurrences, pricing);
+    // During a pause nothing is routed, which must not end the hold.
+    if (series.holdReason) await quoteTrip(services, series, pricing);
     return null;
   } catch (error) {
     const refusal =
@@ -59,27 +59,38 @@ async function generateRides(
   }
 }
 
+function createHoldOutcome(holdReason: RideSeries['holdReason'], now: EpochMs): SyncOutcome {
+  return { active: true, holdReason, nextSyncAt: now + HOLD_CHECK_INTERVAL_MS };
+}
+
 async function syncRides(services: Services, series: RideSeries): Promise<SyncOutcome> {
   const now = services.clock.getTime();
-  await cancelObsoleteRides(services, series);
+  const occurrences = listSeriesOccurrences(series, now);
+  await cancelObsoleteRides(services, series, occurrences);
   if (!series.active || toLocalDate(now, series.timeZone) > series.endDate) {
     await closeSeriesOffers(services, 'seriesId', series.id, series.riderId);
     return { active: false, holdReason: null, nextSyncAt: null };
   }
 
-  const arrangements = await listArrangements(services, series.id);
-  for (const arrangement of arrangements)
+  const [arrangements, paymentRefusal, { pricing }] = await Promise.all([
+    listArrangements(services, series.id),
+    services.database.runTransaction(
+      (transaction) => findRiderPaymentRefusal(transaction, services, series.riderId),
+      { readOnly: true },
+    ),
+    getCommunity(services, series.communityId),
+  ]);
+  for (const arrangement of arrangements) {
     await syncArrangementPauses(services, series, arrangement);
+  }
+  if (paymentRefusal) return createHoldOutcome('payment', now);
 
-  const paymentRefusal = await services.database.runTransaction(
-    (transaction) => findRiderPaymentRefusal(transaction, services, series.riderId),
-    { readOnly: true },
-  );
-  const holdReason = paymentRefusal
-    ? 'payment'
-    : await generateRides(services, series, arrangements, now);
-  const nextSyncAt = holdReason ? now + HOLD_CHECK_INTERVAL_MS : getNextSyncTime(series, now);
-  return { active: true, holdReason, nextSyncAt };
+  const routeRefusal = await generateRides(services, series, occurrences, pricing);
+  for (const arrangement of arrangements) {
+    await matchRegularDriver(services, arrangement, occurrences, series.timeZone);
+  }
+  if (routeRefusal) return createHoldOutcome(routeRefusal, now);
+  return { active: true, holdReason: null, nextSyncAt: getNextSyncTime(series, now) };
 }
 
 function recordOutcome(

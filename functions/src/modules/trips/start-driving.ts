@@ -20,15 +20,17 @@ export function startDriving(context: MemberContext, rideId: string): Promise<vo
     if (ride.status === 'driverArriving') return;
     if (now < getEarliestDrivingTime(ride)) throw new ProcedureError('tooEarlyToStart');
 
-    await requireActiveMember(transaction, services, context);
-    const tripsUnderWay = await readDriverRides(transaction, services, userId, UNDER_WAY_STATUSES);
+    const [tripsUnderWay, currentVehicle] = await Promise.all([
+      readDriverRides(transaction, services, userId, UNDER_WAY_STATUSES),
+      readDocument(transaction, services.database.collection('vehicles').doc(userId)),
+      requireActiveMember(transaction, services, context),
+    ]);
     if (tripsUnderWay.some((trip) => getEffectiveStatus(trip, now) === trip.status)) {
       throw new ProcedureError('anotherTripUnderWay');
     }
 
     // The driver may have changed cars since the match, and the rider checks the plate.
-    const vehicleReference = services.database.collection('vehicles').doc(userId);
-    const vehicle = (await readDocument(transaction, vehicleReference)) ?? ride.vehicle;
+    const vehicle = currentVehicle ?? ride.vehicle;
     writeRideStatus(transaction, services, ride, { status: 'driverArriving', vehicle });
     writeRideNotification(transaction, services, ride, {
       userId: ride.riderId,

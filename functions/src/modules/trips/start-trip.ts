@@ -25,9 +25,11 @@ export async function startTrip(
     if (ride.status === 'inProgress') return null;
 
     // A suspension of either party cancels this ride in a later transaction.
-    await requireActiveMember(transaction, services, context);
-    const riderReference = services.database.collection('memberships').doc(ride.riderId);
-    if (!isActiveMember(await readDocument(transaction, riderReference), ride.communityId)) {
+    const [rider] = await Promise.all([
+      readDocument(transaction, services.database.collection('memberships').doc(ride.riderId)),
+      requireActiveMember(transaction, services, context),
+    ]);
+    if (!isActiveMember(rider, ride.communityId)) {
       throw new ProcedureError('rideStatusChanged', { status: 'cancelled' });
     }
 
