@@ -17,7 +17,7 @@ export function useRequestAgain(ride: Ride) {
   const api = useApi();
   const queryClient = useQueryClient();
   const navigation = useAppNavigation();
-  const { showError, showToast } = useOverlays();
+  const { showError, showErrorMessage, showToast } = useOverlays();
   const nowMs = useNow();
   // One id for the life of the screen, so that a retry after a timeout creates no second ride.
   const [rideId] = useState(useServices().createId);
@@ -33,7 +33,7 @@ export function useRequestAgain(ride: Ride) {
     const reason = getErrorReason(error);
     if (reason === 'quoteChanged') {
       queryClient.removeQueries(api.rides.getQuote.queryFilter());
-      showToast(t('detail.priceChanged'));
+      showErrorMessage(t('detail.priceChanged'));
     } else {
       showError(error);
     }

@@ -6,7 +6,7 @@ import { useSharingRideId } from './use-sharing-ride-id';
 
 export function useSharingConsent(rideId: string, riderName: string) {
   const { t } = useTranslation('tracking');
-  const { confirm, showToast } = useOverlays();
+  const { confirm, showErrorMessage } = useOverlays();
   const { permission, refreshPermission, requestPermission } = useLocationPermission();
   const { sharingRideId, setSharingRideId } = useSharingRideId();
 
@@ -24,7 +24,7 @@ export function useSharingConsent(rideId: string, riderName: string) {
 
     const newPermission = await requestPermission();
     // Android lets the app prompt again after a first refusal, so no Settings notice appears yet.
-    if (newPermission === 'undetermined') showToast(t('permission.required'));
+    if (newPermission === 'undetermined') showErrorMessage(t('permission.required'));
     return newPermission === 'granted';
   }
 

@@ -9,7 +9,7 @@ import { useServices } from '../../contexts/services-context';
 export function useStatement() {
   const { t, i18n } = useTranslation(['wallet', 'history']);
   const { api, sharing } = useServices();
-  const { showActionSheet, showError, showToast } = useOverlays();
+  const { showActionSheet, showError, showErrorMessage } = useOverlays();
 
   const { mutate, isPending } = useMutation({
     async mutationFn(period: Period) {
@@ -17,7 +17,7 @@ export function useStatement() {
         period,
         language: i18n.language,
       });
-      if (rowCount === 0) showToast(t('statement.empty'));
+      if (rowCount === 0) showErrorMessage(t('statement.empty'));
       else await sharing.shareFile({ fileName, text, mimeType: 'text/csv' });
     },
     onError: showError,

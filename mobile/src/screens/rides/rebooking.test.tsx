@@ -5,6 +5,7 @@ import { renderScreen } from '../../../tests/render-screen';
 import { createMatchedRide, createRide, DRIVER_ID, NOW_MS } from '../../../tests/sample-documents';
 import { createRefusal } from '../../../tests/test-api';
 import { pressButton } from '../../../tests/user-actions';
+import { Toast } from '../../components/shared/toast';
 import { createReturnDraft } from '../../utils/create-ride-draft';
 import { toWaypoint } from '../../utils/to-waypoint';
 import { HistoryScreen } from '../history/history-screen';
@@ -63,6 +64,15 @@ describe('Request again', () => {
     await pressButton('Request again');
 
     expect(navigate).toHaveBeenCalledWith('RequestRide', COPY_PARAMS);
+  });
+
+  test('shows a changed price as an error', async () => {
+    const requestRide = jest.fn().mockRejectedValue(createRefusal('quoteChanged'));
+    await renderDetail([CANCELLED_RIDE], requestRide);
+
+    await pressButton('Request again');
+
+    expect(screen.UNSAFE_getByType(Toast).props.content.isError).toBe(true);
   });
 
   test('retries with the same id after a network failure', async () => {
