@@ -4,10 +4,9 @@ import { useRequestRide } from '../../hooks/rides/use-request-ride';
 import type { RideDraft } from '../../hooks/rides/use-ride-draft';
 import { useHasLargeText } from '../../hooks/use-font-scale';
 import { RouteMap } from '../rides/route-map';
-import { Button } from '../shared/button';
+import { FormFooter } from '../shared/form-footer';
 import { ListGroup } from '../shared/list-row';
 import { MapScreen } from '../shared/map-screen';
-import { ErrorNotice } from '../shared/notice';
 import { RiderPaymentNotice } from '../wallet/readiness-notices';
 import { EndpointsCard } from './endpoints-card';
 import { MoreOptions } from './more-options';
@@ -30,18 +29,16 @@ export function RequestRideForm({ initialDraft }: { initialDraft: RideDraft }) {
       map={<RouteMap pickup={draft.pickup} destination={draft.destination} polyline={polyline} />}
       maxSheetRatio={plan || hasLargeText ? TALL_SHEET_RATIO : undefined}
       footer={
-        <>
-          <ErrorNotice error={form.submitError} />
+        <FormFooter
+          label={t('request.submit')}
+          isDisabled={!form.canSubmit}
+          isLoading={form.isSubmitting}
+          onPress={form.submitRequest}
+          error={form.submitError}
+        >
           {!hasLargeText && <RiderPaymentNotice />}
           <QuoteSummary state={quoteState} isRepeating={plan !== null} />
-          <Button
-            label={t('request.submit')}
-            requiresNetwork
-            isDisabled={!form.canSubmit}
-            isLoading={form.isSubmitting}
-            onPress={form.submitRequest}
-          />
-        </>
+        </FormFooter>
       }
     >
       {hasLargeText && <RiderPaymentNotice />}

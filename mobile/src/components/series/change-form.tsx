@@ -6,13 +6,13 @@ import { useMemberName } from '../../hooks/use-member-name';
 import { formatCalendarDate } from '../../utils/format-schedule';
 import { QuoteDetails, QuoteSummary } from '../request-ride/quote-summary';
 import { SeatsRow } from '../request-ride/seats-row';
-import { Button } from '../shared/button';
 import { Card } from '../shared/card';
 import { DateRow, TimeRow } from '../shared/date-time-rows';
 import { DetailLine } from '../shared/detail-line';
+import { FormFooter } from '../shared/form-footer';
 import { FormScreen } from '../shared/form-screen';
 import { ListGroup } from '../shared/list-row';
-import { ErrorNotice, Notice } from '../shared/notice';
+import { Notice } from '../shared/notice';
 import { Text } from '../shared/text';
 import { WeekdayPicker } from '../shared/weekday-picker';
 
@@ -24,17 +24,15 @@ export function ChangeForm({ series }: { series: RideSeries }) {
     <FormScreen
       title={t('change.title')}
       footer={
-        <>
-          <ErrorNotice error={form.error} />
+        <FormFooter
+          label={t('change.submit')}
+          isDisabled={!form.canSubmit}
+          isLoading={form.isSubmitting}
+          onPress={form.submitChange}
+          error={form.error}
+        >
           <QuoteSummary state={form.quoteState} isRepeating />
-          <Button
-            label={t('change.submit')}
-            requiresNetwork
-            isDisabled={!form.canSubmit}
-            isLoading={form.isSubmitting}
-            onPress={form.submitChange}
-          />
-        </>
+        </FormFooter>
       }
     >
       <ListGroup>

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useHasLargeText } from '../../hooks/use-font-scale';
 import { useScreenPadding } from '../../hooks/use-screen-padding';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { Landscape } from './artwork';
 import { GoBackButton } from './go-back-button';
 import { Row, Stack } from './stack';
+import { SurfaceEdge } from './surface-edge';
 import { Text } from './text';
 
 const LANDSCAPE_HEIGHT = 112;
@@ -53,7 +54,7 @@ export function HeroHeader({
         </Stack>
         {headerRight}
       </Row>
-      <View style={styles.surfaceEdge} />
+      <SurfaceEdge />
     </View>
   );
 }
@@ -63,12 +64,4 @@ const useStyles = createThemedStyles((colors) => ({
   titleRow: { minHeight: 58, marginHorizontal: spacing.screen },
   illustrated: { marginBottom: LANDSCAPE_HEIGHT },
   solid: { marginBottom: spacing.lg },
-  surfaceEdge: {
-    height: radii.sheet,
-    // Covers the hairline that fractional heights leave under the artwork.
-    marginBottom: -1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.background,
-  },
 }));

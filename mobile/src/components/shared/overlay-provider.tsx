@@ -1,6 +1,7 @@
-import { createContext, use, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import { createRequiredContext } from '../../contexts/required-context';
 import { getErrorMessage } from '../../utils/error-message';
 import { ActionSheet, type ActionSheetOptions } from './action-sheet';
 import { ConfirmDialog, type ConfirmOptions } from './confirm-dialog';
@@ -18,7 +19,8 @@ interface Overlays {
   closeDialog: () => void;
 }
 
-const OverlayContext = createContext<Overlays | null>(null);
+const [OverlayContext, useOverlays] = createRequiredContext<Overlays>('OverlayContext');
+export { useOverlays };
 
 /**
  * Dialogs are views above the app and not native modals, because iOS cannot present a picker or
@@ -62,10 +64,4 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
       {toast && <Toast content={toast} onExpire={hideToast} />}
     </OverlayContext>
   );
-}
-
-export function useOverlays(): Overlays {
-  const overlays = use(OverlayContext);
-  if (!overlays) throw new Error('useOverlays requires an OverlayProvider ancestor.');
-  return overlays;
 }

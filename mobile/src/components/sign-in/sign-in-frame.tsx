@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { radii, sizes, spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { useScreenPadding } from '../../hooks/use-screen-padding';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { Landscape, Logo } from '../shared/artwork';
 import { OfflineBanner } from '../shared/offline-banner';
 import { ScreenStatusBar } from '../shared/screen-status-bar';
 import { Stack } from '../shared/stack';
+import { SurfaceEdge } from '../shared/surface-edge';
 import { Text } from '../shared/text';
 
 // The part of the artwork below the dark sky, where white text would not be legible.
@@ -43,7 +44,7 @@ export function SignInFrame({ children }: { children: ReactNode }) {
             {t('tagline')}
           </Text>
         </Stack>
-        <View style={styles.surfaceEdge} />
+        <SurfaceEdge />
       </View>
       <Stack style={[styles.surface, { paddingBottom: padding.bottom }]}>
         <OfflineBanner isInset message={t('offline')} />
@@ -58,12 +59,5 @@ const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1 },
   hero: { flexGrow: 1, justifyContent: 'flex-end', backgroundColor: colors.headerBackground },
   brand: { flexGrow: 1, justifyContent: 'center', marginBottom: LANDSCAPE_HEIGHT },
-  surfaceEdge: {
-    height: radii.sheet,
-    marginBottom: -1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.background,
-  },
   surface: { paddingHorizontal: spacing.screen },
 }));

@@ -5,9 +5,10 @@ import { useServices } from '../../contexts/services-context';
 import { useCardActions } from '../../hooks/wallet/use-card-actions';
 import { Button } from '../shared/button';
 import { EmptyState } from '../shared/empty-state';
+import { FormFooter } from '../shared/form-footer';
 import { FormScreen } from '../shared/form-screen';
 import { ListGroup, ListRow } from '../shared/list-row';
-import { ErrorNotice, Notice } from '../shared/notice';
+import { Notice } from '../shared/notice';
 import { SavedCardFace } from './saved-card-face';
 
 export function CardManager({ card }: { card: SavedCard | null }) {
@@ -16,17 +17,15 @@ export function CardManager({ card }: { card: SavedCard | null }) {
   const actions = useCardActions(card !== null);
 
   const footer = (
-    <>
-      <ErrorNotice error={actions.error} />
+    <FormFooter
+      label={t(card ? 'card.replace' : 'card.add')}
+      onPress={actions.openCollector}
+      isLoading={actions.isSaving}
+      isDisabled={!CardCollector || actions.isRemoving}
+      error={actions.error}
+    >
       {!CardCollector && <Notice tone="warning" message={t('card.updateRequired')} />}
-      <Button
-        label={t(card ? 'card.replace' : 'card.add')}
-        onPress={actions.openCollector}
-        isLoading={actions.isSaving}
-        isDisabled={!CardCollector || actions.isRemoving}
-        requiresNetwork
-      />
-    </>
+    </FormFooter>
   );
 
   return (
