@@ -15,13 +15,13 @@ interface DiscardGuard {
 export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { closeDialog, confirm, showToast } = useOverlays();
+  const { closeDialog, showConfirmation, showToast } = useOverlays();
   const isLeavingAllowed = useRef(false);
   const isPromptOpen = useRef(false);
 
   async function confirmDiscard(): Promise<boolean> {
     isPromptOpen.current = true;
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('discardChanges.title'),
       message: t('discardChanges.message'),
       confirmLabel: t('discardChanges.confirm'),

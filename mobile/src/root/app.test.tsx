@@ -77,7 +77,7 @@ describe('session states', () => {
     expect(await findHome()).toBeOnTheScreen();
   });
 
-  test('an app older than the API allows asks for an update', async () => {
+  test('an app older than the API allows requires an update', async () => {
     await renderApp({ api: { 'status.getMinimumApiVersion': () => API_VERSION + 1 } });
 
     expect(await screen.findByText('Time to update Liftgate')).toBeOnTheScreen();

@@ -153,7 +153,7 @@ describe('the persisted cache', () => {
     return restored.getQueryCache().getAll();
   }
 
-  test('leaves out queries that did not opt in, such as address searches', async () => {
+  test('omits queries that did not opt in, such as address searches', async () => {
     const queries = await saveAndRestore((cache) => cache.setQueryData(['search'], 'Clinic'));
 
     expect(queries).toEqual([]);

@@ -8,11 +8,11 @@ import { useOverlays } from '../shared/overlay-provider';
 export function SignOutCard() {
   const { t } = useTranslation('account');
   const { email } = useUserDetails();
-  const { confirm, showError } = useOverlays();
+  const { showConfirmation, showError } = useOverlays();
   const signOut = useSignOut();
 
   async function confirmSignOut() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('signOut.title'),
       message: t('signOut.message'),
       confirmLabel: t('signOut.label'),

@@ -76,7 +76,7 @@ describe('Leave community', () => {
     expect(await screen.findByText(/Make someone else an admin first/)).toBeOnTheScreen();
   });
 
-  test('asks again before it closes the community', async () => {
+  test('prompts again before it closes the community', async () => {
     const closeCommunity = await confirmLeaving('soleMember');
 
     await pressButton('Close community');

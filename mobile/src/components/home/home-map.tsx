@@ -19,7 +19,7 @@ const MARKER_OVERLAP_DISTANCE_KM = 0.05;
 export function HomeMap() {
   const { t } = useTranslation('home');
   const openSettings = useOpenSettings();
-  const { confirm } = useOverlays();
+  const { showConfirmation } = useOverlays();
   const home = useHomeWaypoint();
   const { position, locateDevice } = useDevicePosition();
   const padding = useMapPadding();
@@ -31,7 +31,7 @@ export function HomeMap() {
     mapRef.current?.recenter();
     if (foundPosition) return;
 
-    const shouldOpenSettings = await confirm({
+    const shouldOpenSettings = await showConfirmation({
       title: t('locationOff.title'),
       message: t('locationOff.message'),
       confirmLabel: t('locationOff.confirm'),

@@ -11,10 +11,10 @@ import { Text } from './text';
 
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
   title: string;
-  /** Lines of `title` before it is cut short. */
+  /** Lines of `title` before it is truncated. */
   titleLineCount?: number;
   subtitle?: string;
-  /** Lines of `subtitle` before it is cut short. */
+  /** Lines of `subtitle` before it is truncated. */
   subtitleLineCount?: number;
   icon?: IconName;
   /** Colours the icon; `error` also colours the title. */

@@ -13,9 +13,9 @@ interface Overlays {
   showErrorMessage: (message: string) => void;
   showError: (error: unknown) => void;
   /** Resolves to `false` when the dialog is cancelled or dismissed. */
-  confirm: (options: ConfirmOptions) => Promise<boolean>;
+  showConfirmation: (options: ConfirmOptions) => Promise<boolean>;
   showActionSheet: (options: ActionSheetOptions) => void;
-  /** Removes the open dialog. A pending `confirm` then never resolves. */
+  /** Removes the open dialog. A pending `showConfirmation` then never resolves. */
   closeDialog: () => void;
 }
 
@@ -44,7 +44,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
       showActionSheet: (options) =>
         showDialog(<ActionSheet {...options} onDismiss={() => setDialog(null)} />),
       closeDialog: () => setDialog(null),
-      confirm: (options) =>
+      showConfirmation: (options) =>
         new Promise((resolve) => {
           function handleAnswer(isConfirmed: boolean) {
             setDialog(null);

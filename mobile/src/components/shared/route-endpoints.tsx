@@ -14,7 +14,7 @@ interface RouteEndpointsProps {
   destination: string | null;
   onPressPickup?: () => void;
   onPressDestination?: () => void;
-  /** Lines per address before it is cut short. Large text gets one more. */
+  /** Lines per address before it is truncated. Large text gets one more. */
   numberOfLines?: number;
 }
 

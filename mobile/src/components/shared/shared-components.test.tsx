@@ -95,7 +95,7 @@ describe('QueryState', () => {
     expect(screen.getByText('Nothing')).toBeVisible();
   });
 
-  test('says that the phone is offline instead of loading for ever', async () => {
+  test('says that the phone is offline instead of loading indefinitely', async () => {
     await renderQuery({}, { isOnline: false });
 
     expect(screen.getByText('You’re offline')).toBeVisible();
@@ -126,13 +126,13 @@ describe('QueryState', () => {
   });
 });
 
-describe('confirm', () => {
+describe('showConfirmation', () => {
   async function openDialog() {
     const onAnswer = jest.fn();
     await renderScreen(function Screen() {
-      const { confirm } = useOverlays();
+      const { showConfirmation } = useOverlays();
       const options = { title: 'Leave?', message: 'You can rejoin.', confirmLabel: 'Leave' };
-      return <Button label="Open" onPress={() => confirm(options).then(onAnswer)} />;
+      return <Button label="Open" onPress={() => showConfirmation(options).then(onAnswer)} />;
     });
     await pressButton('Open');
     return onAnswer;

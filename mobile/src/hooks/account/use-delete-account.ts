@@ -9,11 +9,11 @@ import { useUserDetails } from '../../contexts/session-context';
 export function useDeleteAccount() {
   const { t } = useTranslation('account');
   const { email } = useUserDetails();
-  const { confirm } = useOverlays();
+  const { showConfirmation } = useOverlays();
   const deletion = useMutation(useApi().accounts.deleteAccount.mutationOptions());
 
   async function deleteAccount() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('delete.confirmTitle'),
       message: t('delete.confirmMessage', { email }),
       confirmLabel: t('delete.confirm'),

@@ -39,7 +39,7 @@ export function usePasskeySignIn(passkeys: PasskeyService) {
 export function usePasskeyList(passkeys: PasskeyService) {
   const { t } = useTranslation('account');
   const { api } = useServices();
-  const { confirm, showError, showToast } = useOverlays();
+  const { showConfirmation, showError, showToast } = useOverlays();
   const list = useQuery(useApi().passkeys.listPasskeys.queryOptions());
 
   const addition = useMutation({
@@ -59,7 +59,7 @@ export function usePasskeyList(passkeys: PasskeyService) {
 
   const removal = useMutation({
     async mutationFn({ id, name }: PasskeySummary) {
-      const isConfirmed = await confirm({
+      const isConfirmed = await showConfirmation({
         title: t('passkeys.removeTitle'),
         message: t('passkeys.removeMessage', { name }),
         confirmLabel: t('actions.remove', { ns: 'common' }),

@@ -8,7 +8,7 @@ import { useApi } from '../../contexts/api-context';
 export function useApplicationDecision({ userId, submittedAt, name, unit }: Membership) {
   const { t } = useTranslation('admin');
   const api = useApi();
-  const { confirm, showToast, showError } = useOverlays();
+  const { showConfirmation, showError, showToast } = useOverlays();
 
   const approval = useMutation(
     api.admin.approveApplication.mutationOptions({
@@ -24,7 +24,7 @@ export function useApplicationDecision({ userId, submittedAt, name, unit }: Memb
 
   // The list is live and the next applicant takes this one's position, so the name is confirmed.
   async function confirmApproval() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('applicants.approveTitle', { name }),
       message: t('applicants.approveMessage', { unit }),
       confirmLabel: t('applicants.approveConfirm'),

@@ -29,7 +29,7 @@ export function useInviteSharing(code: string) {
 
 export function useInviteRotation(currentCode: string) {
   const { t } = useTranslation('admin');
-  const { confirm, showToast, showError } = useOverlays();
+  const { showConfirmation, showError, showToast } = useOverlays();
   const mutation = useMutation(
     useApi().admin.rotateInviteCode.mutationOptions({
       onSuccess: () => showToast(t('invite.rotated')),
@@ -38,7 +38,7 @@ export function useInviteRotation(currentCode: string) {
   );
 
   async function confirmRotation() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('invite.rotateTitle'),
       message: t('invite.rotateMessage', { code: currentCode }),
       confirmLabel: t('invite.rotateConfirm'),

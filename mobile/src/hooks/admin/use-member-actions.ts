@@ -10,7 +10,7 @@ export type MemberAction = 'promoteMember' | 'demoteMember' | 'reinstateMember';
 export function useMemberActions({ userId, name }: Membership) {
   const { t } = useTranslation('admin');
   const { api } = useServices();
-  const { confirm, showToast, showError } = useOverlays();
+  const { showConfirmation, showError, showToast } = useOverlays();
 
   const mutation = useMutation({
     mutationFn: (action: MemberAction) => api.admin[action].mutate({ userId }),
@@ -19,7 +19,7 @@ export function useMemberActions({ userId, name }: Membership) {
   });
 
   async function confirmAction(action: MemberAction) {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t(`member.${action}.title`, { name }),
       message: t(`member.${action}.message`),
       confirmLabel: t(`member.${action}.confirm`),

@@ -14,7 +14,7 @@ import { useDiscardGuard } from '../use-discard-guard';
 export function useAnnouncementForm() {
   const { t } = useTranslation('announcements');
   const { name: community } = useCommunity();
-  const { confirm } = useOverlays();
+  const { showConfirmation } = useOverlays();
   // One id for the form's lifetime, so that a retry posts once.
   const [announcementId] = useState(useServices().createId);
   const form = useForm({
@@ -25,7 +25,7 @@ export function useAnnouncementForm() {
   const mutation = useMutation(useApi().admin.postAnnouncement.mutationOptions());
 
   const submitForm = form.handleSubmit(async (text) => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('form.confirmTitle', { community }),
       message: t('form.confirmMessage'),
       confirmLabel: t('form.confirm'),

@@ -7,7 +7,7 @@ import { useApi } from '../../contexts/api-context';
 
 export function useRemoveAnnouncement() {
   const { t } = useTranslation('announcements');
-  const { confirm, showError, showToast } = useOverlays();
+  const { showConfirmation, showError, showToast } = useOverlays();
   const mutation = useMutation(
     useApi().admin.removeAnnouncement.mutationOptions({
       onSuccess: () => showToast(t('remove.done')),
@@ -16,7 +16,7 @@ export function useRemoveAnnouncement() {
   );
 
   async function removeAnnouncement({ id, title }: Announcement): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('remove.title'),
       message: t('remove.message', { title }),
       confirmLabel: t('remove.confirm'),

@@ -20,7 +20,7 @@ export function useLeaveCommunity() {
   const { t } = useTranslation('communities');
   const { api } = useServices();
   const { membership, community } = useSession();
-  const { confirm, showError } = useOverlays();
+  const { showConfirmation, showError } = useOverlays();
 
   const mutation = useMutation({
     mutationFn: (departure: Departure) => api.communities[PROCEDURES[departure]].mutate(),
@@ -37,7 +37,7 @@ export function useLeaveCommunity() {
   }
 
   async function confirmDeparture(departure: Departure): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t(`departure.${departure}.title`, { community: membership?.community.name }),
       message: t(`departure.${departure}.message`),
       confirmLabel: t(`departure.${departure}.confirm`),

@@ -15,7 +15,7 @@ export function useCommuteForm(initialDraft: CommuteDraft, commuteId?: string) {
   const api = useApi();
   const { createId } = useServices();
   const pickAddress = useAddressPicker();
-  const { confirm } = useOverlays();
+  const { showConfirmation } = useOverlays();
   // One id for the life of the form, so that a retry after a timeout saves no second commute.
   const [id] = useState(() => commuteId ?? createId());
   const [draft, setDraft] = useState(initialDraft);
@@ -43,7 +43,7 @@ export function useCommuteForm(initialDraft: CommuteDraft, commuteId?: string) {
   }
 
   async function removeCommute() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('form.removeTitle'),
       message: t('form.removeMessage'),
       confirmLabel: t('common:actions.remove'),

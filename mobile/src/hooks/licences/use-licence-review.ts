@@ -57,7 +57,7 @@ export function useLicenceDecision(
 ) {
   const { t } = useTranslation('licence');
   const api = useApi();
-  const { confirm, showToast, showError } = useOverlays();
+  const { showConfirmation, showError, showToast } = useOverlays();
 
   const approval = useMutation(
     api.admin.approveLicence.mutationOptions({
@@ -77,7 +77,7 @@ export function useLicenceDecision(
   );
 
   async function confirmApproval() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('review.approveTitle', { name }),
       message: t('review.approveMessage', { date: formatFullDate(expiryDate) }),
       confirmLabel: t('review.approveConfirm'),

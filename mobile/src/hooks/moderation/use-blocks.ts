@@ -27,7 +27,7 @@ export function useIsBlocked(userId: string): boolean {
 export function useBlockActions(userId: string) {
   const { t } = useTranslation('moderation');
   const api = useApi();
-  const { confirm, showToast, showError } = useOverlays();
+  const { showConfirmation, showError, showToast } = useOverlays();
   const name = useMemberName(userId);
   const blockerId = useUserId();
   const { currency } = useCommunity().pricing;
@@ -62,7 +62,7 @@ export function useBlockActions(userId: string) {
 
   async function confirmBlock(feeMinor: number): Promise<void> {
     const fee = feeMinor > 0 ? formatMoney(feeMinor, currency) : null;
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('blocks.confirmTitle', { name }),
       message: [t('blocks.confirmMessage', { name }), ...describeSharedRides(fee)].join('\n\n'),
       confirmLabel: fee === null ? t('blocks.confirm') : t('blocks.confirmWithFee', { fee }),

@@ -13,7 +13,7 @@ export function usePhotoEditor(hasPhoto: boolean) {
   const { t } = useTranslation('profile');
   const { filePicker } = useServices();
   const openSettings = useOpenSettings();
-  const { confirm, showActionSheet, showError, showToast } = useOverlays();
+  const { showActionSheet, showConfirmation, showError, showToast } = useOverlays();
   const update = useMutation(
     useApi().accounts.updatePhoto.mutationOptions({
       onSuccess: (_result, { jpegBase64 }) =>
@@ -23,7 +23,7 @@ export function usePhotoEditor(hasPhoto: boolean) {
   );
 
   async function promptForSettings() {
-    const shouldOpen = await confirm({
+    const shouldOpen = await showConfirmation({
       title: t('photo.cameraDeniedTitle'),
       message: t('photo.cameraDeniedMessage'),
       confirmLabel: t('photo.openSettings'),

@@ -16,7 +16,7 @@ export function useVehicleForm(savedVehicle: Vehicle | null) {
   const { t } = useTranslation('profile');
   const { store } = useServices();
   const userId = useUserId();
-  const { confirm } = useOverlays();
+  const { showConfirmation } = useOverlays();
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(vehicleSchema),
     defaultValues: savedVehicle ?? NEW_VEHICLE,
@@ -37,7 +37,7 @@ export function useVehicleForm(savedVehicle: Vehicle | null) {
   }
 
   async function removeVehicle() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('vehicle.removeTitle'),
       message: t('vehicle.removeMessage'),
       confirmLabel: t('actions.remove', { ns: 'common' }),

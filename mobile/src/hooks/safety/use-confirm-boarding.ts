@@ -11,11 +11,11 @@ import { useOtherParty } from '../tracking/use-other-party';
 export function useConfirmBoarding(ride: Ride) {
   const { t } = useTranslation('safety');
   const { api } = useServices();
-  const { confirm, showError } = useOverlays();
+  const { showConfirmation, showError } = useOverlays();
   const { name } = useOtherParty(ride);
 
   async function confirmBoarding() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('boarding.confirmTitle', { ...getPassengerWording(ride), name }),
       message: t('boarding.confirmMessage', { name }),
       confirmLabel: t('boarding.confirmLabel'),

@@ -36,7 +36,7 @@ export function useSavedAddressForm({
   const { store, clock } = useServices();
   const userId = useUserId();
   const pickAddress = useAddressPicker();
-  const { confirm } = useOverlays();
+  const { showConfirmation } = useOverlays();
   // Kept from the first render, because the list shows a write before the server confirms it.
   const [original] = useState(() => savedAddresses.find(({ id }) => id === addressId));
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
@@ -69,7 +69,7 @@ export function useSavedAddressForm({
 
   async function removeAddress(address: SavedAddress) {
     const { name } = address;
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('form.removeTitle', { name }),
       message: t('form.removeMessage'),
       confirmLabel: t('common:actions.remove'),

@@ -8,7 +8,7 @@ import { useSeriesRides } from './use-series-rides';
 export function useEndSeries(seriesId: string) {
   const { t } = useTranslation('series');
   const api = useApi();
-  const { confirm, showActionSheet, showToast, showError } = useOverlays();
+  const { showActionSheet, showConfirmation, showError, showToast } = useOverlays();
   const { data: rides = [] } = useSeriesRides(seriesId);
   const matchedCount = rides.filter(({ status }) => status === 'matched').length;
   const ending = useMutation(
@@ -41,7 +41,7 @@ export function useEndSeries(seriesId: string) {
 
   async function endSeries() {
     if (matchedCount > 0) return promptForMatchedRides();
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('end.title'),
       message: t('end.message'),
       confirmLabel: t('end.confirm'),

@@ -11,7 +11,7 @@ import { useMemberName } from '../use-member-name';
 export function useSeriesOfferActions(offer: SeriesOffer) {
   const { t } = useTranslation('series');
   const api = useApi();
-  const { confirm, showToast, showError } = useOverlays();
+  const { showConfirmation, showError, showToast } = useOverlays();
   const { seriesId, driverId, createdAt } = offer;
   const isRider = useUserId() === offer.riderId;
   const name = useMemberName(isRider ? driverId : offer.riderId);
@@ -26,7 +26,7 @@ export function useSeriesOfferActions(offer: SeriesOffer) {
   );
 
   async function endArrangement() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('arrangement.endTitle', { name }),
       message: t('arrangement.endMessage'),
       confirmLabel: t('arrangement.end'),

@@ -18,7 +18,7 @@ export function useSkipRide(ride: Ride) {
   const { clock } = useServices();
   const userId = useUserId();
   const navigation = useAppNavigation();
-  const { confirm, showToast, showError } = useOverlays();
+  const { showConfirmation, showError, showToast } = useOverlays();
   const time = useRideTimeFormatter()(ride.scheduledAt);
   const name = useMemberName(ride.riderId);
   const cancellation = useMutation(
@@ -33,7 +33,7 @@ export function useSkipRide(ride: Ride) {
       return navigation.navigate('CancelRide', { rideId: ride.id });
     }
     const isRider = userId === ride.riderId;
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('rides.skipTitle'),
       message: isRider ? t('rides.skipAsRider', { time }) : t('rides.skipAsDriver', { time, name }),
       confirmLabel: t('rides.skipConfirm'),

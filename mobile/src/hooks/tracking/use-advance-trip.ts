@@ -13,7 +13,7 @@ import { getDocumentQueryKey } from '../data/use-live-document';
 export function useAdvanceTrip(ride: Ride, enableSharing: () => Promise<boolean>) {
   const { api } = useServices();
   const { t } = useTranslation('tracking');
-  const { confirm, showError } = useOverlays();
+  const { showConfirmation, showError } = useOverlays();
   const queryClient = useQueryClient();
   const input = { rideId: ride.id };
 
@@ -23,7 +23,7 @@ export function useAdvanceTrip(ride: Ride, enableSharing: () => Promise<boolean>
     const ping = queryClient.getQueryData<Ping | null>(getDocumentQueryKey('pings', ride.id));
     const distanceKm = ping ? getDistanceKm(ping, ride.destination) : 0;
     if (distanceKm <= DESTINATION_RADIUS_KM) return true;
-    return confirm({
+    return showConfirmation({
       title: t('earlyCompletion.title'),
       message: t('earlyCompletion.message', {
         distance: formatDistance(distanceKm),

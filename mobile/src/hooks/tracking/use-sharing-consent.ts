@@ -6,7 +6,7 @@ import { useSharingRideId } from './use-sharing-ride-id';
 
 export function useSharingConsent(rideId: string, riderName: string) {
   const { t } = useTranslation('tracking');
-  const { confirm, showErrorMessage } = useOverlays();
+  const { showConfirmation, showErrorMessage } = useOverlays();
   const { permission, refreshPermission, requestPermission } = useLocationPermission();
   const { sharingRideId, setSharingRideId } = useSharingRideId();
 
@@ -14,7 +14,7 @@ export function useSharingConsent(rideId: string, riderName: string) {
     const currentPermission = await refreshPermission();
     if (currentPermission !== 'undetermined') return currentPermission === 'granted';
 
-    const hasAgreed = await confirm({
+    const hasAgreed = await showConfirmation({
       title: t('permission.title'),
       message: t('permission.explanation', { name: riderName }),
       confirmLabel: t('permission.confirm'),

@@ -10,7 +10,7 @@ import { useMemberName } from '../use-member-name';
 export function useTrustActions(driverId: string) {
   const { t } = useTranslation('trustedDrivers');
   const { store } = useServices();
-  const { confirm, showError } = useOverlays();
+  const { showConfirmation, showError } = useOverlays();
   const riderId = useUserId();
   const name = useMemberName(driverId);
   const id = getTrustedDriverId(riderId, driverId);
@@ -27,7 +27,7 @@ export function useTrustActions(driverId: string) {
   }
 
   function confirmChange(key: 'childrenConfirm' | 'removeConfirm') {
-    return confirm({
+    return showConfirmation({
       title: t(`${key}.title`, { name }),
       message: t(`${key}.message`, { name }),
       confirmLabel: t(`${key}.confirm`),

@@ -12,7 +12,7 @@ export function useCardActions(hasCard: boolean) {
   const { t } = useTranslation('wallet');
   const api = useApi();
   const navigation = useAppNavigation();
-  const { confirm, showToast } = useOverlays();
+  const { showConfirmation, showToast } = useOverlays();
   const isOnline = useIsOnline();
   const [isCollectorOpen, setIsCollectorOpen] = useState(!hasCard && isOnline);
   const save = useMutation(api.payments.saveCard.mutationOptions());
@@ -33,7 +33,7 @@ export function useCardActions(hasCard: boolean) {
   }
 
   async function removeCard() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('card.removeTitle'),
       message: t('card.removeMessage'),
       confirmLabel: t('card.removeConfirm'),

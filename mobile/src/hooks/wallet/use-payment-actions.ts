@@ -21,7 +21,7 @@ export function usePayNow({ rideId }: RideTransaction) {
 export function useConfirmPayment(payment: RideTransaction) {
   const { t } = useTranslation('wallet');
   const api = useApi();
-  const { confirm, showToast } = useOverlays();
+  const { showConfirmation, showToast } = useOverlays();
   const { role, name, amount } = usePaymentDetails(payment);
   const input = { rideId: payment.rideId };
 
@@ -35,7 +35,7 @@ export function useConfirmPayment(payment: RideTransaction) {
   );
 
   async function confirmPayment() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t(`direct.${role}.confirmTitle`, { name, amount }),
       message: t('direct.confirmMessage'),
       confirmLabel: t(`direct.${role}.confirmYes`),
@@ -51,12 +51,12 @@ export function useConfirmPayment(payment: RideTransaction) {
 export function useRefundPayment(payment: RideTransaction) {
   const { t } = useTranslation('wallet');
   const api = useApi();
-  const { confirm } = useOverlays();
+  const { showConfirmation } = useOverlays();
   const { name, amount } = usePaymentDetails(payment);
   const { mutate, isPending, error } = useMutation(api.payments.refundPayment.mutationOptions());
 
   async function refundPayment() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('refund.title', { name, amount }),
       message: t(`refund.${payment.mode}.message`),
       confirmLabel: t(`refund.${payment.mode}.confirm`, { amount }),

@@ -218,7 +218,7 @@ describe('map', () => {
     expect(onPick).toHaveBeenCalledWith({ address: 'North gate', ...PAN_CENTER });
   });
 
-  test('asks for a label where no street is known', async () => {
+  test('requires a label where no street is known', async () => {
     const { onPick } = await openMap({ api: { 'addresses.getNearestAddress': () => null } });
     await screen.findByText(/^We don’t know a street here/);
 

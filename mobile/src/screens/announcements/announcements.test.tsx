@@ -65,7 +65,7 @@ describe('the banner on Home', () => {
     await waitFor(() => expect(screen.queryByText(GATE.title)).toBeNull());
   });
 
-  test('leaves out an announcement after two weeks', async () => {
+  test('omits an announcement after two weeks', async () => {
     await renderBanner([{ ...GATE, postedAt: NOW_MS - 14 * DAY_MS }]);
 
     expect(screen.queryByText(GATE.title)).toBeNull();

@@ -122,7 +122,7 @@ describe('Create community', () => {
     expect(createCommunity).not.toHaveBeenCalled();
   });
 
-  test('asks for a missing gate', async () => {
+  test('requires a gate', async () => {
     await renderCreate();
 
     await pressButton('Create community');

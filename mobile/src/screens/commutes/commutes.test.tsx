@@ -34,7 +34,7 @@ describe('the list', () => {
     expect(await screen.findByText('Where do you drive anyway?')).toBeVisible();
   });
 
-  test('opens the way back with the ends swapped', async () => {
+  test('opens the return commute with the ends swapped', async () => {
     const { navigate } = await renderAsDriver(CommutesScreen);
 
     await pressButton(/^Add the way back/);
@@ -44,7 +44,7 @@ describe('the list', () => {
     });
   });
 
-  test('offers no way back when it exists', async () => {
+  test('offers no return commute when it exists', async () => {
     const returnCommute = { ...COMMUTE, id: 'commute-2', origin: STATION, destination: GATE };
 
     await renderAsDriver(CommutesScreen, { commutes: [COMMUTE, returnCommute] });

@@ -168,7 +168,7 @@ describe('blocks', () => {
     );
   });
 
-  test('asks again when the fee started during the confirmation', async () => {
+  test('prompts again when the fee started during the confirmation', async () => {
     const refusal = createRefusal('cancellationFeeChanged', { feeMinor: 310 });
     await renderScreen(MemberProfileScreen, {
       params: { userId: DRIVER_ID },

@@ -98,7 +98,7 @@ describe('Vehicle', () => {
     expect(goBack).not.toHaveBeenCalled();
   });
 
-  test('asks before discarding a change', async () => {
+  test('prompts before discarding a change', async () => {
     await renderScreen(VehicleScreen, WITH_VEHICLE);
 
     await fillField('Colour', 'Red');
@@ -252,7 +252,7 @@ describe("A neighbour's profile", () => {
     expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
   });
 
-  test('leaves out an unpublished rating', async () => {
+  test('omits an unpublished rating', async () => {
     await renderNeighbour({ ratings: [{ ...REVIEW, isPublished: false }] });
 
     expect(await screen.findByText('No reviews yet')).toBeOnTheScreen();

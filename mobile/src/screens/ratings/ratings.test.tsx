@@ -141,7 +141,7 @@ describe('Karma', () => {
     expect(await screen.findByText('Your total didn’t load.')).toBeOnTheScreen();
   });
 
-  test('leaves out a total that is not cached while offline', async () => {
+  test('omits a total that is not cached while offline', async () => {
     await renderScreen(KarmaScreen, { isOnline: false, failures: { users: 'pending' } });
 
     expect(screen.getByText('per drive')).toBeOnTheScreen();

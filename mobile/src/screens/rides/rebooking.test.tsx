@@ -133,7 +133,7 @@ describe('Book again', () => {
 });
 
 describe('Add return trip', () => {
-  test('opens the form for the way back', async () => {
+  test('opens the form for the return trip', async () => {
     const { navigate } = await renderDetail([createMatchedRide()]);
 
     await pressButton('Add return trip');

@@ -38,7 +38,7 @@ test('previews the first dates of the chosen weekdays', async () => {
   expect(screen.getByText(/^Thu,? 14 Jan · Mon,? 18 Jan · Thu,? 21 Jan …$/)).toBeVisible();
 });
 
-test('asks for a weekday when none is chosen', async () => {
+test('requires a weekday when none is chosen', async () => {
   await renderRequest('Weekly');
 
   await toggleWeekday('Thursday');

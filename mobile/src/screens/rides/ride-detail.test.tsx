@@ -46,7 +46,7 @@ describe('an open ride', () => {
     expect(screen.getByText('Blue Škoda Octavia · drove you 6 times')).toBeVisible();
   });
 
-  test('leaves out a withdrawn offer', async () => {
+  test('omits a withdrawn offer', async () => {
     await renderDetail(createRide(), {
       documents: { offers: [createOffer({ status: 'withdrawn' })] },
     });
@@ -190,7 +190,7 @@ describe('Cancel', () => {
     expect(navigate).toHaveBeenCalledWith('RideDetail', RIDE_PARAMS);
   });
 
-  test('asks for a reason first', async () => {
+  test('requires a reason', async () => {
     const { cancelRide } = await renderCancel(createMatchedRide());
 
     await pressButton('Confirm cancellation');

@@ -214,7 +214,7 @@ describe('location sharing', () => {
     expect(location.stopSharing).toHaveBeenCalledTimes(1);
   });
 
-  test('starts on a second phone only when the driver asks', async () => {
+  test('starts on a second phone only when the driver enables it', async () => {
     const { location } = await renderTracking();
     expect(location.startSharing).not.toHaveBeenCalled();
 

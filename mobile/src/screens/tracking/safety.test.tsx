@@ -76,7 +76,7 @@ describe('the rider', () => {
     );
   });
 
-  test('confirms a locked pickup after a question', async () => {
+  test('confirms a locked pickup in a dialog', async () => {
     const confirmBoarding = jest.fn();
     await renderTracking({ ride: LOCKED, api: { 'trips.confirmBoarding': confirmBoarding } });
 

@@ -67,7 +67,7 @@ describe('Card', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/hasn’t finished/);
   });
 
-  test('asks for no card in direct mode', async () => {
+  test('requires no card in direct mode', async () => {
     await renderWith(CardScreen, { mode: 'direct' });
 
     expect(await screen.findByText('You pay your driver directly')).toBeOnTheScreen();

@@ -129,7 +129,7 @@ describe('a failed charge', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/Use another card/);
   });
 
-  test('asks for a card when the rider has removed theirs', async () => {
+  test('requires a card when the rider has removed theirs', async () => {
     await renderWith(ReceiptScreen, createFailedPayment(), { documents: { paymentAccounts: {} } });
 
     expect(await screen.findByRole('button', { name: 'Add a card' })).toBeOnTheScreen();
@@ -161,7 +161,7 @@ describe('a direct payment', () => {
     expect(services.sharing.copyText).toHaveBeenCalledWith(BANK_ACCOUNT.accountDetails);
   });
 
-  test('the driver confirms it after a question', async () => {
+  test('the driver confirms it in a dialog', async () => {
     const confirmPayment = jest.fn();
     await renderWith(WalletScreen, createDirectPayment(), {
       userId: DRIVER_ID,
@@ -191,7 +191,7 @@ describe('Receipt', () => {
     expect(screen.queryByRole('button', { name: 'Refund this payment' })).toBeNull();
   });
 
-  test('the driver refunds after a question that names the amount', async () => {
+  test('the driver refunds after a confirmation that names the amount', async () => {
     const refundPayment = jest.fn();
     await renderWith(ReceiptScreen, createPayment(), {
       userId: DRIVER_ID,

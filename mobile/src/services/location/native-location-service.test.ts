@@ -97,7 +97,7 @@ test('reads the current position without Android’s location accuracy dialog', 
 });
 
 describe('sharing', () => {
-  test('asks for updates that continue in the background and while standing still', async () => {
+  test('requests updates that continue in the background and while standing still', async () => {
     await startSharing();
 
     const [taskName] = jest.mocked(defineTask).mock.lastCall;
