@@ -1,6 +1,7 @@
+import { Image } from 'expo-image';
+import createQrCode from 'qrcode-generator';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-qr-code';
 
 import { lightTheme, radii, spacing } from '../../constants/theme';
 import { useInviteSharing } from '../../hooks/admin/use-invite-code';
@@ -10,8 +11,16 @@ import { Row, Stack } from '../shared/stack';
 import { Text } from '../shared/text';
 
 const QR_CODE_SIZE = 168;
-// Scanners expect dark on light, so the QR code keeps the light theme's colours.
+const AUTOMATIC_QR_VERSION = 0;
+// Scanners expect dark on light, so the QR code's frame keeps the light theme's colours.
 const QR_CODE_COLORS = lightTheme.colors;
+
+function createQrCodeUri(text: string): string {
+  const qrCode = createQrCode(AUTOMATIC_QR_VERSION, 'M');
+  qrCode.addData(text);
+  qrCode.make();
+  return `data:image/svg+xml;base64,${btoa(qrCode.createSvgTag({ margin: 0 }))}`;
+}
 
 export function InviteCard({ code }: { code: string }) {
   const { t } = useTranslation('admin');
@@ -36,12 +45,11 @@ export function InviteCard({ code }: { code: string }) {
       </Stack>
       <Stack align="center" gap="sm">
         <View accessible role="img" aria-label={t('invite.qrLabel')} style={styles.qrCode}>
-          <QRCode
-            value={link}
-            size={QR_CODE_SIZE}
-            level="M"
-            fgColor={QR_CODE_COLORS.text}
-            bgColor={QR_CODE_COLORS.surface}
+          <Image
+            aria-hidden
+            accessibilityLabel=""
+            source={createQrCodeUri(link)}
+            style={styles.qrImage}
           />
         </View>
         <Text variant="caption" color="textSecondary" align="center">
@@ -77,5 +85,6 @@ const styles = StyleSheet.create({
     borderColor: QR_CODE_COLORS.border,
     backgroundColor: QR_CODE_COLORS.surface,
   },
+  qrImage: { width: QR_CODE_SIZE, height: QR_CODE_SIZE },
   button: { flexGrow: 1, flexBasis: '40%' },
 });

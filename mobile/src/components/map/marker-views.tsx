@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
 
 import { radii } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../hooks/use-theme';
@@ -16,8 +15,8 @@ export function PlaceMarkerView({ kind }: { kind: MarkerKind }) {
 
   if (kind === 'user') {
     return (
-      <View style={styles.userFrame}>
-        <View style={styles.userHalo} />
+      <View style={styles.haloFrame}>
+        <View style={styles.halo} />
         <View style={[styles.disc, styles.userDot]} />
       </View>
     );
@@ -48,20 +47,12 @@ export const CarView = memo(function CarView({ isStale }: { isStale: boolean }) 
 
 /** The halo behind the car. Its arrow points north until the marker is rotated. */
 export const HeadingView = memo(function HeadingView({ hasArrow }: { hasArrow: boolean }) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
-    <Svg width={HALO_SIZE} height={HALO_SIZE} viewBox="-34 -34 68 68">
-      <Circle r={32} fill={colors.primary} fillOpacity={0.2} />
-      {hasArrow && (
-        <Path
-          d="M0 -32 11 -17H-11Z"
-          fill={colors.text}
-          stroke={colors.surface}
-          strokeWidth={2}
-          strokeLinejoin="round"
-        />
-      )}
-    </Svg>
+    <View style={styles.haloFrame}>
+      <View style={styles.halo} />
+      {hasArrow && <View style={styles.arrow} />}
+    </View>
   );
 });
 
@@ -78,18 +69,30 @@ const useStyles = createThemedStyles((colors) => ({
   },
   pickupRing: { width: 24, height: 24, borderWidth: 2 },
   pickupHole: { width: 8, height: 8, borderRadius: radii.full, backgroundColor: colors.surface },
-  userFrame: {
+  haloFrame: {
     width: HALO_SIZE,
     height: HALO_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  userHalo: {
+  halo: {
     position: 'absolute',
     inset: 0,
     borderRadius: radii.full,
     backgroundColor: colors.primary,
     opacity: 0.2,
+  },
+  // A square turned by 45°, of which the car's disc covers the lower half.
+  arrow: {
+    position: 'absolute',
+    top: 6,
+    width: 20,
+    height: 20,
+    borderRadius: 3,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.text,
+    transform: [{ rotate: '45deg' }],
   },
   userDot: { width: 20, height: 20, borderColor: colors.onHeader },
   car: { width: 42, height: 42, backgroundColor: colors.text },
