@@ -1,19 +1,33 @@
 import { projectDistance } from '@liftgate/mobile/src/services/map/map-projection';
-import type {
-  MapCircleProps,
-  MapMarkerProps,
-  MapPolylineProps,
-  MapService,
+import {
+  GLIDE_DURATION_MS,
+  type MapCircleProps,
+  type MapMarkerProps,
+  type MapPolylineProps,
+  type MapService,
 } from '@liftgate/mobile/src/services/map/map-service';
-import { type CSSProperties, use } from 'react';
+import { type CSSProperties, use, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 
 import { PreviewMapView } from './preview-map-view';
 import { toScreenPoint, ViewportContext } from './viewport';
 
 const OVERLAY_STYLE: CSSProperties = { position: 'absolute', width: '100%', height: '100%' };
+/** The curve is the phone's quadratic ease-out. */
+const GLIDE_TRANSITION = `transform ${GLIDE_DURATION_MS}ms cubic-bezier(0.33, 0.67, 0.67, 1)`;
 
-/** `data-position` lets an end-to-end test read where a marker is, whatever the camera does. */
-function PreviewMarker({ position, label, rotation = 0, zIndex, children }: MapMarkerProps) {
+interface PreviewMarkerProps extends MapMarkerProps {
+  transition?: string;
+}
+
+/** `data-position` lets an end-to-end test read a marker's `position`, whatever the camera does. */
+function PreviewMarker({
+  position,
+  label,
+  rotation = 0,
+  zIndex,
+  transition,
+  children,
+}: PreviewMarkerProps) {
   const { x, y } = toScreenPoint(position, use(ViewportContext));
   return (
     <div
@@ -23,6 +37,7 @@ function PreviewMarker({ position, label, rotation = 0, zIndex, children }: MapM
         position: 'absolute',
         display: 'flex',
         zIndex,
+        transition,
         transform: `translate(${x}px, ${y}px) translate(-50%, -50%) rotate(${rotation}deg)`,
       }}
     >
@@ -31,13 +46,41 @@ function PreviewMarker({ position, label, rotation = 0, zIndex, children }: MapM
   );
 }
 
-function PreviewPolyline({ points, color, width }: MapPolylineProps) {
+/** The key replaces the element when the camera moves, so that the marker moves with the map. */
+function PreviewGlidingMarker(props: MapMarkerProps) {
+  const { origin, worldSize } = use(ViewportContext);
+  const key = `${origin.x},${origin.y},${worldSize}`;
+  return <PreviewMarker key={key} {...props} transition={GLIDE_TRANSITION} />;
+}
+
+function PreviewPolyline({ points, color, width, ref }: MapPolylineProps) {
   const viewport = use(ViewportContext);
-  const screenPoints = points.map((point) => toScreenPoint(point, viewport));
+  const elementRef = useRef<SVGPolylineElement>(null);
+  const shownPointsRef = useRef(points);
+
+  function drawLine() {
+    const screenPoints = shownPointsRef.current.map((point) => toScreenPoint(point, viewport));
+    elementRef.current?.setAttribute(
+      'points',
+      screenPoints.map(({ x, y }) => `${x},${y}`).join(' '),
+    );
+  }
+
+  useLayoutEffect(() => {
+    shownPointsRef.current = points;
+  }, [points]);
+  useLayoutEffect(drawLine);
+  useImperativeHandle(ref, () => ({
+    setPoints(newPoints) {
+      shownPointsRef.current = newPoints;
+      drawLine();
+    },
+  }));
+
   return (
     <svg aria-hidden style={OVERLAY_STYLE}>
       <polyline
-        points={screenPoints.map(({ x, y }) => `${x},${y}`).join(' ')}
+        ref={elementRef}
         fill="none"
         stroke={color}
         strokeWidth={width}
@@ -63,6 +106,7 @@ function PreviewCircle({ center, radiusKm, strokeColor, fillColor }: MapCirclePr
 export const previewMapService: MapService = {
   MapView: PreviewMapView,
   Marker: PreviewMarker,
+  GlidingMarker: PreviewGlidingMarker,
   Polyline: PreviewPolyline,
   Circle: PreviewCircle,
 };

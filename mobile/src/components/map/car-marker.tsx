@@ -1,7 +1,8 @@
-import type { HeadedPosition } from '@liftgate/domain/route-progress';
+import { getTurnAngle, type HeadedPosition } from '@liftgate/domain/route-progress';
+import { Fragment, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useServices } from '../../contexts/services-context';
-import { useGlidingPosition } from '../../hooks/tracking/use-gliding-position';
 import { useTheme } from '../../hooks/use-theme';
 import { CarView, HeadingView } from './marker-views';
 
@@ -11,28 +12,38 @@ interface CarMarkerProps {
   isStale: boolean;
 }
 
+/**
+ * The sum of the turns so far, so that a glide takes the shorter way: a heading of 10 after 350
+ * gives 370. A `null` heading keeps the last rotation.
+ */
+function useRotation(heading: number | null): number | null {
+  const [last, setLast] = useState(heading === null ? null : { heading, rotation: heading });
+  if (heading !== null && heading !== last?.heading) {
+    const rotation = last ? last.rotation + getTurnAngle(last.heading, heading) : heading;
+    setLast({ heading, rotation });
+  }
+  return last?.rotation ?? null;
+}
+
 /** Two markers, so that the arrow turns while the car icon stays upright. */
 export function CarMarker({ position, label, isStale }: CarMarkerProps) {
-  const { Marker } = useServices().map;
+  const { map } = useServices();
   const { isDark } = useTheme();
-  const shownPosition = useGlidingPosition(position);
-  const hasHeading = shownPosition.heading !== null;
+  const Marker = useReducedMotion() ? map.Marker : map.GlidingMarker;
+  const rotation = useRotation(position.heading);
+  const hasArrow = rotation !== null;
+
+  // One key for both: a marker that was redrawn alone would skip the glide and leave the other.
   return (
-    <>
+    <Fragment key={`${isDark}-${isStale}-${hasArrow}`}>
       {!isStale && (
-        <Marker
-          key={`heading-${isDark}-${hasHeading}`}
-          position={shownPosition}
-          label={null}
-          rotation={shownPosition.heading ?? 0}
-          zIndex={3}
-        >
-          <HeadingView hasArrow={hasHeading} />
+        <Marker position={position} label={null} rotation={rotation ?? 0} zIndex={3}>
+          <HeadingView hasArrow={hasArrow} />
         </Marker>
       )}
-      <Marker key={`car-${isDark}-${isStale}`} position={shownPosition} label={label} zIndex={4}>
+      <Marker position={position} label={label} zIndex={4}>
         <CarView isStale={isStale} />
       </Marker>
-    </>
+    </Fragment>
   );
 }

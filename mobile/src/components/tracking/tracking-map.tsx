@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
 import { useMapPadding } from '../../hooks/use-screen-padding';
+import type { MapPolylineHandle } from '../../services/map/map-service';
 import { MapCanvas, type MapCanvasHandle } from '../map/map-canvas';
 import { PlaceMarker } from '../map/place-marker';
 import { RouteLine } from '../map/route-line';
@@ -18,6 +19,7 @@ export function TrackingMap({ ride }: { ride: Ride }) {
   const { t } = useTranslation('tracking');
   const padding = useMapPadding();
   const mapRef = useRef<MapCanvasHandle>(null);
+  const remainingRouteRef = useRef<MapPolylineHandle>(null);
   const [carFocus, setCarFocus] = useState<CarFocus | null>(null);
   const [pannedFocus, setPannedFocus] = useState<Coordinates[] | null>(null);
   const routePoints = useMemo(() => decodePolyline(ride.polyline), [ride.polyline]);
@@ -46,11 +48,17 @@ export function TrackingMap({ ride }: { ride: Ride }) {
       >
         {!isCollecting && !isFollowingCar && <RouteLine points={routePoints} />}
         {isFollowingCar && carFocus.routePoints.length > 0 && (
-          <RouteLine points={carFocus.routePoints} />
+          <RouteLine ref={remainingRouteRef} points={carFocus.routePoints} />
         )}
         {ride.status !== 'inProgress' && <PlaceMarker kind="pickup" position={ride.pickup} />}
         {!isCollecting && <PlaceMarker kind="destination" position={ride.destination} />}
-        {isUnderWay && <LiveCar ride={ride} onFocusChange={setCarFocus} />}
+        {isUnderWay && (
+          <LiveCar
+            ride={ride}
+            onFocusChange={setCarFocus}
+            onMoveEnd={(points) => remainingRouteRef.current?.setPoints(points)}
+          />
+        )}
       </MapCanvas>
       {pannedFocus === focus && (
         <View style={styles.recenterButton}>

@@ -146,6 +146,19 @@ describe('a ping', () => {
     expect(map.MapView).not.toHaveBeenCalled();
   });
 
+  test('trims the route line behind the car', async () => {
+    const { sendPing } = await renderTracking({ ping: createPing(1.9) });
+
+    await sendPing(createPing(1.5));
+    await advanceTime(0);
+
+    const startLatitudes = screen
+      .getAllByTestId('map-polyline')
+      .map(({ props }) => props.points[0].lat);
+    const carLatitude = expect.closeTo(createPing(1.5).lat, 5);
+    expect(startLatitudes).toEqual([carLatitude, carLatitude]);
+  });
+
   test('zooms the map in once the remaining distance has halved', async () => {
     const { sendPing } = await renderTracking({ ping: createPing(3.8) });
     const { zoom } = screen.getByTestId('map-view').props.camera;

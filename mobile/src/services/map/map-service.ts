@@ -1,5 +1,7 @@
 import type { Coordinates } from '@liftgate/domain/geography';
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType, ReactNode, Ref } from 'react';
+
+export const GLIDE_DURATION_MS = 1500;
 
 /** The parts of the map, in points, that other views cover. */
 export interface MapPadding {
@@ -36,11 +38,17 @@ export interface MapMarkerProps {
   children: ReactNode;
 }
 
+export interface MapPolylineHandle {
+  /** Redraws the line without a render. `points` are shown until the `points` prop changes. */
+  setPoints(points: readonly Coordinates[]): void;
+}
+
 export interface MapPolylineProps {
   points: readonly Coordinates[];
   color: string;
   width: number;
   zIndex: number;
+  ref?: Ref<MapPolylineHandle>;
 }
 
 export interface MapCircleProps {
@@ -54,6 +62,8 @@ export interface MapCircleProps {
 export interface MapService {
   MapView: ComponentType<MapViewProps>;
   Marker: ComponentType<MapMarkerProps>;
+  /** Animates each change of `position` or `rotation` for `GLIDE_DURATION_MS`, with no render. */
+  GlidingMarker: ComponentType<MapMarkerProps>;
   Polyline: ComponentType<MapPolylineProps>;
   Circle: ComponentType<MapCircleProps>;
 }

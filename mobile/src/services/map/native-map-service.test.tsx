@@ -1,5 +1,6 @@
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { Marker } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CarMarker } from '../../components/map/car-marker';
@@ -13,11 +14,18 @@ import { getWorldSize, projectCoordinates } from './map-projection';
 import { nativeMapService } from './native-map-service';
 
 const mockMap = { animateCamera: jest.fn(), setCamera: jest.fn(), getCamera: jest.fn() };
+const mockSetNativeProps = jest.fn();
 
 jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = jest.requireActual('react');
-  const { View } = jest.requireActual('react-native');
+  const { Animated, View } = jest.requireActual('react-native');
+  const createOverlay = (testID) =>
+    jest.fn(function Overlay({ ref, ...props }) {
+      useImperativeHandle(ref, () => ({ setNativeProps: mockSetNativeProps }));
+      return <View testID={testID} {...props} />;
+    });
+  const Marker = createOverlay('marker');
   return {
     __esModule: true,
     PROVIDER_GOOGLE: 'google',
@@ -25,8 +33,9 @@ jest.mock('react-native-maps', () => {
       useImperativeHandle(ref, () => mockMap);
       return <View testID="google-map" {...props} />;
     },
-    Marker: (props) => <View testID="marker" {...props} />,
-    Polyline: (props) => <View testID="polyline" {...props} />,
+    Marker,
+    MarkerAnimated: Animated.createAnimatedComponent(Marker),
+    Polyline: createOverlay('polyline'),
     Circle: (props) => <View testID="circle" {...props} />,
   };
 });
@@ -58,7 +67,10 @@ beforeEach(() => {
   jest.clearAllMocks();
   jest.mocked(useReducedMotion).mockReturnValue(false);
 });
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 describe('the camera', () => {
   test('fits the focus between the paddings, with a margin for markers', async () => {
@@ -151,6 +163,21 @@ describe('drawing', () => {
     expect(screen.getByTestId('circle').props.radius).toBe(2000);
   });
 
+  test('passes the points that a route is given through its ref to the native line', async () => {
+    const ref = createRef();
+    await renderMap(
+      <MapCanvas focus={[HOME]}>
+        <RouteLine ref={ref} points={[HOME, SCHOOL]} />
+      </MapCanvas>,
+    );
+
+    ref.current.setPoints([SCHOOL]);
+
+    expect(mockSetNativeProps).toHaveBeenCalledWith({
+      coordinates: [{ latitude: 53.6, longitude: 13.23 }],
+    });
+  });
+
   test('stops redrawing a marker once it has been drawn', async () => {
     await renderMap(
       <MapCanvas focus={[HOME]}>
@@ -171,10 +198,12 @@ describe('the car marker', () => {
     </MapCanvas>
   );
   const getLatitude = () => screen.getByLabelText('Car').props.coordinate.latitude;
+  const getRotation = () => screen.getAllByTestId('marker')[0].props.rotation;
 
-  async function moveCar() {
+  async function moveCar(heading = 10) {
     await renderMap(createMap({ ...HOME, heading: 350 }));
-    await screen.rerenderAsync(createMap({ ...SCHOOL, heading: 10 }));
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+    await screen.rerenderAsync(createMap({ ...SCHOOL, heading }));
   }
 
   test('glides to a new position', async () => {
@@ -193,7 +222,30 @@ describe('the car marker', () => {
 
     await act(() => jest.advanceTimersByTimeAsync(200));
 
-    expect(screen.getAllByTestId('marker')[0].props.rotation).toBeGreaterThan(350);
+    expect(getRotation()).toBeGreaterThan(350);
+  });
+
+  test('keeps its rotation while the car is stationary', async () => {
+    await moveCar(null);
+
+    await act(() => jest.advanceTimersByTimeAsync(1600));
+
+    expect(getRotation()).toBe(350);
+  });
+
+  test('does not render during a glide', async () => {
+    await moveCar();
+    jest.mocked(Marker).mockClear();
+    // Under NODE_ENV=test, Animated renders every frame instead of calling setNativeProps.
+    jest.replaceProperty(process.env, 'NODE_ENV', 'production');
+
+    await act(() => jest.advanceTimersByTimeAsync(1600));
+
+    expect(Marker).not.toHaveBeenCalled();
+    expect(mockSetNativeProps.mock.lastCall[0].coordinate).toEqual({
+      latitude: 53.6,
+      longitude: 13.23,
+    });
   });
 
   test('jumps when motion is reduced', async () => {

@@ -1,11 +1,11 @@
 import type { Coordinates } from '@liftgate/domain/geography';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, {
   Circle,
   type Details,
   type LatLng,
-  Marker,
+  type MapPolyline,
   Polyline,
   PROVIDER_GOOGLE,
 } from 'react-native-maps';
@@ -16,15 +16,11 @@ import { createGoogleMapStyle } from './google-map-style';
 import type {
   MapCamera,
   MapCircleProps,
-  MapMarkerProps,
   MapPolylineProps,
   MapService,
   MapViewProps,
 } from './map-service';
-
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-/** Long enough for a marker's icon font to be drawn. */
-const MARKER_DRAW_DURATION_MS = 1000;
+import { NativeGlidingMarker, NativeMarker } from './native-markers';
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
@@ -78,32 +74,17 @@ function NativeMapView({ camera, padding, onPanEnd, children }: MapViewProps) {
   );
 }
 
-function NativeMarker({ position, label, rotation, zIndex, children }: MapMarkerProps) {
-  // While this is set, the map redraws the marker's bitmap on every frame.
-  const [tracksViewChanges, setTracksViewChanges] = useState(true);
+function NativePolyline({ points, color, width, zIndex, ref }: MapPolylineProps) {
+  const polylineRef = useRef<MapPolyline>(null);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setTracksViewChanges(false), MARKER_DRAW_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useImperativeHandle(ref, () => ({
+    setPoints: (newPoints) =>
+      polylineRef.current?.setNativeProps({ coordinates: newPoints.map(toLatLng) }),
+  }));
 
-  return (
-    <Marker
-      coordinate={toLatLng(position)}
-      anchor={CENTER_ANCHOR}
-      rotation={rotation}
-      zIndex={zIndex}
-      tracksViewChanges={tracksViewChanges}
-      accessibilityLabel={label ?? undefined}
-    >
-      {children}
-    </Marker>
-  );
-}
-
-function NativePolyline({ points, color, width, zIndex }: MapPolylineProps) {
   return (
     <Polyline
+      ref={polylineRef}
       coordinates={points.map(toLatLng)}
       strokeColor={color}
       strokeWidth={width}
@@ -127,6 +108,7 @@ function NativeCircle({ center, radiusKm, strokeColor, fillColor }: MapCirclePro
 export const nativeMapService: MapService = {
   MapView: NativeMapView,
   Marker: NativeMarker,
+  GlidingMarker: NativeGlidingMarker,
   Polyline: NativePolyline,
   Circle: NativeCircle,
 };
