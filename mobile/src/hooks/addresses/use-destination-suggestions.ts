@@ -6,6 +6,9 @@ import { useSavedAddresses } from '../saved-addresses/use-saved-addresses';
 import { useNotableDestinations } from './use-notable-destinations';
 import { useRecentDestinations } from './use-recent-destinations';
 
+/** Most rides repeat a destination or go to a saved one, so each suggestion needs several. */
+const RIDES_PER_RECENT_DESTINATION = 5;
+
 function excludeAddresses<Item extends Waypoint>(items: Item[], excluded: Waypoint[]): Item[] {
   return items.filter((item) => !excluded.some((other) => isSameAddress(item, other)));
 }
@@ -15,7 +18,8 @@ export function useDestinationSuggestions(maxRecentCount: number) {
   const home = useHomeWaypoint();
   const savedWaypoints = (useSavedAddresses().data ?? []).map(({ waypoint }) => waypoint);
   const { data, error, refetch } = useNotableDestinations();
-  const recents = excludeAddresses(useRecentDestinations(), [home, ...savedWaypoints])
+  const destinations = useRecentDestinations(maxRecentCount * RIDES_PER_RECENT_DESTINATION);
+  const recents = excludeAddresses(destinations, [home, ...savedWaypoints])
     .slice(0, maxRecentCount)
     .map((recent) => ({
       ...recent,

@@ -4,10 +4,8 @@ import { useCommunity, useUserId } from '../../contexts/session-context';
 import { isSameAddress } from '../../utils/is-same-address';
 import { useLiveQuery } from '../data/use-live-query';
 
-const RECENT_RIDE_COUNT = 20;
-
-/** The distinct destinations of the member's latest requests, newest first. */
-export function useRecentDestinations(): Waypoint[] {
+/** The distinct destinations of the member's latest `rideCount` requests, newest first. */
+export function useRecentDestinations(rideCount: number): Waypoint[] {
   const userId = useUserId();
   const community = useCommunity();
   const { data: rides = [] } = useLiveQuery({
@@ -18,7 +16,7 @@ export function useRecentDestinations(): Waypoint[] {
       ['riderId', '==', userId],
     ],
     orderBy: [['createdAt', 'desc']],
-    limit: RECENT_RIDE_COUNT,
+    limit: rideCount,
   });
   const destinations = rides.map(({ destination }) => destination);
   return destinations.filter(
