@@ -13,10 +13,12 @@ import { launchOptions } from '../panel/launch-options';
 import { locationSimulator } from './preview-location';
 import { createBrowserPushService } from './services/browser-push-service';
 import { createBrowserDeviceServices } from './services/browser-services';
+import { createStoppableDocumentStore } from './services/stoppable-document-store';
 
 async function startPreview() {
   const device = createBrowserDeviceServices();
-  const backend = createEmulatorBackend(browserSessionPersistence, device.connectivity);
+  const emulators = createEmulatorBackend(browserSessionPersistence, device.connectivity);
+  const backend = { ...emulators, store: createStoppableDocumentStore(emulators.store) };
   const location = createSimulatedLocationService(backend, locationSimulator);
   const push = createFakePushService(createBrowserPushService(backend.store), {
     ...backend,

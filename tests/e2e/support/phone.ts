@@ -3,6 +3,10 @@ import type { BrowserContext, Page } from '@playwright/test';
 import type { ReadFault } from '../../../dev/fakes/app/faulty-document-store';
 import { getDevServices } from '../../../dev/functions/dev-services';
 import { getStackSettings } from '../../../dev/functions/stack-settings';
+import type {} from '../../../dev/preview/services/stoppable-document-store';
+
+/** An offline page never receives the emulator's confirmation. */
+const STOP_LISTENERS_TIMEOUT_MS = 2000;
 
 export interface PhoneOptions {
   /** A deep link's path, such as `wallet` or `rides/<id>`. */
@@ -48,4 +52,21 @@ export async function openLink(page: Page, path: string): Promise<void> {
     history.pushState(null, '', `/${linkPath}`);
     dispatchEvent(new PopStateEvent('popstate'));
   }, path);
+}
+
+/** Call it before a page closes or reloads, or its listeners slow every later write. */
+export async function stopListeners(page: Page): Promise<void> {
+  await page.evaluate(
+    (timeoutMs) =>
+      Promise.race([
+        globalThis.liftgateStopListeners?.(),
+        new Promise((resolve) => setTimeout(resolve, timeoutMs)),
+      ]),
+    STOP_LISTENERS_TIMEOUT_MS,
+  );
+}
+
+export async function closePhone(context: BrowserContext): Promise<void> {
+  await Promise.all(context.pages().map(stopListeners));
+  await context.close();
 }
