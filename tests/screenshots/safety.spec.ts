@@ -3,7 +3,7 @@ import { MAX_WRONG_BOARDING_CODES } from '@liftgate/domain/boarding';
 import { addDriver, addRider } from '../../dev/seed/builders/communities';
 import { createRide, getBoardingCode } from '../../dev/seed/builders/rides';
 import { expect, test } from '../e2e/support/fixtures';
-import { getButton } from '../e2e/support/locators';
+import { getButton, getShownText } from '../e2e/support/locators';
 import { openLink } from '../e2e/support/phone';
 import { openRequestForm } from '../e2e/support/rides';
 import { pressButton } from '../e2e/support/user-actions';
@@ -28,6 +28,7 @@ test('a child’s ride', async ({ community, openPhone }) => {
   await openLink(driverPhone, `rides/${rideId}/tracking`);
   await pressButton(driverPhone, 'Start driving');
   await pressButton(driverPhone, 'Arrived');
+  await expect(getShownText(riderPhone, 'Live')).toBeVisible();
   await captureWhenShown(riderPhone, /^Waiting for Ada/, 'safety-rider-code', { small: true });
   await captureWhenShown(driverPhone, 'Start trip', 'safety-driver-pickup', { small: true });
 

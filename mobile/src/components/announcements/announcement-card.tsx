@@ -2,6 +2,7 @@ import type { Announcement } from '@liftgate/domain/documents/announcement';
 import type { ReactNode } from 'react';
 
 import { useCommunity } from '../../contexts/session-context';
+import { useHasLargeText } from '../../hooks/use-font-scale';
 import { useMemberName } from '../../hooks/use-member-name';
 import { useNow } from '../../hooks/use-now';
 import { joinDetails } from '../../utils/format-text';
@@ -20,10 +21,11 @@ export function AnnouncementCard({ announcement, trailing }: AnnouncementCardPro
   const { title, body, authorId, postedAt } = announcement;
   const author = useMemberName(authorId);
   const time = formatDayAndTime(postedAt, useCommunity().timeZone, useNow());
+  const hasLargeText = useHasLargeText();
   return (
     <Card>
       <Row align="flex-start">
-        <IconTile name="megaphone-outline" />
+        {!hasLargeText && <IconTile name="megaphone-outline" />}
         <Stack gap="none" fill>
           <Text role="heading" variant="bodyStrong">
             {title}

@@ -1,3 +1,4 @@
+import { useHasLargeText } from '../../hooks/use-font-scale';
 import { PressableCard } from '../shared/card';
 import { Icon, type IconName, IconTile } from '../shared/icon';
 import { Row, Stack } from '../shared/stack';
@@ -12,10 +13,11 @@ interface ChoiceCardProps {
 }
 
 export function ChoiceCard({ icon, title, message, isHighlighted, onPress }: ChoiceCardProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <PressableCard label={title} isHighlighted={isHighlighted} onPress={onPress}>
       <Row>
-        <IconTile name={icon} size={52} />
+        {!hasLargeText && <IconTile name={icon} size={52} />}
         <Stack gap="none" fill>
           <Text variant="subheading">{title}</Text>
           <Text variant="caption" color="textSecondary">

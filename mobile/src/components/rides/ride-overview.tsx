@@ -44,7 +44,7 @@ export function RideOverview({ ride, isDriver }: { ride: Ride; isDriver: boolean
         destination={ride.destination.address}
         numberOfLines={4}
       />
-      <Card style={{ padding: spacing.md }}>
+      <Card style={{ paddingVertical: spacing.md }}>
         <StatRow
           stats={[
             { value: formatDistance(ride.distanceKm), label: formatDuration(ride.durationMin) },

@@ -19,7 +19,7 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   icon?: IconName;
   /** Colours the icon; `error` also colours the title. */
   tone?: Tone;
-  /** Replaces the icon, for example with an avatar. */
+  /** Replaces the icon, for example with an avatar. Large text leaves no room for either. */
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`. */
   trailing?: ReactNode;
@@ -46,7 +46,7 @@ export function ListRow({
   const rowStyle = [styles.row, hasLargeText && styles.wrappingRow];
   const content = (
     <>
-      {leading ?? (icon && !hasLargeText && <IconTile name={icon} tone={tone} />)}
+      {!hasLargeText && (leading ?? (icon && <IconTile name={icon} tone={tone} />))}
       <Stack gap="none" fill style={hasLargeText && styles.largeTitles}>
         <Text
           variant="bodyStrong"

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useFontScale } from '../../hooks/use-font-scale';
 import { IconButton } from './icon-button';
 import { Row } from './stack';
 import { Text } from './text';
@@ -17,6 +18,7 @@ interface StepperProps {
 
 export function Stepper({ label, value, min, max, onChange }: StepperProps) {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
 
   function changeValue(nextValue: number) {
     onChange(nextValue);
@@ -31,7 +33,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps) {
         isDisabled={value <= min}
         onPress={() => changeValue(value - 1)}
       />
-      <Text variant="subheading" align="center" style={{ minWidth: spacing.xl }}>
+      <Text variant="subheading" align="center" style={{ minWidth: spacing.xl * fontScale }}>
         {value}
       </Text>
       <IconButton

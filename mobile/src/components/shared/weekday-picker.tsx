@@ -61,7 +61,14 @@ export function WeekdayPicker({
 
   return (
     <Stack gap="xs">
-      <Row role="group" aria-label={label} gap="none" wrap onLayout={handleLayout}>
+      <Row
+        role="group"
+        aria-label={label}
+        gap="none"
+        wrap
+        style={styles.row}
+        onLayout={handleLayout}
+      >
         {days.map(({ weekday, name, initial }) => {
           const isSelected = value.includes(weekday);
           const isDisabled = !enabledWeekdays.includes(weekday);
@@ -92,6 +99,7 @@ export function WeekdayPicker({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  row: { rowGap: spacing.xs },
   target: { alignItems: 'center', paddingVertical: DAY_MARGIN },
   day: {
     height: '100%',

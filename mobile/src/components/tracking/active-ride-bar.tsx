@@ -9,6 +9,7 @@ import { useUpcomingRides } from '../../hooks/rides/use-upcoming-rides';
 import { useOtherParty } from '../../hooks/tracking/use-other-party';
 import { useRidesUnderWay } from '../../hooks/tracking/use-rides-under-way';
 import { useTripProgress } from '../../hooks/tracking/use-trip-progress';
+import { useHasLargeText } from '../../hooks/use-font-scale';
 import { useNow } from '../../hooks/use-now';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
@@ -58,6 +59,7 @@ function RideBar({ rideId, title, subtitle }: { rideId: string; title: string; s
   const { t } = useTranslation('tracking');
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Pressable
@@ -65,11 +67,13 @@ function RideBar({ rideId, title, subtitle }: { rideId: string; title: string; s
       accessibilityHint={t('bar.open')}
       testID="active-ride-bar"
       onPress={() => navigation.navigate('LiveTracking', { rideId })}
-      style={styles.bar}
+      style={[styles.bar, hasLargeText && styles.withoutIcon]}
     >
-      <View style={styles.iconDisc}>
-        <Icon name="car" color="onHeader" />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.iconDisc}>
+          <Icon name="car" color="onHeader" />
+        </View>
+      )}
       <Stack gap="none" fill>
         <Text variant="bodyStrong" color="onHeader" numberOfLines={1}>
           {title}
@@ -94,6 +98,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.floatingBar,
   },
+  withoutIcon: { paddingLeft: spacing.lg },
   iconDisc: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
