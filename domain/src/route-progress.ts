@@ -51,7 +51,7 @@ function getHeading({ start, end }: Segment): number {
   return ((Math.atan2(east, north) * 180) / Math.PI + 360) % 360;
 }
 
-function interpolateCoordinates(
+export function interpolateCoordinates(
   start: Coordinates,
   end: Coordinates,
   fraction: number,
