@@ -3,6 +3,7 @@ import type { Ride } from '@liftgate/domain/documents/ride';
 import { getLocalMonth } from '@liftgate/domain/payment-rules';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { requireData } from '../../database/read-documents';
 import type { Services } from '../../services/services';
 import { readPaymentAccount } from './payment-readiness';
 import { createChargeRequest } from './payment-task';
@@ -23,6 +24,9 @@ export async function createRideTransaction(
   if (driverId === null) throw new Error(`Ride ${id} has no driverId to pay`);
 
   const now = clock.getTime();
+  const community = requireData(
+    await transaction.get(database.collection('communities').doc(communityId)),
+  );
   const payment: RideTransaction = {
     id,
     rideId: id,
@@ -36,7 +40,7 @@ export async function createRideTransaction(
     amountMinor,
     savedMinor: kind === 'contribution' ? Math.max(0, ride.equivalentFareMinor - amountMinor) : 0,
     currency: ride.currency,
-    month: getLocalMonth(now, ride.timeZone),
+    month: getLocalMonth(now, community.timeZone),
     instructions: null,
     providerRef: null,
     isProcessing: false,
