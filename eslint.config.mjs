@@ -5,6 +5,7 @@ import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'mobile/tests/**'];
 const CONFIG_FILES = ['**/*.config.{ts,mts}'];
+const ROUTE_FILES = ['mobile/src/navigation/*-routes.ts'];
 
 const DEV_IMPORTS = {
   regex: '(^|/)dev/|^@liftgate/dev-',
@@ -14,6 +15,11 @@ const MOBILE_IMPORTS = { regex: '(^|/)mobile(/|$)', message: 'Only dev/ may impo
 const FUNCTIONS_IMPORTS = {
   regex: '^@liftgate/functions|\\.\\./functions/',
   message: 'Only dev/ may import values from functions/.',
+};
+const SCREEN_IMPORTS = {
+  regex: '/screens/',
+  allowTypeImports: true,
+  message: 'An imported screen is evaluated at launch. Call require() inside getComponent.',
 };
 
 function restrictImports(files, patterns) {
@@ -67,6 +73,11 @@ export default defineConfig(
     ['mobile/**/*.{ts,tsx}'],
     [DEV_IMPORTS, { ...FUNCTIONS_IMPORTS, allowTypeImports: true }],
   ),
+  restrictImports(ROUTE_FILES, [DEV_IMPORTS, FUNCTIONS_IMPORTS, SCREEN_IMPORTS]),
+  {
+    files: ROUTE_FILES,
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['/screens/'] }] },
+  },
   {
     files: ['mobile/src/**/*.tsx'],
     ignores: TEST_FILES,

@@ -1,6 +1,6 @@
 /** The options that every Expo project in the repository shares. */
 function withAppOptions(config) {
-  // Evaluates each module on first use, so a launch runs only the code of the first screen.
+  // Evaluates a module on first use, unless it depends on a package that declares side effects.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });

@@ -1,6 +1,3 @@
-import { AccountScreen } from '../screens/account/account-screen';
-import { DeleteAccountScreen } from '../screens/account/delete-account-screen';
-import { PrivacyScreen } from '../screens/account/privacy-screen';
 import type { ScreenDefinition } from './types';
 
 export type AccountParams = {
@@ -10,11 +7,22 @@ export type AccountParams = {
 };
 
 export const accountScreens: ScreenDefinition[] = [
-  { name: 'Account', getComponent: () => AccountScreen, path: 'account' },
-  { name: 'DeleteAccount', getComponent: () => DeleteAccountScreen },
+  {
+    name: 'Account',
+    getComponent: () => require('../screens/account/account-screen').AccountScreen,
+    path: 'account',
+  },
+  {
+    name: 'DeleteAccount',
+    getComponent: () => require('../screens/account/delete-account-screen').DeleteAccountScreen,
+  },
 ];
 
 /** Reachable when signed out too. */
 export const publicScreens: ScreenDefinition[] = [
-  { name: 'Privacy', getComponent: () => PrivacyScreen, path: 'privacy' },
+  {
+    name: 'Privacy',
+    getComponent: () => require('../screens/account/privacy-screen').PrivacyScreen,
+    path: 'privacy',
+  },
 ];

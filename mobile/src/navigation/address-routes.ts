@@ -1,7 +1,5 @@
 import type { Coordinates } from '@liftgate/domain/geography';
 
-import { AddressMapScreen } from '../screens/addresses/address-map-screen';
-import { AddressSearchScreen } from '../screens/addresses/address-search-screen';
 import type { ScreenDefinition } from './types';
 
 export type AddressPurpose = 'pickup' | 'destination' | 'home' | 'gate' | 'saved';
@@ -13,6 +11,12 @@ export type AddressParams = {
 };
 
 export const addressScreens: ScreenDefinition[] = [
-  { name: 'AddressSearch', getComponent: () => AddressSearchScreen },
-  { name: 'AddressMap', getComponent: () => AddressMapScreen },
+  {
+    name: 'AddressSearch',
+    getComponent: () => require('../screens/addresses/address-search-screen').AddressSearchScreen,
+  },
+  {
+    name: 'AddressMap',
+    getComponent: () => require('../screens/addresses/address-map-screen').AddressMapScreen,
+  },
 ];

@@ -1,8 +1,3 @@
-import { AdminScreen } from '../screens/admin/admin-screen';
-import { CommunityCreatedScreen } from '../screens/admin/community-created-screen';
-import { CommunitySettingsScreen } from '../screens/admin/community-settings-screen';
-import { ManageMemberScreen } from '../screens/admin/manage-member-screen';
-import { SafetySettingsScreen } from '../screens/admin/safety-settings-screen';
 import { documentScreens } from './onboarding-routes';
 import type { ScreenDefinition } from './types';
 
@@ -15,15 +10,30 @@ export type AdminParams = {
 };
 
 export const adminScreens: ScreenDefinition[] = [
-  { name: 'Admin', getComponent: () => AdminScreen, path: 'admin' },
+  {
+    name: 'Admin',
+    getComponent: () => require('../screens/admin/admin-screen').AdminScreen,
+    path: 'admin',
+  },
   {
     name: 'CommunityCreated',
-    getComponent: () => CommunityCreatedScreen,
+    getComponent: () => require('../screens/admin/community-created-screen').CommunityCreatedScreen,
     path: 'community-created',
     options: { animation: 'slide_from_bottom' },
   },
-  { name: 'CommunitySettings', getComponent: () => CommunitySettingsScreen },
-  { name: 'SafetySettings', getComponent: () => SafetySettingsScreen, path: 'admin/safety' },
-  { name: 'ManageMember', getComponent: () => ManageMemberScreen },
+  {
+    name: 'CommunitySettings',
+    getComponent: () =>
+      require('../screens/admin/community-settings-screen').CommunitySettingsScreen,
+  },
+  {
+    name: 'SafetySettings',
+    getComponent: () => require('../screens/admin/safety-settings-screen').SafetySettingsScreen,
+    path: 'admin/safety',
+  },
+  {
+    name: 'ManageMember',
+    getComponent: () => require('../screens/admin/manage-member-screen').ManageMemberScreen,
+  },
   ...documentScreens,
 ];

@@ -1,6 +1,3 @@
-import { AnnouncementsScreen } from '../screens/announcements/announcements-screen';
-import { CommunityRulesScreen } from '../screens/announcements/community-rules-screen';
-import { NewAnnouncementScreen } from '../screens/announcements/new-announcement-screen';
 import type { ScreenDefinition } from './types';
 
 export type AnnouncementParams = {
@@ -10,7 +7,21 @@ export type AnnouncementParams = {
 };
 
 export const announcementScreens: ScreenDefinition[] = [
-  { name: 'Announcements', getComponent: () => AnnouncementsScreen, path: 'announcements' },
-  { name: 'NewAnnouncement', getComponent: () => NewAnnouncementScreen },
-  { name: 'CommunityRules', getComponent: () => CommunityRulesScreen, path: 'rules' },
+  {
+    name: 'Announcements',
+    getComponent: () =>
+      require('../screens/announcements/announcements-screen').AnnouncementsScreen,
+    path: 'announcements',
+  },
+  {
+    name: 'NewAnnouncement',
+    getComponent: () =>
+      require('../screens/announcements/new-announcement-screen').NewAnnouncementScreen,
+  },
+  {
+    name: 'CommunityRules',
+    getComponent: () =>
+      require('../screens/announcements/community-rules-screen').CommunityRulesScreen,
+    path: 'rules',
+  },
 ];

@@ -1,4 +1,3 @@
-import { ChatScreen } from '../screens/chat/chat-screen';
 import type { ScreenDefinition } from './types';
 
 export type ChatParams = {
@@ -6,5 +5,9 @@ export type ChatParams = {
 };
 
 export const chatScreens: ScreenDefinition[] = [
-  { name: 'Chat', getComponent: () => ChatScreen, path: 'rides/:rideId/chat' },
+  {
+    name: 'Chat',
+    getComponent: () => require('../screens/chat/chat-screen').ChatScreen,
+    path: 'rides/:rideId/chat',
+  },
 ];

@@ -1,6 +1,8 @@
-import { HistoryScreen } from '../screens/history/history-screen';
 import type { TabDefinition } from './types';
 
 export const historyTabs: TabDefinition[] = [
-  { name: 'History', getComponent: () => HistoryScreen },
+  {
+    name: 'History',
+    getComponent: () => require('../screens/history/history-screen').HistoryScreen,
+  },
 ];

@@ -1,11 +1,5 @@
 import type { ReportTarget } from '@liftgate/domain/reports';
 
-import { DrivingLicenceScreen } from '../screens/licences/driving-licence-screen';
-import { SubmitLicenceScreen } from '../screens/licences/submit-licence-screen';
-import { BlockedMembersScreen } from '../screens/moderation/blocked-members-screen';
-import { ReportScreen } from '../screens/moderation/report-screen';
-import { ResolveReportScreen } from '../screens/moderation/resolve-report-screen';
-import { SentReportsScreen } from '../screens/moderation/sent-reports-screen';
 import type { ScreenDefinition } from './types';
 
 export type ModerationParams = {
@@ -18,10 +12,32 @@ export type ModerationParams = {
 };
 
 export const moderationScreens: ScreenDefinition[] = [
-  { name: 'Report', getComponent: () => ReportScreen },
-  { name: 'SentReports', getComponent: () => SentReportsScreen, path: 'reports' },
-  { name: 'ResolveReport', getComponent: () => ResolveReportScreen },
-  { name: 'BlockedMembers', getComponent: () => BlockedMembersScreen, path: 'blocked' },
-  { name: 'DrivingLicence', getComponent: () => DrivingLicenceScreen, path: 'licence' },
-  { name: 'SubmitLicence', getComponent: () => SubmitLicenceScreen },
+  {
+    name: 'Report',
+    getComponent: () => require('../screens/moderation/report-screen').ReportScreen,
+  },
+  {
+    name: 'SentReports',
+    getComponent: () => require('../screens/moderation/sent-reports-screen').SentReportsScreen,
+    path: 'reports',
+  },
+  {
+    name: 'ResolveReport',
+    getComponent: () => require('../screens/moderation/resolve-report-screen').ResolveReportScreen,
+  },
+  {
+    name: 'BlockedMembers',
+    getComponent: () =>
+      require('../screens/moderation/blocked-members-screen').BlockedMembersScreen,
+    path: 'blocked',
+  },
+  {
+    name: 'DrivingLicence',
+    getComponent: () => require('../screens/licences/driving-licence-screen').DrivingLicenceScreen,
+    path: 'licence',
+  },
+  {
+    name: 'SubmitLicence',
+    getComponent: () => require('../screens/licences/submit-licence-screen').SubmitLicenceScreen,
+  },
 ];

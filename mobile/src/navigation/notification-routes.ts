@@ -1,5 +1,3 @@
-import { NotificationSettingsScreen } from '../screens/notifications/notification-settings-screen';
-import { NotificationsScreen } from '../screens/notifications/notifications-screen';
 import type { ScreenDefinition } from './types';
 
 export type NotificationParams = {
@@ -8,10 +6,16 @@ export type NotificationParams = {
 };
 
 export const notificationScreens: ScreenDefinition[] = [
-  { name: 'Notifications', getComponent: () => NotificationsScreen, path: 'notifications' },
+  {
+    name: 'Notifications',
+    getComponent: () =>
+      require('../screens/notifications/notifications-screen').NotificationsScreen,
+    path: 'notifications',
+  },
   {
     name: 'NotificationSettings',
-    getComponent: () => NotificationSettingsScreen,
+    getComponent: () =>
+      require('../screens/notifications/notification-settings-screen').NotificationSettingsScreen,
     path: 'notifications/settings',
   },
 ];

@@ -1,10 +1,3 @@
-import { ApplyScreen } from '../screens/communities/apply-screen';
-import { CommunityChoiceScreen } from '../screens/communities/community-choice-screen';
-import { CreateCommunityScreen } from '../screens/communities/create-community-screen';
-import { CurrencyScreen } from '../screens/communities/currency-screen';
-import { JoinScreen } from '../screens/communities/join-screen';
-import { PendingScreen } from '../screens/communities/pending-screen';
-import { DocumentImageScreen } from '../screens/documents/document-image-screen';
 import type { ScreenDefinition } from './types';
 
 export type OnboardingParams = {
@@ -21,15 +14,36 @@ export type OnboardingParams = {
 
 /** For applicants and admins alike. */
 export const documentScreens: ScreenDefinition[] = [
-  { name: 'DocumentImage', getComponent: () => DocumentImageScreen },
+  {
+    name: 'DocumentImage',
+    getComponent: () => require('../screens/documents/document-image-screen').DocumentImageScreen,
+  },
 ];
 
 export const onboardingScreens: ScreenDefinition[] = [
-  { name: 'CommunityChoice', getComponent: () => CommunityChoiceScreen },
-  { name: 'CreateCommunity', getComponent: () => CreateCommunityScreen },
-  { name: 'Currency', getComponent: () => CurrencyScreen },
-  { name: 'Join', getComponent: () => JoinScreen, path: 'join' },
-  { name: 'Apply', getComponent: () => ApplyScreen },
-  { name: 'Pending', getComponent: () => PendingScreen },
+  {
+    name: 'CommunityChoice',
+    getComponent: () =>
+      require('../screens/communities/community-choice-screen').CommunityChoiceScreen,
+  },
+  {
+    name: 'CreateCommunity',
+    getComponent: () =>
+      require('../screens/communities/create-community-screen').CreateCommunityScreen,
+  },
+  {
+    name: 'Currency',
+    getComponent: () => require('../screens/communities/currency-screen').CurrencyScreen,
+  },
+  {
+    name: 'Join',
+    getComponent: () => require('../screens/communities/join-screen').JoinScreen,
+    path: 'join',
+  },
+  { name: 'Apply', getComponent: () => require('../screens/communities/apply-screen').ApplyScreen },
+  {
+    name: 'Pending',
+    getComponent: () => require('../screens/communities/pending-screen').PendingScreen,
+  },
   ...documentScreens,
 ];

@@ -1,8 +1,3 @@
-import { HomeAddressScreen } from '../screens/profile/home-address-screen';
-import { MemberProfileScreen } from '../screens/profile/member-profile-screen';
-import { PersonalDetailsScreen } from '../screens/profile/personal-details-screen';
-import { OwnProfileScreen } from '../screens/profile/own-profile-screen';
-import { VehicleScreen } from '../screens/profile/vehicle-screen';
 import type { ScreenDefinition, TabDefinition } from './types';
 
 export type ProfileParams = {
@@ -13,12 +8,31 @@ export type ProfileParams = {
 };
 
 export const profileTabs: TabDefinition[] = [
-  { name: 'Profile', getComponent: () => OwnProfileScreen },
+  {
+    name: 'Profile',
+    getComponent: () => require('../screens/profile/own-profile-screen').OwnProfileScreen,
+  },
 ];
 
 export const profileScreens: ScreenDefinition[] = [
-  { name: 'PersonalDetails', getComponent: () => PersonalDetailsScreen, path: 'personal-details' },
-  { name: 'HomeAddress', getComponent: () => HomeAddressScreen, path: 'home-address' },
-  { name: 'Vehicle', getComponent: () => VehicleScreen, path: 'vehicle' },
-  { name: 'MemberProfile', getComponent: () => MemberProfileScreen, path: 'members/:userId' },
+  {
+    name: 'PersonalDetails',
+    getComponent: () => require('../screens/profile/personal-details-screen').PersonalDetailsScreen,
+    path: 'personal-details',
+  },
+  {
+    name: 'HomeAddress',
+    getComponent: () => require('../screens/profile/home-address-screen').HomeAddressScreen,
+    path: 'home-address',
+  },
+  {
+    name: 'Vehicle',
+    getComponent: () => require('../screens/profile/vehicle-screen').VehicleScreen,
+    path: 'vehicle',
+  },
+  {
+    name: 'MemberProfile',
+    getComponent: () => require('../screens/profile/member-profile-screen').MemberProfileScreen,
+    path: 'members/:userId',
+  },
 ];

@@ -1,5 +1,3 @@
-import { KarmaScreen } from '../screens/karma/karma-screen';
-import { RateScreen } from '../screens/ratings/rate-screen';
 import type { ScreenDefinition } from './types';
 
 export type RatingParams = {
@@ -10,9 +8,13 @@ export type RatingParams = {
 export const ratingScreens: ScreenDefinition[] = [
   {
     name: 'Rate',
-    getComponent: () => RateScreen,
+    getComponent: () => require('../screens/ratings/rate-screen').RateScreen,
     path: 'rides/:rideId/rate',
     options: { animation: 'slide_from_bottom' },
   },
-  { name: 'Karma', getComponent: () => KarmaScreen, path: 'karma' },
+  {
+    name: 'Karma',
+    getComponent: () => require('../screens/karma/karma-screen').KarmaScreen,
+    path: 'karma',
+  },
 ];

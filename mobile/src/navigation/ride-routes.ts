@@ -1,12 +1,6 @@
 import type { Waypoint } from '@liftgate/domain/geography';
 
 import type { RideDraft } from '../hooks/rides/use-ride-draft';
-import { DriveScreen } from '../screens/drive/drive-screen';
-import { HomeScreen } from '../screens/home/home-screen';
-import { UpcomingRidesScreen } from '../screens/home/upcoming-rides-screen';
-import { CancelRideScreen } from '../screens/rides/cancel-ride-screen';
-import { RequestRideScreen } from '../screens/rides/request-ride-screen';
-import { RideScreen } from '../screens/rides/ride-screen';
 import type { ScreenDefinition, TabDefinition } from './types';
 
 export type RideParams = {
@@ -25,13 +19,26 @@ export type RideParams = {
 };
 
 export const rideTabs: TabDefinition[] = [
-  { name: 'Home', getComponent: () => HomeScreen },
-  { name: 'Drive', getComponent: () => DriveScreen },
+  { name: 'Home', getComponent: () => require('../screens/home/home-screen').HomeScreen },
+  { name: 'Drive', getComponent: () => require('../screens/drive/drive-screen').DriveScreen },
 ];
 
 export const rideScreens: ScreenDefinition[] = [
-  { name: 'RequestRide', getComponent: () => RequestRideScreen },
-  { name: 'RideDetail', getComponent: () => RideScreen, path: 'rides/:rideId' },
-  { name: 'CancelRide', getComponent: () => CancelRideScreen },
-  { name: 'UpcomingRides', getComponent: () => UpcomingRidesScreen },
+  {
+    name: 'RequestRide',
+    getComponent: () => require('../screens/rides/request-ride-screen').RequestRideScreen,
+  },
+  {
+    name: 'RideDetail',
+    getComponent: () => require('../screens/rides/ride-screen').RideScreen,
+    path: 'rides/:rideId',
+  },
+  {
+    name: 'CancelRide',
+    getComponent: () => require('../screens/rides/cancel-ride-screen').CancelRideScreen,
+  },
+  {
+    name: 'UpcomingRides',
+    getComponent: () => require('../screens/home/upcoming-rides-screen').UpcomingRidesScreen,
+  },
 ];

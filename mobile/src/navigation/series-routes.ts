@@ -1,7 +1,3 @@
-import { ChangeSeriesScreen } from '../screens/series/change-series-screen';
-import { DriveSeriesScreen } from '../screens/series/drive-series-screen';
-import { PauseSeriesScreen } from '../screens/series/pause-series-screen';
-import { SeriesDetailScreen } from '../screens/series/series-detail-screen';
 import type { ScreenDefinition } from './types';
 
 export type SeriesParams = {
@@ -12,8 +8,22 @@ export type SeriesParams = {
 };
 
 export const seriesScreens: ScreenDefinition[] = [
-  { name: 'SeriesDetail', getComponent: () => SeriesDetailScreen, path: 'series/:seriesId' },
-  { name: 'ChangeSeries', getComponent: () => ChangeSeriesScreen },
-  { name: 'PauseSeries', getComponent: () => PauseSeriesScreen },
-  { name: 'DriveSeries', getComponent: () => DriveSeriesScreen, path: 'series/:seriesId/drive' },
+  {
+    name: 'SeriesDetail',
+    getComponent: () => require('../screens/series/series-detail-screen').SeriesDetailScreen,
+    path: 'series/:seriesId',
+  },
+  {
+    name: 'ChangeSeries',
+    getComponent: () => require('../screens/series/change-series-screen').ChangeSeriesScreen,
+  },
+  {
+    name: 'PauseSeries',
+    getComponent: () => require('../screens/series/pause-series-screen').PauseSeriesScreen,
+  },
+  {
+    name: 'DriveSeries',
+    getComponent: () => require('../screens/series/drive-series-screen').DriveSeriesScreen,
+    path: 'series/:seriesId/drive',
+  },
 ];

@@ -1,10 +1,5 @@
 import type { Waypoint } from '@liftgate/domain/geography';
 
-import { CommutesScreen } from '../screens/commutes/commutes-screen';
-import { EditCommuteScreen } from '../screens/commutes/edit-commute-screen';
-import { EditSavedAddressScreen } from '../screens/saved-addresses/edit-saved-address-screen';
-import { SavedAddressesScreen } from '../screens/saved-addresses/saved-addresses-screen';
-import { TrustedDriversScreen } from '../screens/trusted-drivers/trusted-drivers-screen';
 import type { CommuteDraft } from '../utils/create-commute-draft';
 import type { ScreenDefinition } from './types';
 
@@ -19,9 +14,30 @@ export type ShortcutParams = {
 };
 
 export const shortcutScreens: ScreenDefinition[] = [
-  { name: 'SavedAddresses', getComponent: () => SavedAddressesScreen, path: 'saved-places' },
-  { name: 'EditSavedAddress', getComponent: () => EditSavedAddressScreen },
-  { name: 'TrustedDrivers', getComponent: () => TrustedDriversScreen, path: 'trusted-drivers' },
-  { name: 'Commutes', getComponent: () => CommutesScreen, path: 'commutes' },
-  { name: 'EditCommute', getComponent: () => EditCommuteScreen },
+  {
+    name: 'SavedAddresses',
+    getComponent: () =>
+      require('../screens/saved-addresses/saved-addresses-screen').SavedAddressesScreen,
+    path: 'saved-places',
+  },
+  {
+    name: 'EditSavedAddress',
+    getComponent: () =>
+      require('../screens/saved-addresses/edit-saved-address-screen').EditSavedAddressScreen,
+  },
+  {
+    name: 'TrustedDrivers',
+    getComponent: () =>
+      require('../screens/trusted-drivers/trusted-drivers-screen').TrustedDriversScreen,
+    path: 'trusted-drivers',
+  },
+  {
+    name: 'Commutes',
+    getComponent: () => require('../screens/commutes/commutes-screen').CommutesScreen,
+    path: 'commutes',
+  },
+  {
+    name: 'EditCommute',
+    getComponent: () => require('../screens/commutes/edit-commute-screen').EditCommuteScreen,
+  },
 ];

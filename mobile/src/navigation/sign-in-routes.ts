@@ -1,5 +1,3 @@
-import { SignInCodeScreen } from '../screens/sign-in/sign-in-code-screen';
-import { SignInScreen } from '../screens/sign-in/sign-in-screen';
 import type { ScreenDefinition } from './types';
 
 export type SignInParams = {
@@ -8,6 +6,9 @@ export type SignInParams = {
 };
 
 export const signInScreens: ScreenDefinition[] = [
-  { name: 'SignIn', getComponent: () => SignInScreen },
-  { name: 'SignInCode', getComponent: () => SignInCodeScreen },
+  { name: 'SignIn', getComponent: () => require('../screens/sign-in/sign-in-screen').SignInScreen },
+  {
+    name: 'SignInCode',
+    getComponent: () => require('../screens/sign-in/sign-in-code-screen').SignInCodeScreen,
+  },
 ];

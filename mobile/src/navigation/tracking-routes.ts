@@ -1,4 +1,3 @@
-import { LiveTrackingScreen } from '../screens/tracking/live-tracking-screen';
 import type { ScreenDefinition } from './types';
 
 export type TrackingParams = {
@@ -8,7 +7,7 @@ export type TrackingParams = {
 export const trackingScreens: ScreenDefinition[] = [
   {
     name: 'LiveTracking',
-    getComponent: () => LiveTrackingScreen,
+    getComponent: () => require('../screens/tracking/live-tracking-screen').LiveTrackingScreen,
     path: 'rides/:rideId/tracking',
     options: { animation: 'slide_from_bottom' },
   },

@@ -54,7 +54,10 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootPar
 export type ScreenDefinition = {
   [Name in RouteName]: {
     name: Name;
-    /** A function, so that inline requires can defer the screen's modules until it opens. */
+    /**
+     * Must `require` the screen. A release build evaluates an `import` at launch if anything that
+     * it depends on declares a side effect, which is true of nearly every screen.
+     */
     getComponent: () => ComponentType<ScreenProps<Name>>;
     /** The deep link after `liftgate://`, such as `rides/:rideId`. */
     path?: string;

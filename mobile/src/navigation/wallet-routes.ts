@@ -1,7 +1,3 @@
-import { CardScreen } from '../screens/wallet/card-screen';
-import { PayoutAccountScreen } from '../screens/wallet/payout-account-screen';
-import { ReceiptScreen } from '../screens/wallet/receipt-screen';
-import { WalletScreen } from '../screens/wallet/wallet-screen';
 import type { ScreenDefinition, TabDefinition } from './types';
 
 export type WalletParams = {
@@ -10,10 +6,24 @@ export type WalletParams = {
   Receipt: { transactionId: string };
 };
 
-export const walletTabs: TabDefinition[] = [{ name: 'Wallet', getComponent: () => WalletScreen }];
+export const walletTabs: TabDefinition[] = [
+  { name: 'Wallet', getComponent: () => require('../screens/wallet/wallet-screen').WalletScreen },
+];
 
 export const walletScreens: ScreenDefinition[] = [
-  { name: 'AddCard', getComponent: () => CardScreen, path: 'card' },
-  { name: 'PayoutAccount', getComponent: () => PayoutAccountScreen, path: 'payout-account' },
-  { name: 'Receipt', getComponent: () => ReceiptScreen, path: 'receipts/:transactionId' },
+  {
+    name: 'AddCard',
+    getComponent: () => require('../screens/wallet/card-screen').CardScreen,
+    path: 'card',
+  },
+  {
+    name: 'PayoutAccount',
+    getComponent: () => require('../screens/wallet/payout-account-screen').PayoutAccountScreen,
+    path: 'payout-account',
+  },
+  {
+    name: 'Receipt',
+    getComponent: () => require('../screens/wallet/receipt-screen').ReceiptScreen,
+    path: 'receipts/:transactionId',
+  },
 ];
