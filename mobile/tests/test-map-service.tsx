@@ -21,7 +21,7 @@ function TestPolyline({ ref, points, ...props }) {
 export const testMapService: MapService = {
   MapView: (props) => <View testID="map-view" {...props} />,
   Marker: TestMarker,
-  GlidingMarker: TestMarker,
+  AnimatedMarker: TestMarker,
   Polyline: TestPolyline,
   Circle: (props) => <View testID="map-circle" {...props} />,
 };

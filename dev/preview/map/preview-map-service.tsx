@@ -1,6 +1,6 @@
 import { projectDistance } from '@liftgate/mobile/src/services/map/map-projection';
 import {
-  GLIDE_DURATION_MS,
+  MARKER_ANIMATION_DURATION_MS,
   type MapCircleProps,
   type MapMarkerProps,
   type MapPolylineProps,
@@ -13,7 +13,7 @@ import { toScreenPoint, ViewportContext } from './viewport';
 
 const OVERLAY_STYLE: CSSProperties = { position: 'absolute', width: '100%', height: '100%' };
 /** The curve is the phone's quadratic ease-out. */
-const GLIDE_TRANSITION = `transform ${GLIDE_DURATION_MS}ms cubic-bezier(0.33, 0.67, 0.67, 1)`;
+const MARKER_TRANSITION = `transform ${MARKER_ANIMATION_DURATION_MS}ms cubic-bezier(0.33, 0.67, 0.67, 1)`;
 
 interface PreviewMarkerProps extends MapMarkerProps {
   transition?: string;
@@ -47,10 +47,10 @@ function PreviewMarker({
 }
 
 /** The key replaces the element when the camera moves, so that the marker moves with the map. */
-function PreviewGlidingMarker(props: MapMarkerProps) {
+function PreviewAnimatedMarker(props: MapMarkerProps) {
   const { origin, worldSize } = use(ViewportContext);
   const key = `${origin.x},${origin.y},${worldSize}`;
-  return <PreviewMarker key={key} {...props} transition={GLIDE_TRANSITION} />;
+  return <PreviewMarker key={key} {...props} transition={MARKER_TRANSITION} />;
 }
 
 function PreviewPolyline({ points, color, width, ref }: MapPolylineProps) {
@@ -106,7 +106,7 @@ function PreviewCircle({ center, radiusKm, strokeColor, fillColor }: MapCirclePr
 export const previewMapService: MapService = {
   MapView: PreviewMapView,
   Marker: PreviewMarker,
-  GlidingMarker: PreviewGlidingMarker,
+  AnimatedMarker: PreviewAnimatedMarker,
   Polyline: PreviewPolyline,
   Circle: PreviewCircle,
 };

@@ -13,7 +13,7 @@ interface CarMarkerProps {
 }
 
 /**
- * The sum of the turns so far, so that a glide takes the shorter way: a heading of 10 after 350
+ * The sum of the turns so far, so that an animation takes the shorter way: a heading of 10 after 350
  * gives 370. A `null` heading keeps the last rotation.
  */
 function useRotation(heading: number | null): number | null {
@@ -29,11 +29,11 @@ function useRotation(heading: number | null): number | null {
 export function CarMarker({ position, label, isStale }: CarMarkerProps) {
   const { map } = useServices();
   const { isDark } = useTheme();
-  const Marker = useReducedMotion() ? map.Marker : map.GlidingMarker;
+  const Marker = useReducedMotion() ? map.Marker : map.AnimatedMarker;
   const rotation = useRotation(position.heading);
   const hasArrow = rotation !== null;
 
-  // One key for both: a marker that was redrawn alone would skip the glide and leave the other.
+  // One key for both: a marker that remounted alone would jump ahead of the other.
   return (
     <Fragment key={`${isDark}-${isStale}-${hasArrow}`}>
       {!isStale && (

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTripProgress } from '../../hooks/tracking/use-trip-progress';
-import { GLIDE_DURATION_MS } from '../../services/map/map-service';
+import { MARKER_ANIMATION_DURATION_MS } from '../../services/map/map-service';
 import { CarMarker } from '../map/car-marker';
 
 /** The map zooms in no further once the car is this close. */
@@ -42,7 +42,7 @@ export function LiveCar({ ride, onFocusChange, onMoveEnd }: LiveCarProps) {
   });
   useEffect(() => reportFocus(), [route?.polyline, zoomStep]);
 
-  const moveDurationMs = useReducedMotion() ? 0 : GLIDE_DURATION_MS;
+  const moveDurationMs = useReducedMotion() ? 0 : MARKER_ANIMATION_DURATION_MS;
   const reportMoveEnd = useEffectEvent(() => {
     if (progress) onMoveEnd(progress.remainingPoints);
   });

@@ -25,10 +25,10 @@ export function TrackingMap({ ride }: { ride: Ride }) {
   const routePoints = useMemo(() => decodePolyline(ride.polyline), [ride.polyline]);
 
   const isUnderWay = UNDER_WAY_STATUSES.includes(ride.status);
-  const isCollecting = ride.status === 'driverArriving';
+  const isHeadingToPickup = ride.status === 'driverArriving';
   const stopFocus = useMemo(
-    () => (isCollecting ? [ride.pickup] : [ride.pickup, ride.destination, ...routePoints]),
-    [isCollecting, ride.pickup, ride.destination, routePoints],
+    () => (isHeadingToPickup ? [ride.pickup] : [ride.pickup, ride.destination, ...routePoints]),
+    [isHeadingToPickup, ride.pickup, ride.destination, routePoints],
   );
   const isFollowingCar = isUnderWay && carFocus !== null;
   const focus = isFollowingCar ? carFocus.points : stopFocus;
@@ -46,12 +46,12 @@ export function TrackingMap({ ride }: { ride: Ride }) {
         padding={padding}
         onCenterChange={() => setPannedFocus(focus)}
       >
-        {!isCollecting && !isFollowingCar && <RouteLine points={routePoints} />}
+        {!isHeadingToPickup && !isFollowingCar && <RouteLine points={routePoints} />}
         {isFollowingCar && carFocus.routePoints.length > 0 && (
           <RouteLine ref={remainingRouteRef} points={carFocus.routePoints} />
         )}
         {ride.status !== 'inProgress' && <PlaceMarker kind="pickup" position={ride.pickup} />}
-        {!isCollecting && <PlaceMarker kind="destination" position={ride.destination} />}
+        {!isHeadingToPickup && <PlaceMarker kind="destination" position={ride.destination} />}
         {isUnderWay && (
           <LiveCar
             ride={ride}

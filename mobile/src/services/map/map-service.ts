@@ -1,7 +1,7 @@
 import type { Coordinates } from '@liftgate/domain/geography';
 import type { ComponentType, ReactNode, Ref } from 'react';
 
-export const GLIDE_DURATION_MS = 1500;
+export const MARKER_ANIMATION_DURATION_MS = 1500;
 
 /** The parts of the map, in points, that other views cover. */
 export interface MapPadding {
@@ -62,8 +62,8 @@ export interface MapCircleProps {
 export interface MapService {
   MapView: ComponentType<MapViewProps>;
   Marker: ComponentType<MapMarkerProps>;
-  /** Animates each change of `position` or `rotation` for `GLIDE_DURATION_MS`, with no render. */
-  GlidingMarker: ComponentType<MapMarkerProps>;
+  /** Animates each change of `position` or `rotation`, with no render for a frame. */
+  AnimatedMarker: ComponentType<MapMarkerProps>;
   Polyline: ComponentType<MapPolylineProps>;
   Circle: ComponentType<MapCircleProps>;
 }

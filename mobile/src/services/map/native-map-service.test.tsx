@@ -206,7 +206,7 @@ describe('the car marker', () => {
     await screen.rerenderAsync(createMap({ ...SCHOOL, heading }));
   }
 
-  test('glides to a new position', async () => {
+  test('animates to a new position', async () => {
     await moveCar();
 
     await act(() => jest.advanceTimersByTimeAsync(500));
@@ -233,7 +233,7 @@ describe('the car marker', () => {
     expect(getRotation()).toBe(350);
   });
 
-  test('does not render during a glide', async () => {
+  test('does not render during an animation', async () => {
     await moveCar();
     jest.mocked(Marker).mockClear();
     // Under NODE_ENV=test, Animated renders every frame instead of calling setNativeProps.

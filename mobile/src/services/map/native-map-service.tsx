@@ -20,7 +20,7 @@ import type {
   MapService,
   MapViewProps,
 } from './map-service';
-import { NativeGlidingMarker, NativeMarker } from './native-markers';
+import { NativeAnimatedMarker, NativeMarker } from './native-markers';
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
@@ -108,7 +108,7 @@ function NativeCircle({ center, radiusKm, strokeColor, fillColor }: MapCirclePro
 export const nativeMapService: MapService = {
   MapView: NativeMapView,
   Marker: NativeMarker,
-  GlidingMarker: NativeGlidingMarker,
+  AnimatedMarker: NativeAnimatedMarker,
   Polyline: NativePolyline,
   Circle: NativeCircle,
 };

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated, Easing, useAnimatedValue } from 'react-native';
 import { Marker, MarkerAnimated } from 'react-native-maps';
 
-import { GLIDE_DURATION_MS, type MapMarkerProps } from './map-service';
+import { MARKER_ANIMATION_DURATION_MS, type MapMarkerProps } from './map-service';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** Long enough for a marker's icon font to be drawn. */
@@ -26,14 +26,14 @@ function useAppearanceProps({ label, zIndex, children }: MapMarkerProps) {
   };
 }
 
-function useGlidingValue(toValue: number): Animated.Value {
+function useEasedValue(toValue: number): Animated.Value {
   const value = useAnimatedValue(toValue);
 
   useEffect(() => {
     // The native driver animates only style props. A new animation stops the previous one.
     Animated.timing(value, {
       toValue,
-      duration: GLIDE_DURATION_MS,
+      duration: MARKER_ANIMATION_DURATION_MS,
       easing: Easing.out(Easing.quad),
       useNativeDriver: false,
     }).start();
@@ -49,10 +49,10 @@ export function NativeMarker(props: MapMarkerProps) {
 }
 
 /** Uses `MarkerAnimated` because Google Maps on iOS has no `animateMarkerToCoordinate`. */
-export function NativeGlidingMarker(props: MapMarkerProps) {
-  const latitude = useGlidingValue(props.position.lat);
-  const longitude = useGlidingValue(props.position.lng);
-  const rotation = useGlidingValue(props.rotation ?? 0);
+export function NativeAnimatedMarker(props: MapMarkerProps) {
+  const latitude = useEasedValue(props.position.lat);
+  const longitude = useEasedValue(props.position.lng);
+  const rotation = useEasedValue(props.rotation ?? 0);
   return (
     <MarkerAnimated
       {...useAppearanceProps(props)}
