@@ -1,3 +1,5 @@
+export const NO_BREAK_SPACE = '\u00a0';
+
 function splitWords(name: string): string[] {
   return name.trim().split(/\s+/);
 }

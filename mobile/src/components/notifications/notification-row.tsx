@@ -7,6 +7,7 @@ import { radii, spacing, type Tone } from '../../constants/theme';
 import { usePendingLink } from '../../contexts/pending-link-context';
 import { useLiveDocument } from '../../hooks/data/use-live-document';
 import { useMarkRead } from '../../hooks/notifications/use-mark-read';
+import { useHasLargeText } from '../../hooks/use-font-scale';
 import { useMember } from '../../hooks/use-member';
 import { createThemedStyles } from '../../hooks/use-theme';
 import {
@@ -44,6 +45,7 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, timeZone, nowMs }: NotificationRowProps) {
   const { t } = useTranslation('notifications');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { setPendingUrl } = usePendingLink();
   const markRead = useMarkRead();
   const actor = useMember(notification.actorId);
@@ -65,10 +67,12 @@ export function NotificationRow({ notification, timeZone, nowMs }: NotificationR
       onPress={openNotification}
       style={styles.row}
     >
-      <IconTile name={TOPIC_ICONS[NOTIFICATION_RULES[type].topic]} tone={TONES[type]} />
+      {!hasLargeText && (
+        <IconTile name={TOPIC_ICONS[NOTIFICATION_RULES[type].topic]} tone={TONES[type]} />
+      )}
       <Stack gap="none" fill>
         <Text variant={isRead ? 'body' : 'bodyStrong'}>{title}</Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        <Text variant="caption" color="textSecondary" numberOfLines={hasLargeText ? 4 : 2}>
           {body}
         </Text>
         {pickup && (

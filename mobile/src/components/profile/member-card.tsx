@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsCompact } from '../../hooks/use-is-compact';
 import { formatInteger, formatRating } from '../../utils/format-number';
-import { joinDetails } from '../../utils/format-text';
+import { joinDetails, NO_BREAK_SPACE } from '../../utils/format-text';
 import { Avatar } from '../shared/avatar';
 import { Card, Divider } from '../shared/card';
 import { Icon } from '../shared/icon';
@@ -13,7 +13,6 @@ import { Row, Stack } from '../shared/stack';
 import { StatRow } from '../shared/stat-row';
 import { Text } from '../shared/text';
 
-const NO_BREAK_SPACE = '\u00a0';
 const BADGE_SIZE = 16;
 
 interface MemberCardProps {

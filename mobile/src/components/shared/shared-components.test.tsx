@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform, StyleSheet } from 'react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
+import { lightTheme, sizes, spacing } from '../../constants/theme';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { Button } from './button';
 import { FormScreen } from './form-screen';
@@ -72,6 +73,27 @@ test('a list row drops its icon when the text size becomes large', async () => {
   await act(async () => services.textSize.setFontScale(2));
 
   expect(screen.UNSAFE_queryByType(IconTile)).toBeNull();
+});
+
+describe('a toast', () => {
+  async function showFailure() {
+    await renderScreen(function Screen() {
+      const { showErrorMessage } = useOverlays();
+      return <Button label="Call" onPress={() => showErrorMessage('The call didn’t start.')} />;
+    });
+    await pressButton('Call');
+    return screen.getByTestId('toast');
+  }
+
+  test('has the error colour for a failure', async () => {
+    expect(await showFailure()).toHaveStyle({ backgroundColor: lightTheme.colors.error });
+  });
+
+  test('starts under the back button', async () => {
+    const { top } = StyleSheet.flatten((await showFailure()).props.style);
+
+    expect(top).toBeGreaterThan(spacing.lg + sizes.touchTarget);
+  });
 });
 
 describe('QueryState', () => {

@@ -29,7 +29,7 @@ export function Toast({ content, onExpire }: { content: ToastContent; onExpire: 
   }, [content, onExpire]);
 
   return (
-    <Row gap="sm" style={[styles.toast, content.isError && styles.error, { top }]}>
+    <Row testID="toast" gap="sm" style={[styles.toast, content.isError && styles.error, { top }]}>
       <Icon name={content.isError ? 'alert-circle' : 'checkmark-circle'} color={color} />
       <Text role="alert" variant="label" color={color}>
         {content.message}

@@ -14,7 +14,7 @@ import { useNow } from '../../hooks/use-now';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { summarizeTripToDriver, summarizeTripToRider } from '../../utils/describe-trip';
-import { joinDetails } from '../../utils/format-text';
+import { joinDetails, NO_BREAK_SPACE } from '../../utils/format-text';
 import { formatTime } from '../../utils/format-time';
 import { formatVehicle } from '../../utils/format-vehicle';
 import { Icon } from '../shared/icon';
@@ -47,7 +47,8 @@ function DueRideBar() {
 function TripProgressBar({ ride }: { ride: Ride }) {
   const { name, isUserDriving } = useOtherParty(ride);
   const trip = { ...useTripProgress(ride), ride, name };
-  const vehicle = joinDetails(ride.vehicle && formatVehicle(ride.vehicle), ride.vehicle?.plate);
+  const unbreakablePlate = ride.vehicle?.plate.replaceAll(' ', NO_BREAK_SPACE);
+  const vehicle = joinDetails(ride.vehicle && formatVehicle(ride.vehicle), unbreakablePlate);
   const { title, subtitle } = isUserDriving
     ? summarizeTripToDriver(trip)
     : summarizeTripToRider(trip, vehicle);
