@@ -60,8 +60,10 @@ test("signing out leaves nothing of the user in the phone's storage", async ({
 
 test('deleting an account signs out each of its phones', async ({ community, openPhone }) => {
   const rider = await addRider(community);
-  const page = await openPhone(rider, { path: 'account' });
-  const otherPhone = await openPhone(rider);
+  // The rules refuse whatever a phone still has in flight when the account is deleted.
+  const expectedWarning = /FirebaseError/;
+  const page = await openPhone(rider, { path: 'account', expectedWarning });
+  const otherPhone = await openPhone(rider, { expectedWarning });
   await expect(otherPhone.getByText('Where to?')).toBeVisible();
 
   await pressButton(page, /^Delete account/);

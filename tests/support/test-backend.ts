@@ -11,6 +11,7 @@ import { createFakeMailService } from '../../dev/fakes/server/fake-mail-service'
 import { createFakePaymentService } from '../../dev/fakes/server/fake-payment-service';
 import { createFakeRoutingService } from '../../dev/fakes/server/fake-routing-service';
 import { toEmulatorDatabase } from '../../dev/functions/emulator-database';
+import { clearFirestore } from './clear-firestore';
 
 /** Monday, 07:00 in Berlin. */
 export const START_TIME = Date.parse('2027-02-01T06:00:00Z');
@@ -41,8 +42,7 @@ export function createTestBackend(serviceOverrides = {}) {
   onTestFinished(async () => {
     await firestore.terminate();
     await deleteApp(app);
-    const documentsPath = `emulator/v1/projects/${projectId}/databases/(default)/documents`;
-    await fetch(`http://${emulatorHost}/${documentsPath}`, { method: 'DELETE' });
+    await clearFirestore(projectId);
   });
 
   return {

@@ -14,6 +14,8 @@ export interface PhoneOptions {
   locale?: string;
   isPanelVisible?: boolean;
   readFault?: ReadFault;
+  /** Matches the console warnings that the test provokes on this phone. */
+  expectedWarning?: RegExp;
 }
 
 /** Launches the preview in `context`, signed in as `person` unless that is `null`. */
