@@ -12,6 +12,10 @@ export const LOOPBACK_HOST = '127.0.0.1';
 // The functions' structured errors and warnings, and the CLI's reports on rules and crashed workers.
 const PROBLEM_PATTERN = /"severity":"(ERROR|WARNING)"|firestore\.rules:\d|Error:/;
 
+// The Firestore emulator is short-lived, so the JVM's optimising compiler and concurrent garbage
+// collector cost more CPU time than they save.
+const JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 export interface EmulatorOptions {
   /** Holds the package to serve in `functions/`, and receives the Firebase config and the logs. */
   runDirectory: string;
@@ -79,6 +83,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
       env: {
         FUNCTIONS_EMULATOR_PARALLEL: String(maxWorkerCount),
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+        JAVA_TOOL_OPTIONS,
         METADATA_SERVER_DETECTION: 'none',
       },
     },

@@ -1,5 +1,3 @@
-import { randomInt } from 'node:crypto';
-
 import getPort, { portNumbers } from 'get-port';
 
 export const DEV_PORTS = {
@@ -20,11 +18,13 @@ export type Ports = typeof DEV_PORTS;
 
 // Below the ephemeral range, where an outgoing connection could take a port before it is bound.
 const FIRST_TEST_PORT = 20_000;
-const LAST_TEST_PORT = 32_000;
+const PORT_BLOCK_COUNT = 600;
+const PORT_BLOCK_SIZE = 20;
 const SEARCH_RANGE_SIZE = 200;
 
+/** Suites that start together have bound no port yet, so the process id gives each its own block. */
 export async function findFreePorts(): Promise<Ports> {
-  const firstPort = randomInt(FIRST_TEST_PORT, LAST_TEST_PORT);
+  const firstPort = FIRST_TEST_PORT + (process.pid % PORT_BLOCK_COUNT) * PORT_BLOCK_SIZE;
   const ports = { ...DEV_PORTS };
   for (const name of Object.keys(ports) as (keyof Ports)[]) {
     ports[name] = await getPort({ port: portNumbers(firstPort, firstPort + SEARCH_RANGE_SIZE) });

@@ -1,6 +1,12 @@
 import which from 'which';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// A full browser also renders its own window for every context, so the headless shell is faster.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export function requireEmulatorPrerequisites(): void {
   if (!which.sync('firebase', { nothrow: true })) {

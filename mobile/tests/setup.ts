@@ -34,6 +34,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 // Cache updates then reach components inside the `act` call that caused them.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
