@@ -85,11 +85,15 @@ async function syncRides(services: Services, series: RideSeries): Promise<SyncOu
   }
   if (paymentRefusal) return createHoldOutcome('payment', now);
 
-  const routeRefusal = await generateRides(services, series, occurrences, pricing);
-  for (const arrangement of arrangements) {
-    await matchRegularDriver(services, arrangement, occurrences, series.timeZone);
+  try {
+    const routeRefusal = await generateRides(services, series, occurrences, pricing);
+    if (routeRefusal) return createHoldOutcome(routeRefusal, now);
+  } finally {
+    // A date that cannot be generated must not leave the existing rides unmatched.
+    for (const arrangement of arrangements) {
+      await matchRegularDriver(services, arrangement, occurrences, series.timeZone);
+    }
   }
-  if (routeRefusal) return createHoldOutcome(routeRefusal, now);
   return { active: true, holdReason: null, nextSyncAt: getNextSyncTime(series, now) };
 }
 
