@@ -10,7 +10,7 @@ import { walletTabs } from './wallet-routes';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-const tabs = [...rideTabs, ...historyTabs, ...walletTabs, ...profileTabs];
+export const tabs = [...rideTabs, ...historyTabs, ...walletTabs, ...profileTabs];
 
 function renderTabBar(props: BottomTabBarProps) {
   return (
