@@ -13,11 +13,11 @@ import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { readDocument, readDocuments } from '../../database/read-documents';
 import { readCommunityMembership } from '../memberships/read-community-membership';
-import { checkRateLimit } from '../rate-limits/consume-rate-limit';
+import { readRateLimit, requireWithinRateLimit } from '../rate-limits/consume-rate-limit';
 import { writePairVisibility } from './hidden-members';
 import { queryCommittedRides, releaseBlockedPair } from './release-blocked-pair';
 
-const BLOCK_LIMIT = { name: 'blocks', maxCount: MAX_BLOCKS_PER_DAY, windowMs: DAY_MS };
+export const BLOCK_LIMIT = { name: 'blocks', maxCount: MAX_BLOCKS_PER_DAY, windowMs: DAY_MS };
 
 export async function blockMember(
   context: MemberContext,
@@ -33,9 +33,9 @@ export async function blockMember(
   const block = await database.runTransaction(async (transaction) => {
     const existingBlock = await readDocument(transaction, reference);
     if (existingBlock) return existingBlock;
-    const [{ status }, recordUse, ownBlocks, rides] = await Promise.all([
+    const [{ status }, rateLimit, ownBlocks, rides] = await Promise.all([
       readCommunityMembership(transaction, context, blockedId),
-      checkRateLimit(transaction, services, BLOCK_LIMIT, blockerId),
+      readRateLimit(transaction, services, BLOCK_LIMIT, blockerId),
       transaction.get(blocks.where('blockerId', '==', blockerId).count()),
       readDocuments(
         transaction,
@@ -43,6 +43,7 @@ export async function blockMember(
       ),
     ]);
     if (!VERIFIED_STATUSES.includes(status)) throw new ProcedureError('notFound');
+    requireWithinRateLimit(rateLimit);
     if (ownBlocks.data().count >= MAX_BLOCK_COUNT) {
       throw new ProcedureError('tooManyBlocks', { maxCount: MAX_BLOCK_COUNT });
     }
@@ -52,7 +53,7 @@ export async function blockMember(
       throw new ProcedureError('cancellationFeeChanged', { feeMinor });
     }
 
-    recordUse();
+    rateLimit.recordUse();
     const newBlock = { ...pair, isReleasePending: true, createdAt: now };
     transaction.create(reference, newBlock);
     writePairVisibility(transaction, services, pair, 'hidden');

@@ -12,7 +12,7 @@ import { checkRateLimit } from '../rate-limits/consume-rate-limit';
 import { deleteExpiredUserDocuments } from './delete-documents';
 
 const ABANDONED_UPLOAD_TTL_MS = DAY_MS;
-const UPLOAD_LIMIT = { name: 'documentUploads', maxCount: 20, windowMs: DAY_MS };
+export const UPLOAD_LIMIT = { name: 'documentUploads', maxCount: 20, windowMs: DAY_MS };
 
 /** Reserves `documentId`, and deletes the caller's earlier uploads that were never submitted. */
 export async function startUpload(

@@ -18,7 +18,7 @@ import { writeNotification } from '../notifications/write-notification';
 import { checkRateLimit } from '../rate-limits/consume-rate-limit';
 import { isLicenceRequired, readLicence } from './read-licence';
 
-const SUBMISSION_LIMIT = {
+export const SUBMISSION_LIMIT = {
   name: 'licences',
   maxCount: MAX_LICENCE_SUBMISSIONS_PER_DAY,
   windowMs: DAY_MS,

@@ -17,16 +17,20 @@ export interface RateLimitWindow {
   expiresAt: EpochMs;
 }
 
-/**
- * `retryAfterMs` is 0 unless `subject` has used up `limit` in the sliding window. Call `recordUse`
- * among the transaction's writes. `subject` is a user id or a hash, never an email address.
- */
+interface RateLimitState {
+  /** 0 unless the limit is used up in the sliding window. */
+  retryAfterMs: number;
+  /** Call it among the transaction's writes. */
+  recordUse: () => void;
+}
+
+/** `subject` is a user id or a hash, never an email address. */
 export async function readRateLimit(
   transaction: Transaction,
   { database, clock }: Services,
   limit: RateLimit,
   subject: string,
-): Promise<{ retryAfterMs: number; recordUse: () => void }> {
+): Promise<RateLimitState> {
   const now = clock.getTime();
   const reference = database.collection('rateLimits').doc(`${limit.name}_${subject}`);
   const stored = await readDocument(transaction, reference);
@@ -39,6 +43,12 @@ export async function readRateLimit(
   };
 }
 
+export function requireWithinRateLimit({ retryAfterMs }: RateLimitState): void {
+  if (retryAfterMs > 0) {
+    throw new ProcedureError('rateLimited', { retryAfterMin: Math.ceil(retryAfterMs / MINUTE_MS) });
+  }
+}
+
 /** Throws `rateLimited` when `subject` has used up `limit`, and otherwise returns `recordUse`. */
 export async function checkRateLimit(
   transaction: Transaction,
@@ -46,11 +56,9 @@ export async function checkRateLimit(
   limit: RateLimit,
   subject: string,
 ): Promise<() => void> {
-  const { retryAfterMs, recordUse } = await readRateLimit(transaction, services, limit, subject);
-  if (retryAfterMs > 0) {
-    throw new ProcedureError('rateLimited', { retryAfterMin: Math.ceil(retryAfterMs / MINUTE_MS) });
-  }
-  return recordUse;
+  const rateLimit = await readRateLimit(transaction, services, limit, subject);
+  requireWithinRateLimit(rateLimit);
+  return rateLimit.recordUse;
 }
 
 export function consumeRateLimit(

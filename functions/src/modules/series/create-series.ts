@@ -11,8 +11,8 @@ import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
 import { getCommunity } from '../communities/get-community';
 import { requireActiveMember } from '../memberships/require-membership';
-import { requireRiderCanPay } from '../payments/payment-readiness';
-import { checkRateLimit } from '../rate-limits/consume-rate-limit';
+import { findRiderPaymentRefusal } from '../payments/payment-readiness';
+import { readRateLimit, requireWithinRateLimit } from '../rate-limits/consume-rate-limit';
 import { quoteTrip, requireExpectedContribution } from '../rides/price-trip';
 import { REQUEST_RATE_LIMIT } from '../rides/request-ride';
 import { queryActiveSeries, readSeries, requireOwnSeries } from './read-series';
@@ -55,17 +55,19 @@ export async function createSeries(
 
     const now = services.clock.getTime();
     const calendar = createCalendar(input, community.timeZone, now);
-    const [recordRequest, activeSeries] = await Promise.all([
-      checkRateLimit(transaction, services, REQUEST_RATE_LIMIT, userId),
+    const [paymentRefusal, activeSeries, rateLimit] = await Promise.all([
+      findRiderPaymentRefusal(transaction, services, userId),
       transaction.get(queryActiveSeries(services, userId).count()),
+      readRateLimit(transaction, services, REQUEST_RATE_LIMIT, userId),
       requireActiveMember(transaction, services, context),
-      requireRiderCanPay(transaction, services, userId),
     ]);
+    if (paymentRefusal) throw new ProcedureError(paymentRefusal);
     if (activeSeries.data().count >= MAX_ACTIVE_SERIES) throw new ProcedureError('tooManySeries');
+    requireWithinRateLimit(rateLimit);
     const quote = await quoteTrip(services, input, community.pricing);
     requireExpectedContribution(quote, input.expectedContributionMinor);
 
-    recordRequest();
+    rateLimit.recordUse();
     transaction.create(services.database.collection('rideSeries').doc(seriesId), {
       ...calendar,
       id: seriesId,
