@@ -76,7 +76,10 @@ test('every screen while loading', async ({ community, openPhone }) => {
 });
 
 test('every screen after a failed load', async ({ community, openPhone }) => {
-  const page = await openPhone(community.admin, { readFault: 'error' });
+  const page = await openPhone(community.admin, {
+    readFault: 'error',
+    expectedWarning: /Injected read fault/,
+  });
   await page.route(API_URL_PATTERN, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
 
   await captureEveryScreen(page, 'error', getButton(page, 'Try again'));
