@@ -12,9 +12,9 @@ export const LOOPBACK_HOST = '127.0.0.1';
 // The functions' structured errors and warnings, and the CLI's reports on rules and crashed workers.
 const PROBLEM_PATTERN = /"severity":"(ERROR|WARNING)"|firestore\.rules:\d|Error:/;
 
-// The Firestore emulator is short-lived, so the JVM's optimising compiler and concurrent garbage
-// collector cost more CPU time than they save.
-const JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+// In a test run, the JVM's optimising compiler and concurrent garbage collector cost more CPU time
+// than they save.
+export const TEST_JAVA_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 export interface EmulatorOptions {
   /** Holds the package to serve in `functions/`, and receives the Firebase config and the logs. */
@@ -23,6 +23,8 @@ export interface EmulatorOptions {
   host?: string;
   /** How many requests the Functions emulator serves at once, each in its own process. */
   maxWorkerCount: number;
+  /** For the Firestore emulator's JVM. */
+  javaOptions?: string;
   onLine?: (line: string) => void;
 }
 
@@ -69,7 +71,7 @@ function createFirebaseConfig({ ports, host = LOOPBACK_HOST }: EmulatorOptions) 
 }
 
 export async function startEmulators(options: EmulatorOptions): Promise<void> {
-  const { runDirectory, maxWorkerCount, onLine = printProblem } = options;
+  const { runDirectory, maxWorkerCount, javaOptions, onLine = printProblem } = options;
   const config = JSON.stringify(createFirebaseConfig(options), null, 2);
   await writeFile(path.join(runDirectory, 'firebase.json'), config);
   // The CLI refuses paths outside the directory of its config file.
@@ -83,7 +85,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
       env: {
         FUNCTIONS_EMULATOR_PARALLEL: String(maxWorkerCount),
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
-        JAVA_TOOL_OPTIONS,
+        ...(javaOptions && { JAVA_TOOL_OPTIONS: javaOptions }),
         METADATA_SERVER_DETECTION: 'none',
       },
     },

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { startDevBackend } from './backend';
-import { createRunDirectory } from './emulators';
+import { createRunDirectory, TEST_JAVA_OPTIONS } from './emulators';
 import { runScript } from './lifecycle';
 import { findFreePorts } from './ports';
 import { findChromium, requireEmulatorPrerequisites } from './prerequisites';
@@ -26,6 +26,7 @@ await runScript(async () => {
       runDirectory,
       ports,
       maxWorkerCount: FUNCTION_WORKER_COUNT,
+      javaOptions: TEST_JAVA_OPTIONS,
       shouldWatch: false,
     }),
   ]);

@@ -7,7 +7,7 @@ import { buildFunctions } from '@liftgate/functions/scripts/build-package';
 
 import { storeEmail } from '../functions/inbox';
 import { publishStackSettings } from './backend';
-import { createRunDirectory, startEmulators } from './emulators';
+import { createRunDirectory, startEmulators, TEST_JAVA_OPTIONS } from './emulators';
 import { runScript } from './lifecycle';
 import { findFreePorts } from './ports';
 import { requireEmulatorPrerequisites } from './prerequisites';
@@ -42,6 +42,7 @@ await runScript(async () => {
     runDirectory,
     ports,
     maxWorkerCount: 1,
+    javaOptions: TEST_JAVA_OPTIONS,
     onLine: (line) => appendFileSync(path.join(runDirectory, 'emulators.log'), `${line}\n`),
   });
   return runVisibly({ file: 'vitest', args: ['run', ...process.argv.slice(2)] });
