@@ -21,3 +21,7 @@ export const ENDED_STATUSES: RideStatus[] = ['completed', 'cancelled', 'expired'
 export function canTransition(from: RideStatus, to: RideStatus): boolean {
   return NEXT_STATUSES[from].includes(to);
 }
+
+export function isCancelledOrExpired(status: RideStatus): boolean {
+  return status === 'cancelled' || status === 'expired';
+}

@@ -1,4 +1,5 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
+import { isCancelledOrExpired } from '@liftgate/domain/ride-status';
 import { HOUR_MS } from '@liftgate/domain/time';
 
 import { isSameAddress } from './is-same-address';
@@ -10,7 +11,7 @@ const REQUEST_AGAIN_WINDOW_MS = HOUR_MS;
 export function canRequestAgain(ride: Ride, userId: string, nowMs: number): boolean {
   return (
     ride.riderId === userId &&
-    (ride.status === 'cancelled' || ride.status === 'expired') &&
+    isCancelledOrExpired(ride.status) &&
     ride.replacedByRideId === null &&
     nowMs < ride.scheduledAt + REQUEST_AGAIN_WINDOW_MS
   );

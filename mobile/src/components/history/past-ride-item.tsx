@@ -12,15 +12,39 @@ import { Stack } from '../shared/stack';
 
 /** A ride, under the name of its month when it is the first of that month in the list. */
 export function PastRideItem({ ride, previousRide }: { ride: Ride; previousRide?: Ride }) {
-  const { t } = useTranslation('rides');
-  const navigation = useAppNavigation();
   const isRider = useUserId() === ride.riderId;
   const { timeZone } = useCommunity();
   const formatMonth = ({ scheduledAt }: Ride) =>
     formatDate(scheduledAt, timeZone, { month: 'long', year: 'numeric' });
   const month = formatMonth(ride);
 
-  const bookAgainButton = (
+  return (
+    <Stack gap="sm">
+      {(!previousRide || formatMonth(previousRide) !== month) && (
+        <SectionHeading title={capitalizeFirstLetter(month)} />
+      )}
+      <RideSummaryCard ride={ride} action={isRider && <RiderAction ride={ride} />} />
+    </Stack>
+  );
+}
+
+/** A replaced ride links to its replacement, because booking it again would duplicate that. */
+function RiderAction({ ride }: { ride: Ride }) {
+  const { t } = useTranslation('rides');
+  const navigation = useAppNavigation();
+  const { replacedByRideId } = ride;
+
+  if (replacedByRideId) {
+    return (
+      <Button
+        label={t('detail.openReplacement')}
+        variant="tonal"
+        size="small"
+        onPress={() => navigation.navigate('RideDetail', { rideId: replacedByRideId })}
+      />
+    );
+  }
+  return (
     <Button
       label={t('detail.bookAgain')}
       accessibilityLabel={t('detail.bookAgainLabel', { address: ride.destination.address })}
@@ -28,14 +52,5 @@ export function PastRideItem({ ride, previousRide }: { ride: Ride; previousRide?
       size="small"
       onPress={() => navigation.navigate('RequestRide', { copyRideId: ride.id })}
     />
-  );
-
-  return (
-    <Stack gap="sm">
-      {(!previousRide || formatMonth(previousRide) !== month) && (
-        <SectionHeading title={capitalizeFirstLetter(month)} />
-      )}
-      <RideSummaryCard ride={ride} action={isRider && bookAgainButton} />
-    </Stack>
   );
 }

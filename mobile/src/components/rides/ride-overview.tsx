@@ -1,4 +1,5 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
+import { isCancelledOrExpired } from '@liftgate/domain/ride-status';
 import { useTranslation } from 'react-i18next';
 
 import { spacing } from '../../constants/theme';
@@ -26,7 +27,6 @@ export function RideOverview({ ride, isDriver }: { ride: Ride; isDriver: boolean
   const formatRideTime = useRideTimeFormatter();
   useScreenReaderMessage(useRideStatus(ride).label);
 
-  const isCancelledOrExpired = ride.status === 'cancelled' || ride.status === 'expired';
   const shareLabel = isDriver ? t('detail.driverShare') : t('detail.riderShare');
 
   return (
@@ -38,7 +38,7 @@ export function RideOverview({ ride, isDriver }: { ride: Ride; isDriver: boolean
         <RideStatusTag ride={ride} />
       </Row>
       <RideProgress status={ride.status} />
-      {isCancelledOrExpired && <RideOutcomeNotice ride={ride} />}
+      {isCancelledOrExpired(ride.status) && <RideOutcomeNotice ride={ride} />}
       <RouteEndpoints
         pickup={ride.pickup.address}
         destination={ride.destination.address}
@@ -51,7 +51,7 @@ export function RideOverview({ ride, isDriver }: { ride: Ride; isDriver: boolean
             { value: formatInteger(ride.seats), label: t('detail.seats', { count: ride.seats }) },
             {
               value: formatMoney(ride.contributionMinor, ride.currency),
-              label: isCancelledOrExpired ? t('detail.unchargedShare') : shareLabel,
+              label: isCancelledOrExpired(ride.status) ? t('detail.unchargedShare') : shareLabel,
             },
           ]}
         />

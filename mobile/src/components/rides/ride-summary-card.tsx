@@ -1,6 +1,7 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
 import type { Waypoint } from '@liftgate/domain/geography';
 import { getOtherPartyId } from '@liftgate/domain/ride-rules';
+import { isCancelledOrExpired } from '@liftgate/domain/ride-status';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -45,7 +46,7 @@ export function RideSummaryCard({ ride, action }: { ride: Ride; action?: ReactNo
     name && t(isDriver ? 'summary.drivingRider' : 'summary.withDriver', { name }),
     ride.recurrence && formatWeekdays(ride.recurrence.weekdays),
     t('common:seats', { count: ride.seats }),
-    formatMoney(ride.contributionMinor, ride.currency),
+    !isCancelledOrExpired(ride.status) && formatMoney(ride.contributionMinor, ride.currency),
   );
 
   const status = useRideStatus(ride).label;

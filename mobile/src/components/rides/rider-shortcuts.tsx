@@ -1,4 +1,5 @@
 import type { Ride } from '@liftgate/domain/documents/ride';
+import { isCancelledOrExpired } from '@liftgate/domain/ride-status';
 import { useTranslation } from 'react-i18next';
 
 import { useCanRate } from '../../hooks/ratings/use-can-rate';
@@ -14,7 +15,7 @@ export function RiderShortcuts({ ride }: { ride: Ride }) {
   const navigation = useAppNavigation();
   const canRate = useCanRate(ride);
   const rating = useOwnRatings(ride.status === 'completed' ? [ride.id] : []).data?.[0];
-  if (ride.status === 'cancelled' || ride.status === 'expired') return null;
+  if (isCancelledOrExpired(ride.status)) return null;
 
   return (
     <>

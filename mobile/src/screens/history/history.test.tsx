@@ -65,6 +65,31 @@ test('starts a month’s heading with a capital in Spanish', async () => {
   expect(screen.getByText('Enero de 2027')).toBeOnTheScreen();
 });
 
+test.each([
+  ['completed', true],
+  ['cancelled', false],
+  ['expired', false],
+])('the card of a %s ride shows its fuel share: %s', async (status, isShown) => {
+  const ride = createRideTo('To school', '2027-01-12T07:40', { status });
+  await renderScreen(HistoryScreen, { documents: { rides: [ride] } });
+  await screen.findByText('To school');
+
+  expect(screen.queryByText(/€/) !== null).toBe(isShown);
+});
+
+test('a replaced ride links to its replacement instead of Book again', async () => {
+  const ride = createRideTo('To school', '2027-01-15T07:40', {
+    status: 'cancelled',
+    replacedByRideId: 'replacement',
+  });
+  const { navigate } = await renderScreen(HistoryScreen, { documents: { rides: [ride] } });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'See your new request' }));
+
+  expect(navigate).toHaveBeenCalledWith('RideDetail', { rideId: 'replacement' });
+  expect(screen.queryByText('Book again')).toBeNull();
+});
+
 test('filters by role', async () => {
   await renderHistory();
 
