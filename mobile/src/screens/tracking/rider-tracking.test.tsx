@@ -30,6 +30,12 @@ function refuseRoute() {
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 afterEach(() => jest.useRealTimers());
 
+test('the progress bar has one step left during the trip', async () => {
+  await renderTracking({ ride: { status: 'inProgress' }, ping: createPing(0) });
+
+  expect(screen.getByRole('progressbar', { name: 'Step 4 of 5' })).toBeOnTheScreen();
+});
+
 describe('the estimate', () => {
   test('says when the driver reaches the pickup', async () => {
     await renderTracking();
