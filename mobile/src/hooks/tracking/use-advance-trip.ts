@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from '../../components/shared/overlay-provider';
 import { useServices } from '../../contexts/services-context';
-import { formatDistance, formatMoney } from '../../utils/format-number';
+import { formatMoney } from '../../utils/format-number';
 import { getDocumentQueryKey } from '../data/use-live-document';
 
 /** The driver's next step from the given phase: Start driving, Arrived, Start trip or Complete. */
@@ -26,7 +26,6 @@ export function useAdvanceTrip(ride: Ride, enableSharing: () => Promise<boolean>
     return showConfirmation({
       title: t('earlyCompletion.title'),
       message: t('earlyCompletion.message', {
-        distance: formatDistance(distanceKm),
         address: ride.destination.address,
         amount: formatMoney(ride.contributionMinor, ride.currency),
       }),

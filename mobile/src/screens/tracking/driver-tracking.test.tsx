@@ -108,6 +108,16 @@ describe('the trip button', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/trip/);
   });
 
+  test('the early completion dialog names the destination and no straight-line distance', async () => {
+    await renderTracking({ ride: { status: 'inProgress' }, ping: createPing(0) });
+
+    await pressButton('Complete trip');
+
+    expect(
+      screen.getByText(/^You haven’t reached Albert-Einstein-Gymnasium yet/),
+    ).toBeOnTheScreen();
+  });
+
   test.each([
     ['Keep driving', 0],
     ['Yes, complete it', 1],
