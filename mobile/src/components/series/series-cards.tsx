@@ -31,10 +31,14 @@ function SeriesSummaryCard({
 
 /** One of the rider's series, in a list. */
 export function SeriesCard({ series }: { series: RideSeries }) {
+  const { t } = useTranslation('safety');
   const navigation = useAppNavigation();
+  const description = describeSeries(series, useToday());
+  const passenger = series.passenger && t('passenger.chosen', { passenger: series.passenger.name });
   return (
     <SeriesSummaryCard
-      {...describeSeries(series, useToday())}
+      {...description}
+      details={joinDetails(passenger, description.details)}
       onPress={() => navigation.navigate('SeriesDetail', { seriesId: series.id })}
     />
   );

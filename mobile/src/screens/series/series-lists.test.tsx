@@ -178,6 +178,15 @@ describe('History', () => {
     await screen.findByText('Regular driver');
   }
 
+  test('names the passenger of a series', async () => {
+    const passenger = { name: 'Ada', isChild: true, needsChildSeat: false };
+    await renderScreen(HistoryScreen, { documents: { rideSeries: [createSeries({ passenger })] } });
+
+    await pressTab('Repeating');
+
+    expect(await screen.findByText(/^For Ada · /)).toBeVisible();
+  });
+
   test('lists series and arrangements together, newest first', async () => {
     await renderRepeating();
 
