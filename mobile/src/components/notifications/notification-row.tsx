@@ -36,6 +36,9 @@ const TONES: Partial<Record<NotificationType, Tone>> = {
   messageReceived: 'info',
 };
 
+/** Only a chat message is truncated, because Chat shows the rest of it. */
+const MESSAGE_LINE_COUNT = 3;
+
 interface NotificationRowProps {
   notification: Notification;
   timeZone: string;
@@ -72,7 +75,11 @@ export function NotificationRow({ notification, timeZone, nowMs }: NotificationR
       )}
       <Stack gap="none" fill>
         <Text variant={isRead ? 'body' : 'bodyStrong'}>{title}</Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={hasLargeText ? 4 : 2}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={type === 'messageReceived' ? MESSAGE_LINE_COUNT : undefined}
+        >
           {body}
         </Text>
         {pickup && (

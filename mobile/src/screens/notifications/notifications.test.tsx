@@ -72,6 +72,15 @@ describe('the inbox', () => {
     expect(services.store.getDocument('notifications', 'chat').read).toBe(true);
   });
 
+  test('does not truncate the body of a notification that is not a chat message', async () => {
+    const notification = createNotification({ type: 'licenceRevoked' });
+    await renderScreen(NotificationsScreen, { documents: { notifications: [notification] } });
+
+    const body = await screen.findByText(describeNotification(notification).body);
+
+    expect(body).not.toHaveProp('numberOfLines');
+  });
+
   test('marks all as read', async () => {
     const notifications = ['first', 'second'].map((id) => createNotification({ id }));
     await renderScreen(NotificationsScreen, { documents: { notifications } });
