@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from '../../components/shared/overlay-provider';
 import { useApi } from '../../contexts/api-context';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useAddressPicker } from '../addresses/use-address-picker';
 
 export function useHomeAddress() {
   const { t } = useTranslation('profile');
   const { showToast } = useOverlays();
+  const navigation = useAppNavigation();
   const pickAddress = useAddressPicker();
   const update = useMutation(
     useApi().accounts.updateHome.mutationOptions({
@@ -17,7 +19,7 @@ export function useHomeAddress() {
 
   async function chooseHome() {
     const home = await pickAddress({ purpose: 'home' });
-    if (home) update.mutate({ home });
+    if (home) update.mutate({ home }, { onSuccess: () => navigation.goBack() });
   }
 
   return {

@@ -200,9 +200,12 @@ describe('Home address', () => {
   const HOME = { address: 'Am Wald 3', lat: 53.557, lng: 13.211 };
 
   async function chooseHome(updateHome) {
-    await renderScreen(HomeAddressScreen, { api: { 'accounts.updateHome': updateHome } });
+    const view = await renderScreen(HomeAddressScreen, {
+      api: { 'accounts.updateHome': updateHome },
+    });
     await pressButton('Change address');
     await act(async () => settleAddressRequest(HOME));
+    return view;
   }
 
   test('shows the gate until a home is set', async () => {
@@ -218,6 +221,14 @@ describe('Home address', () => {
     await chooseHome(updateHome);
 
     expect(updateHome).toHaveBeenCalledWith({ home: HOME });
+  });
+
+  test('goes back after saving', async () => {
+    const { goBack } = await chooseHome(jest.fn());
+
+    await screen.findByText('Home address saved');
+
+    expect(goBack).toHaveBeenCalledTimes(1);
   });
 
   test('names the radius when the address is outside it', async () => {
