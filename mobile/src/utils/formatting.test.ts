@@ -4,6 +4,7 @@ import { getErrorMessage } from './error-message';
 import { formatDistance, formatDuration, formatMoney } from './format-number';
 import { getInitials } from './format-text';
 import { formatDay, formatDayAndTime, formatTime } from './format-time';
+import { formatUnit } from './format-unit';
 import { getValidationMessage } from './validation-message';
 
 const BERLIN = 'Europe/Berlin';
@@ -15,6 +16,16 @@ function setPhoneSettings({ languageTag = 'en-GB', uses24hourClock = true } = {}
 }
 
 beforeEach(() => setPhoneSettings());
+
+test.each([
+  ['14B', 'Unit 14B'],
+  ['B 2', 'Unit B 2'],
+  ['Flat 2', 'Flat 2'],
+  ['Unit 7', 'Unit 7'],
+  ['Ático 1', 'Ático 1'],
+])('the unit %s is formatted as %s', (unit, expected) => {
+  expect(formatUnit(unit)).toBe(expected);
+});
 
 describe('numbers', () => {
   test.each([

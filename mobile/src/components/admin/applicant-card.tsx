@@ -7,6 +7,7 @@ import { useUnitMembers } from '../../hooks/admin/use-members';
 import { useNow } from '../../hooks/use-now';
 import { joinDetails } from '../../utils/format-text';
 import { formatDayAndTime } from '../../utils/format-time';
+import { formatUnit } from '../../utils/format-unit';
 import { Card, PressableCard } from '../shared/card';
 import { DetailLine } from '../shared/detail-line';
 import { Icon } from '../shared/icon';
@@ -32,7 +33,7 @@ function ApplicantSummary({ applicant, isOpen }: { applicant: Membership; isOpen
   return (
     <PersonSummary
       name={name}
-      detail={joinDetails(t('unit', { unit }), submitted)}
+      detail={joinDetails(formatUnit(unit), submitted)}
       trailing={renderTrailing()}
     />
   );

@@ -7,6 +7,7 @@ import { useUserId } from '../../contexts/session-context';
 import { type MemberFilter, useMembers } from '../../hooks/admin/use-members';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { joinDetails } from '../../utils/format-text';
+import { formatUnit } from '../../utils/format-unit';
 import { BodyList } from '../shared/body-list';
 import { PressableCard } from '../shared/card';
 import { EmptyState } from '../shared/empty-state';
@@ -27,13 +28,13 @@ function MembershipCard({ member }: { member: Membership }) {
 
   return (
     <PressableCard
-      label={[name, t('unit', { unit }), t(`members.standings.${standing}`)].join(', ')}
+      label={[name, formatUnit(unit), t(`members.standings.${standing}`)].join(', ')}
       onPress={() => navigation.navigate('ManageMember', { userId })}
       style={{ paddingVertical: spacing.md }}
     >
       <PersonSummary
         name={name}
-        detail={joinDetails(t('unit', { unit }), isSelf && t('members.you'))}
+        detail={joinDetails(formatUnit(unit), isSelf && t('members.you'))}
         trailing={
           standing === 'member' ? (
             <Icon name="chevron-forward" size={18} color="textSecondary" />

@@ -15,6 +15,7 @@ import { useCommunity, useMembership, useUserDetails } from '../../contexts/sess
 import { useIsAdmin } from '../../hooks/admin/use-is-admin';
 import { useLiveDocument } from '../../hooks/data/use-live-document';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { formatUnit } from '../../utils/format-unit';
 
 export function OwnProfileScreen() {
   const { t } = useTranslation('profile');
@@ -31,7 +32,7 @@ export function OwnProfileScreen() {
         {(member) => (
           <MemberCard
             member={member}
-            detail={t('unit', { unit })}
+            detail={formatUnit(unit)}
             trailing={
               <IconButton
                 icon="create-outline"
