@@ -9,6 +9,9 @@ import { ListRow, type ListRowProps } from '../shared/list-row';
 import { Text } from '../shared/text';
 import { ADDRESS_ICONS } from './address-icons';
 
+/** A shorter distance would be formatted as "0.0 km". */
+const MIN_SHOWN_DISTANCE_KM = 0.05;
+
 interface AddressRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
   position: Coordinates;
   onPress: () => void;
@@ -17,7 +20,8 @@ interface AddressRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'ico
 /** Shows the straight-line distance from the gate, for a member of a community. */
 export function AddressRow({ position, ...rowProps }: AddressRowProps) {
   const { community } = useSession();
-  const distance = community && formatDistance(getDistanceKm(community.gate, position));
+  const distanceKm = community ? getDistanceKm(community.gate, position) : 0;
+  const distance = distanceKm >= MIN_SHOWN_DISTANCE_KM && formatDistance(distanceKm);
   return (
     <ListRow
       {...rowProps}

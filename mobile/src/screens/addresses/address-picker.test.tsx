@@ -59,6 +59,14 @@ describe('before typing', () => {
     );
   });
 
+  test('omits the distance of an address at the gate', async () => {
+    const destination = { ...createCommunity().gate, address: 'Gatehouse' };
+
+    await openPicker({ documents: { rides: [createRide({ destination })] } });
+
+    expect(await screen.findByRole('button', { name: /^Gatehouse/ })).not.toHaveTextContent(/km/);
+  });
+
   test('omits the destination of a ride that the member drove', async () => {
     const ride = createRide({
       destination: HOUSE,
