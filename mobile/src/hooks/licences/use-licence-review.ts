@@ -72,7 +72,7 @@ export function useLicenceDecision(
   );
   const revocation = useMutation(
     api.admin.revokeLicence.mutationOptions({
-      onSuccess: () => showToast(t('review.rejected', { name })),
+      onSuccess: () => showToast(t('revoke.done', { name })),
     }),
   );
 

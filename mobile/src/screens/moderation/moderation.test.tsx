@@ -247,6 +247,7 @@ describe('licences', () => {
       submittedAt: NOW_MS,
       reason: 'Approved by mistake',
     });
+    expect(await screen.findByText(/can no longer offer rides$/)).toBeOnTheScreen();
   });
 
   test('an admin cannot decide on their own licence while another admin exists', async () => {
