@@ -49,7 +49,9 @@ export async function seedPastRides(residents: Residents): Promise<void> {
     if (!routine) throw new Error(`No routine at index ${index}.`);
     const { trip, timeOfDay, comments } = routine;
     const scheduledAt = getLocalTime(-daysAgo, timeOfDay);
-    const { id: rideId } = await createPastRide({ ...trip, scheduledAt });
+    // Varies the fuel shares, so that the months of the earnings chart differ.
+    const seats = trip.seats ?? 1 + (index % 3);
+    const { id: rideId } = await createPastRide({ ...trip, seats, scheduledAt });
 
     await runAtTime(scheduledAt + RATING_DELAY_MS, async () => {
       await settleRide(rideId, trip.driver);
