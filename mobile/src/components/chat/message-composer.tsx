@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useMessageDraft } from '../../hooks/chat/use-message-draft';
+import { useHasLargeText } from '../../hooks/use-font-scale';
 import { formatInteger } from '../../utils/format-number';
 import { Chip, ChipRow } from '../shared/chip';
 import { IconButton } from '../shared/icon-button';
@@ -25,7 +26,8 @@ export function MessageComposer({ rideId, otherPartyName, isUserDriving }: Messa
   const draft = useMessageDraft(rideId);
   const replyKeys = isUserDriving ? DRIVER_REPLIES : RIDER_REPLIES;
   const replies = replyKeys.map((key) => t(`quickReplies.${key}`));
-  const placeholder = t('placeholder', { name: otherPartyName });
+  const label = t('inputLabel', { name: otherPartyName });
+  const placeholder = useHasLargeText() ? t('shortPlaceholder') : label;
   const lengthError = t('tooLong', { limit: formatInteger(MAX_MESSAGE_LENGTH) });
 
   return (
@@ -45,7 +47,7 @@ export function MessageComposer({ rideId, otherPartyName, isUserDriving }: Messa
       <Row gap="sm">
         <Stack fill>
           <TextField
-            label={placeholder}
+            label={label}
             placeholder={placeholder}
             isLabelHidden
             isRound

@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { radii, sizes, spacing } from '../../constants/theme';
-import { useFontScale } from '../../hooks/use-font-scale';
+import { useFontScale, useHasLargeText } from '../../hooks/use-font-scale';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';
@@ -31,6 +31,7 @@ export function Chip({
   const styles = useStyles();
   const { width: windowWidth } = useWindowDimensions();
   const maxWidth = Math.min(MAX_CHIP_WIDTH * useFontScale(), windowWidth - 2 * spacing.screen);
+  const lineCount = useHasLargeText() ? 2 : 1;
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Pressable
@@ -42,7 +43,7 @@ export function Chip({
       style={[styles.chip, { maxWidth }, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="label" color={color} numberOfLines={1}>
+      <Text variant="label" color={color} numberOfLines={lineCount}>
         {label}
       </Text>
     </Pressable>
@@ -82,6 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.full,
     borderWidth: 1,
@@ -90,5 +92,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
-  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  rowContent: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.screen },
 }));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
 import { useHasLargeText } from '../../hooks/use-font-scale';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { useScreenPadding } from '../../hooks/use-screen-padding';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { GoBackButton, type BackIcon } from './go-back-button';
@@ -15,7 +16,7 @@ export interface PlainScreenProps {
   title?: string;
   subtitle?: string;
   backIcon?: BackIcon;
-  /** Goes between the back button and the title, for example an avatar. */
+  /** Goes between the back button and the title, for example an avatar. Hidden when compact. */
   headerLeading?: ReactNode;
   headerRight?: ReactNode;
   offlineMessage?: string;
@@ -35,6 +36,8 @@ export function PlainScreen({
   const styles = useStyles();
   const padding = useScreenPadding();
   const hasLargeText = useHasLargeText();
+  const isCompact = useIsCompact();
+  const lineCount = hasLargeText ? 2 : 1;
   return (
     <View style={styles.screen}>
       <ScreenStatusBar />
@@ -47,15 +50,15 @@ export function PlainScreen({
         ]}
       >
         <GoBackButton icon={backIcon} />
-        {headerLeading}
+        {!isCompact && headerLeading}
         <Stack gap="none" justify="center" fill style={styles.titles}>
           {title ? (
-            <Text role="heading" variant="subheading" numberOfLines={subtitle ? 1 : 2}>
+            <Text role="heading" variant="subheading" numberOfLines={subtitle ? lineCount : 2}>
               {title}
             </Text>
           ) : null}
           {subtitle ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text variant="caption" color="textSecondary" numberOfLines={lineCount}>
               {subtitle}
             </Text>
           ) : null}

@@ -75,7 +75,7 @@ function Endpoint({ kind, address, numberOfLines, onPress }: EndpointProps) {
         color={address === null ? 'primary' : 'text'}
         numberOfLines={lineCount}
         accessibilityLabel={onPress ? undefined : label}
-        style={styles.address}
+        style={[styles.address, onPress && styles.pressableAddress]}
       >
         {text}
       </Text>
@@ -104,4 +104,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.primary,
   },
   address: { flex: 1, marginVertical: spacing.xs },
+  pressableAddress: { marginVertical: spacing.sm },
 }));

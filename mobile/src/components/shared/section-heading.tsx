@@ -25,7 +25,10 @@ export function SectionHeading({ title, action }: SectionHeadingProps) {
         <Button
           variant="text"
           size="small"
-          style={{ marginVertical: (HEADING_HEIGHT - sizes.touchTarget) / 2 }}
+          style={{
+            alignItems: 'flex-end',
+            marginVertical: (HEADING_HEIGHT - sizes.touchTarget) / 2,
+          }}
           {...action}
         />
       )}

@@ -1,15 +1,17 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
-import { AccessibilityInfo, BackHandler, Platform, StyleSheet } from 'react-native';
+import { AccessibilityInfo, BackHandler, Dimensions, Platform, StyleSheet } from 'react-native';
 
 import { renderScreen } from '../../../tests/render-screen';
 import { lightTheme, sizes, spacing } from '../../constants/theme';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { Button } from './button';
+import { Chip } from './chip';
 import { FormScreen } from './form-screen';
 import { IconTile } from './icon';
 import { ListRow } from './list-row';
 import { useOverlays } from './overlay-provider';
+import { PlainScreen } from './plain-screen';
 import { QueryState } from './query-state';
 import { SwitchRow } from './switch-row';
 import { Text } from './text';
@@ -73,6 +75,36 @@ test('a list row drops its icon when the text size becomes large', async () => {
   await act(async () => services.textSize.setFontScale(2));
 
   expect(screen.UNSAFE_queryByType(IconTile)).toBeNull();
+});
+
+test('a chip’s label takes a second line when the text size becomes large', async () => {
+  const { services } = await renderElement(<Chip label="School" onPress={jest.fn()} />);
+  expect(screen.getByText('School')).toHaveProp('numberOfLines', 1);
+
+  await act(async () => services.textSize.setFontScale(2));
+
+  expect(screen.getByText('School')).toHaveProp('numberOfLines', 2);
+});
+
+test('a header’s title takes a second line when the text size becomes large', async () => {
+  const { services } = await renderElement(<FormScreen title="Report" subtitle="About Jonas" />);
+  expect(screen.getByText('Report')).toHaveProp('numberOfLines', 1);
+
+  await act(async () => services.textSize.setFontScale(2));
+
+  expect(screen.getByText('Report')).toHaveProp('numberOfLines', 2);
+});
+
+test('a header drops its leading element on a narrow screen', async () => {
+  const window = Dimensions.get('window');
+  await renderElement(<PlainScreen title="Jonas" headerLeading={<Text>JK</Text>} />);
+  expect(screen.getByText('JK')).toBeOnTheScreen();
+
+  await act(async () => Dimensions.set({ window: { ...window, width: 320 } }));
+  const leadingElement = screen.queryByText('JK');
+  await act(async () => Dimensions.set({ window }));
+
+  expect(leadingElement).toBeNull();
 });
 
 describe('a toast', () => {

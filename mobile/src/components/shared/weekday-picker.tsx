@@ -8,7 +8,7 @@ import { createThemedStyles } from '../../hooks/use-theme';
 import { formatWeekday } from '../../utils/format-schedule';
 import { FieldError } from './field-error';
 import { Pressable } from './pressable';
-import { Row, Stack } from './stack';
+import { Stack } from './stack';
 import { Text } from './text';
 
 /** In order of preference: one row, then the weekend on a second row. */
@@ -61,14 +61,7 @@ export function WeekdayPicker({
 
   return (
     <Stack gap="xs">
-      <Row
-        role="group"
-        aria-label={label}
-        gap="none"
-        wrap
-        style={styles.row}
-        onLayout={handleLayout}
-      >
+      <View role="group" aria-label={label} style={styles.row} onLayout={handleLayout}>
         {days.map(({ weekday, name, initial }) => {
           const isSelected = value.includes(weekday);
           const isDisabled = !enabledWeekdays.includes(weekday);
@@ -92,14 +85,14 @@ export function WeekdayPicker({
             </Pressable>
           );
         })}
-      </Row>
+      </View>
       <FieldError message={error} />
     </Stack>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { rowGap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   target: { alignItems: 'center', paddingVertical: DAY_MARGIN },
   day: {
     height: '100%',

@@ -112,6 +112,14 @@ describe('sending', () => {
     expect(listWrittenBodies()).toEqual(['I’m outside']);
   });
 
+  test('leaves the name out of the placeholder when the text size is large', async () => {
+    const { services } = await renderChat();
+
+    await act(async () => services.textSize.setFontScale(2));
+
+    expect(getInput()).toHaveProp('placeholder', 'Message');
+  });
+
   test('cannot send a blank message', async () => {
     await renderChat();
 
