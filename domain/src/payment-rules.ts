@@ -1,6 +1,11 @@
 import { DateTime } from 'luxon';
 
-import type { PaymentAccount, PaymentMode, RideTransaction } from './documents/payment';
+import type {
+  PaymentAccount,
+  PaymentMode,
+  PayoutAccount,
+  RideTransaction,
+} from './documents/payment';
 import { DAY_MS, type EpochMs } from './time';
 
 export const CHARGE_RETRY_DELAY_MS = DAY_MS;
@@ -14,10 +19,16 @@ export function isCardMissing(account: PaymentAccount | null, mode: PaymentMode)
   return mode === 'card' && !account?.card;
 }
 
+/** Returns the payout account that may be shown to a rider who pays directly. */
+export function getPaymentInstructions(account: PaymentAccount | null): PayoutAccount | null {
+  return account?.isPayoutAccountPrivate ? null : (account?.payoutAccount ?? null);
+}
+
 /** A processor cannot pay out in cash, so card mode needs a bank account. */
 export function canReceivePayouts(account: PaymentAccount | null, mode: PaymentMode): boolean {
-  const method = account?.payoutAccount?.method;
-  return method === 'bank' || (method === 'cash' && mode === 'direct');
+  return mode === 'card'
+    ? account?.payoutAccount?.method === 'bank'
+    : getPaymentInstructions(account) !== null;
 }
 
 /** The automatic retry has failed too, so the rider must pay before requesting another ride. */

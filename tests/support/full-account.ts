@@ -58,14 +58,13 @@ async function joinCommunity({ admin, user }) {
 }
 
 async function completeProfile({ backend, user }) {
-  const { phone, photo, plate, carModel, accountDetails, cardToken, deviceToken } = PERSONAL_VALUES;
+  const { phone, photo, plate, carModel, cardToken, deviceToken } = PERSONAL_VALUES;
   const { accounts, commutes, payments } = user.api;
   const vehicle = { make: 'Fiat', model: carModel, colour: 'Green', plate, seats: 6 };
   await accounts.updateDetails({ name: NAME, phone });
   await accounts.updatePhoto({ jpegBase64: photo });
   await accounts.updateHome({ home });
   await payments.saveCard({ token: cardToken });
-  await payments.savePayoutAccount({ ...PAYOUT_ACCOUNT, holderName: NAME, accountDetails });
   await commutes.saveCommute({
     id: randomUUID(),
     origin: home,
@@ -171,6 +170,12 @@ export async function createFullAccount() {
   const polyline = await shareRide(backend, user, neighbour, { note: NAME, passenger: PASSENGER });
   // A pending direct payment holds a copy of the driver's bank details.
   backend.payments.mode = 'direct';
+  const { accountDetails } = PERSONAL_VALUES;
+  await user.api.payments.savePayoutAccount({
+    ...PAYOUT_ACCOUNT,
+    holderName: NAME,
+    accountDetails,
+  });
   await shareRide(backend, neighbour, user, NEIGHBOUR_TRIP);
   await planRides(scenario);
   await addModerationData(scenario);

@@ -101,6 +101,11 @@ export async function prepareToDrive({ id, name, api, vehicle }: Person): Promis
     holderName: name,
     accountDetails: 'DE89 3704 0044 0532 0130 00',
   });
+  // A sample driver can then drive in either payment mode, which the dev stack can switch.
+  await getDevServices()
+    .database.collection('paymentAccounts')
+    .doc(id)
+    .update({ isPayoutAccountPrivate: false });
 }
 
 /** Adds a member who can request rides. */

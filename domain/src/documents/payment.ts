@@ -17,6 +17,8 @@ export type PayoutAccount =
 export interface PaymentAccount {
   card?: SavedCard | null;
   payoutAccount?: PayoutAccount | null;
+  /** Whether it was saved in card mode, whose form promises that no neighbour sees it. */
+  isPayoutAccountPrivate?: boolean;
 }
 
 export type TransactionKind = 'contribution' | 'cancellationFee';

@@ -1,6 +1,6 @@
 import type { RideTransaction } from '@liftgate/domain/documents/payment';
 import type { Ride } from '@liftgate/domain/documents/ride';
-import { getLocalMonth } from '@liftgate/domain/payment-rules';
+import { getLocalMonth, getPaymentInstructions } from '@liftgate/domain/payment-rules';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { requireData } from '../../database/read-documents';
@@ -59,8 +59,8 @@ export async function createRideTransaction(
   }
 
   if (payments.mode === 'direct') {
-    const { payoutAccount = null } = await readPaymentAccount(transaction, services, driverId);
-    transaction.create(reference, { ...payment, instructions: payoutAccount });
+    const account = await readPaymentAccount(transaction, services, driverId);
+    transaction.create(reference, { ...payment, instructions: getPaymentInstructions(account) });
     writePaymentNotification(transaction, services, payment, 'paymentDue');
     return;
   }

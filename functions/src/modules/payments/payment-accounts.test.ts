@@ -59,7 +59,11 @@ describe('cards', () => {
 
     await payments.removeCard();
 
-    expect(await getAccount()).toEqual({ card: null, payoutAccount: PAYOUT_ACCOUNT });
+    expect(await getAccount()).toEqual({
+      card: null,
+      payoutAccount: PAYOUT_ACCOUNT,
+      isPayoutAccountPrivate: true,
+    });
   });
 
   test('the card cannot be removed while a ride is open', async () => {

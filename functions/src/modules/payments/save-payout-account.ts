@@ -1,5 +1,5 @@
 import type { PayoutAccount } from '@liftgate/domain/documents/payment';
-import { canReceivePayouts } from '@liftgate/domain/payment-rules';
+import { canReceivePayouts, getPaymentInstructions } from '@liftgate/domain/payment-rules';
 
 import { ProcedureError } from '../../api/procedure-error';
 import type { MemberContext } from '../../api/trpc';
@@ -14,7 +14,8 @@ export async function savePayoutAccount(
 ): Promise<void> {
   const { services, userId } = context;
   const { database, payments } = services;
-  if (!canReceivePayouts({ payoutAccount }, payments.mode)) {
+  const account = { payoutAccount, isPayoutAccountPrivate: payments.mode === 'card' };
+  if (!canReceivePayouts(account, payments.mode)) {
     throw new ProcedureError('bankAccountRequired');
   }
 
@@ -29,9 +30,9 @@ export async function savePayoutAccount(
         .limit(MAX_UPDATED_PAYMENTS),
     );
     const reference = database.collection('paymentAccounts').doc(userId);
-    transaction.set(reference, { payoutAccount }, { mergeFields: ['payoutAccount'] });
+    transaction.set(reference, account, { mergeFields: Object.keys(account) });
     for (const { ref } of pendingPayments.docs) {
-      transaction.update(ref, { instructions: payoutAccount });
+      transaction.update(ref, { instructions: getPaymentInstructions(account) });
     }
   });
 }
