@@ -3,6 +3,7 @@ import { type Coordinates, getDistanceKm } from '@liftgate/domain/geography';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../contexts/session-context';
+import { useHasLargeText } from '../../hooks/use-font-scale';
 import { formatDistance } from '../../utils/format-number';
 import { joinDetails } from '../../utils/format-text';
 import { ListRow, type ListRowProps } from '../shared/list-row';
@@ -18,7 +19,8 @@ interface AddressRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'ico
 }
 
 /** Shows the straight-line distance from the gate, for a member of a community. */
-export function AddressRow({ position, ...rowProps }: AddressRowProps) {
+export function AddressRow({ position, subtitle, ...rowProps }: AddressRowProps) {
+  const hasLargeText = useHasLargeText();
   const { community } = useSession();
   const distanceKm = community ? getDistanceKm(community.gate, position) : 0;
   const distance = distanceKm >= MIN_SHOWN_DISTANCE_KM && formatDistance(distanceKm);
@@ -26,8 +28,10 @@ export function AddressRow({ position, ...rowProps }: AddressRowProps) {
     <ListRow
       {...rowProps}
       titleLineCount={3}
-      accessibilityLabel={[rowProps.title, rowProps.subtitle, distance].filter(Boolean).join(', ')}
+      subtitle={hasLargeText ? joinDetails(subtitle, distance) : subtitle}
+      accessibilityLabel={[rowProps.title, subtitle, distance].filter(Boolean).join(', ')}
       trailing={
+        !hasLargeText &&
         distance && (
           <Text variant="caption" color="textSecondary">
             {distance}
