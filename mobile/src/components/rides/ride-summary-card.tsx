@@ -37,13 +37,14 @@ export function RideSummaryCard({ ride, action }: { ride: Ride; action?: ReactNo
 
   const getAddress = ({ address }: Waypoint) =>
     !isDriver && address === home?.address ? t('summary.home') : address;
+  const driverKey = ride.status === 'completed' ? 'summary.droveRider' : 'summary.drivingRider';
   const partyIcon = isDriver ? 'car-outline' : 'person-outline';
   const time = formatRideTime(ride.scheduledAt);
   const pickup = getAddress(ride.pickup);
   const destination = getAddress(ride.destination);
   const details = joinDetails(
     ride.passenger && t('safety:passenger.chosen', { passenger: ride.passenger.name }),
-    name && t(isDriver ? 'summary.drivingRider' : 'summary.withDriver', { name }),
+    name && t(isDriver ? driverKey : 'summary.withDriver', { name }),
     ride.recurrence && formatWeekdays(ride.recurrence.weekdays),
     t('common:seats', { count: ride.seats }),
     !isCancelledOrExpired(ride.status) && formatMoney(ride.contributionMinor, ride.currency),

@@ -47,6 +47,12 @@ test('lists ended rides only, newest first', async () => {
   expect(listDestinations()).toEqual(['To school', 'To station', 'To airport']);
 });
 
+test('describes a completed drive in the past tense', async () => {
+  await renderHistory();
+
+  expect(await screen.findByText(/^Drove Jonas/)).toBeOnTheScreen();
+});
+
 test("groups rides by the community's month", async () => {
   await renderHistory();
 
