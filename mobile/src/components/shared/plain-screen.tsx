@@ -37,7 +37,7 @@ export function PlainScreen({
   const padding = useScreenPadding();
   const hasLargeText = useHasLargeText();
   const isCompact = useIsCompact();
-  const lineCount = hasLargeText ? 2 : 1;
+  const titleLineCount = subtitle && !hasLargeText ? 1 : 2;
   return (
     <View style={styles.screen}>
       <ScreenStatusBar />
@@ -53,12 +53,12 @@ export function PlainScreen({
         {!isCompact && headerLeading}
         <Stack gap="none" justify="center" fill style={styles.titles}>
           {title ? (
-            <Text role="heading" variant="subheading" numberOfLines={subtitle ? lineCount : 2}>
+            <Text role="heading" variant="subheading" numberOfLines={titleLineCount}>
               {title}
             </Text>
           ) : null}
           {subtitle ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={lineCount}>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {subtitle}
             </Text>
           ) : null}
