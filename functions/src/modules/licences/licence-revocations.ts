@@ -2,10 +2,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { processDocuments } from '../../jobs/process-documents';
 import type { Services } from '../../services/services';
-import { withdrawPendingOffers } from '../offers/withdraw-offer';
+import { closeDriverOffers } from '../offers/close-driver-offers';
 import { queryDriverRides } from '../rides/read-rides';
 import { cancelRides } from '../rides/write-cancellation';
-import { closeSeriesOffers } from '../series-offers/close-series-offers';
 
 /**
  * `licenceRevocations/{userId}`: written with the revocation and deleted once the driver's rides
@@ -30,8 +29,7 @@ async function releaseDriverRides(services: Services, driverId: string): Promise
     reason: 'memberUnavailable',
     shouldReplace: true,
   });
-  await closeSeriesOffers(services, 'driverId', driverId, driverId);
-  await withdrawPendingOffers(services, driverId);
+  await closeDriverOffers(services, driverId);
 }
 
 /** Also call it before a licence is approved, or the job would cancel the driver's new rides. */
