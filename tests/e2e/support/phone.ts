@@ -57,18 +57,21 @@ export async function openLink(page: Page, path: string): Promise<void> {
 }
 
 /** Call it before a page closes or reloads, or its listeners slow every later write. */
-export async function stopListeners(page: Page): Promise<void> {
+export async function stopListeners(
+  page: Page,
+  timeoutMs = STOP_LISTENERS_TIMEOUT_MS,
+): Promise<void> {
   await page.evaluate(
-    (timeoutMs) =>
+    (delayMs) =>
       Promise.race([
         globalThis.liftgateStopListeners?.(),
-        new Promise((resolve) => setTimeout(resolve, timeoutMs)),
+        new Promise((resolve) => setTimeout(resolve, delayMs)),
       ]),
-    STOP_LISTENERS_TIMEOUT_MS,
+    timeoutMs,
   );
 }
 
-export async function closePhone(context: BrowserContext): Promise<void> {
-  await Promise.all(context.pages().map(stopListeners));
+export async function closePhone(context: BrowserContext, timeoutMs?: number): Promise<void> {
+  await Promise.all(context.pages().map((page) => stopListeners(page, timeoutMs)));
   await context.close();
 }
