@@ -37,12 +37,19 @@ function toLocation({ lat, lng }: Coordinates) {
   return { lat, lon: lng, search_cutoff: MAX_ROAD_DISTANCE_M };
 }
 
+/**
+ * No actor may be garbage-collected: the binding can then route a later actor's requests on the
+ * collected one's tiles.
+ */
+const retainedActors = new Set<object>();
+
 export async function loadRoadRouter(regionDirectory: string) {
   const config = createValhallaConfig(regionDirectory);
   // Without its tiles, Valhalla starts and reports every point as far from a road.
   await access(config.mjolnir.tile_dir);
   const { Actor } = await import('@valhallajs/valhallajs');
   const actor = new Actor(config);
+  retainedActors.add(actor);
 
   async function isNearRoad(point: Coordinates): Promise<boolean> {
     const response = await actor.locate({ ...COSTING, locations: [toLocation(point)] });
