@@ -1,7 +1,7 @@
 import type { DocumentStore } from '@liftgate/mobile/src/services/document-store';
 
 declare global {
-  /** Stops the page's query listeners for good. Resolves once the emulator has dropped them. */
+  /** Stops the page's query listeners permanently. Resolves once the emulator has removed them. */
   var liftgateStopListeners: (() => Promise<void>) | undefined;
 }
 
