@@ -142,6 +142,13 @@ test('a job releases the rides that a crash left matched', async () => {
   expect(await getRide()).toMatchObject({ status: 'cancelled' });
 });
 
+test('the driver cannot start a trip that a crash left unreleased', async () => {
+  const { backend, driver, rideId } = await createApprovedLicence(createArrivingRide);
+  await interruptRevocation(backend, driver);
+
+  await expectRefusal(driver.api.trips.startTrip({ rideId }), 'rideStatusChanged');
+});
+
 test('the job leaves an offer that follows a new approval', async () => {
   const { backend, admin, driver, rideId } = await createApprovedLicence();
   await interruptRevocation(backend, driver);

@@ -16,20 +16,22 @@ export async function startTrip(
   context: MemberContext,
   { rideId, boardingCode }: TripStartInput,
 ): Promise<void> {
-  const { services } = context;
+  const { services, userId } = context;
+  const { database } = services;
 
-  const refusal = await services.database.runTransaction(async (transaction) => {
+  const refusal = await database.runTransaction(async (transaction) => {
     const ride = await readOwnRide(transaction, context, rideId, 'driver');
     const now = services.clock.getTime();
     requireRideStatus(ride, ['driverArriving', 'inProgress'], now);
     if (ride.status === 'inProgress') return null;
 
-    // A suspension of either party cancels this ride in a later transaction.
-    const [rider] = await Promise.all([
-      readDocument(transaction, services.database.collection('memberships').doc(ride.riderId)),
+    // A suspension or a licence revocation cancels this ride in a later transaction.
+    const [rider, revocation] = await Promise.all([
+      readDocument(transaction, database.collection('memberships').doc(ride.riderId)),
+      readDocument(transaction, database.collection('licenceRevocations').doc(userId)),
       requireActiveMember(transaction, services, context),
     ]);
-    if (!isActiveMember(rider, ride.communityId)) {
+    if (revocation || !isActiveMember(rider, ride.communityId)) {
       throw new ProcedureError('rideStatusChanged', { status: 'cancelled' });
     }
 
