@@ -14,6 +14,7 @@ import {
   createRideInProgress,
   requestRide,
 } from '../../../../tests/support/rides';
+import { createArrangedSeries } from '../../../../tests/support/series';
 import { runJobs } from '../../jobs/run-jobs';
 
 const REASON = 'Safety concern';
@@ -59,6 +60,20 @@ describe('suspending', () => {
     await suspendUser(backend, driver);
 
     expect(await backend.listDocuments('offers')).toMatchObject([{ status: 'withdrawn' }]);
+  });
+
+  test.each([
+    ['driver', [1, 2, 3, 4, 5]],
+    ['rider', []],
+  ])('ends the regular arrangement of a %s, and leaves days %j open', async (party, openDays) => {
+    const scenario = await createArrangedSeries();
+    const { backend, listDays } = scenario;
+
+    await suspendUser(backend, scenario[party]);
+
+    expect(await backend.listDocuments('seriesOffers')).toMatchObject([{ status: 'ended' }]);
+    expect(await listDays('matched')).toEqual([]);
+    expect(await listDays('open')).toEqual(openDays);
   });
 
   test('a job cancels the rides that a crash left behind', async () => {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@liftgate/domain/time';
 import { describe, expect, test } from 'vitest';
 
 import {
@@ -47,6 +48,18 @@ describe('leaving', () => {
     const scenario = await createMatchedRide();
 
     await expectRefusal(scenario[party].api.communities.leaveCommunity(), 'leaveBlockedByRide');
+  });
+
+  test('ends an overdue ride that the job has not reached', async () => {
+    const { backend, rider, getRide } = await createMatchedRide();
+    backend.clock.advanceTime(7 * DAY_MS);
+
+    await rider.api.communities.leaveCommunity();
+
+    expect(await getRide()).toMatchObject({
+      status: 'cancelled',
+      cancellationReason: 'notStarted',
+    });
   });
 
   test('is refused while a payment is unsettled', async () => {
