@@ -15,5 +15,5 @@ export async function getRemainingRoute(
   const snapshot = await database.collection('rides').doc(rideId).get();
   const ride = requireOwnRide(snapshot.data(), context, 'party');
   requireRideStatus(ride, UNDER_WAY_STATUSES, clock.getTime());
-  return routing.getRoute(from, getNextStop(ride));
+  return routing.getRoute(from, getNextStop(ride), { startsAtVehicle: true });
 }

@@ -120,5 +120,7 @@ test.each([
 
   await rider.api.trips.getRemainingRoute({ rideId, from });
 
-  expect(getRoute).toHaveBeenCalledWith(from, expect.objectContaining(TRIP[target]));
+  expect(getRoute).toHaveBeenCalledWith(from, expect.objectContaining(TRIP[target]), {
+    startsAtVehicle: true,
+  });
 });

@@ -48,9 +48,9 @@ export function createRegionRoutingService(regionDirectory: string): RoutingServ
       const { areaName, center } = await getAddressFile();
       return { name: areaName, center };
     },
-    async getRoute(from, to) {
+    async getRoute(from, to, options) {
       const router = await getRouter();
-      return router.getRoute(from, to);
+      return router.getRoute(from, to, options);
     },
   };
 }

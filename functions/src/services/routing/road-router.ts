@@ -5,6 +5,7 @@ import type { Coordinates, Route } from '@liftgate/domain/geography';
 import { z } from 'zod';
 
 import { ProcedureError } from '../../api/procedure-error';
+import type { RouteOptions } from './routing-service';
 import { createValhallaConfig } from './valhalla-config';
 
 const NO_NEARBY_ROAD_CODE = 171;
@@ -33,8 +34,15 @@ const routeResponseSchema = z.object({
 });
 const locateResponseSchema = z.tuple([z.object({ edges: z.array(z.unknown()).nullable() })]);
 
+/** Valhalla snaps to the nearest edge, including a motorway, a tunnel or a ferry route. */
+const STOP_SEARCH_FILTER = { max_road_class: 'trunk', exclude_tunnel: true, exclude_ferry: true };
+
 function toLocation({ lat, lng }: Coordinates) {
   return { lat, lon: lng, search_cutoff: MAX_ROAD_DISTANCE_M };
+}
+
+function toStopLocation(point: Coordinates) {
+  return { ...toLocation(point), search_filter: STOP_SEARCH_FILTER };
 }
 
 /**
@@ -51,14 +59,20 @@ export async function loadRoadRouter(regionDirectory: string) {
   const actor = new Actor(config);
   retainedActors.add(actor);
 
-  async function isNearRoad(point: Coordinates): Promise<boolean> {
-    const response = await actor.locate({ ...COSTING, locations: [toLocation(point)] });
+  async function isNearRoad(location: ReturnType<typeof toLocation>): Promise<boolean> {
+    const response = await actor.locate({ ...COSTING, locations: [location] });
     return Boolean(locateResponseSchema.parse(response)[0].edges?.length);
   }
 
-  async function getRoute(from: Coordinates, to: Coordinates): Promise<Route> {
+  async function getRoute(
+    from: Coordinates,
+    to: Coordinates,
+    options?: RouteOptions,
+  ): Promise<Route> {
+    const origin = options?.startsAtVehicle ? toLocation(from) : toStopLocation(from);
+    const destination = toStopLocation(to);
     try {
-      const locations = [from, to].map(toLocation);
+      const locations = [origin, destination];
       const response = await actor.route({ ...COSTING, locations, directions_type: 'none' });
       const { summary, legs } = routeResponseSchema.parse(response).trip;
       return {
@@ -69,8 +83,8 @@ export async function loadRoadRouter(regionDirectory: string) {
     } catch (error) {
       const code = valhallaErrorSchema.safeParse(error).data?.code ?? 0;
       if (code !== NO_NEARBY_ROAD_CODE && !NO_ROUTE_CODES.includes(code)) throw error;
-      if (!(await isNearRoad(from))) throw new ProcedureError('pickupOffRoad');
-      if (!(await isNearRoad(to))) throw new ProcedureError('destinationOffRoad');
+      if (!(await isNearRoad(origin))) throw new ProcedureError('pickupOffRoad');
+      if (!(await isNearRoad(destination))) throw new ProcedureError('destinationOffRoad');
       throw new ProcedureError('routeUnavailable');
     }
   }

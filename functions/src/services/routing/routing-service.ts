@@ -1,6 +1,11 @@
 import type { AddressSuggestion, CoveredArea } from '@liftgate/domain/address-search';
 import type { Coordinates, Route } from '@liftgate/domain/geography';
 
+export interface RouteOptions {
+  /** `from` is a moving vehicle's position, so it can be on a road where no car can stop. */
+  startsAtVehicle?: boolean;
+}
+
 export interface RoutingService {
   /** Results close to `near`, or else to the centre of the covered area, rank first. */
   searchAddresses(query: string, near: Coordinates | null): Promise<AddressSuggestion[]>;
@@ -10,5 +15,5 @@ export interface RoutingService {
   getNearestAddress(point: Coordinates): Promise<AddressSuggestion | null>;
   getCoveredArea(): Promise<CoveredArea>;
   /** Returns the driving route, or throws a `ProcedureError` with a routing reason. */
-  getRoute(from: Coordinates, to: Coordinates): Promise<Route>;
+  getRoute(from: Coordinates, to: Coordinates, options?: RouteOptions): Promise<Route>;
 }
