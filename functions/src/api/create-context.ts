@@ -3,6 +3,7 @@ import type { Request } from 'express';
 import { FirebaseAuthError } from 'firebase-admin/auth';
 
 import type { Services } from '../services/services';
+import { toNetworkAddress } from './network-address';
 import { ProcedureError } from './procedure-error';
 import type { ApiContext } from './trpc';
 
@@ -61,6 +62,6 @@ export async function createContext(services: Services, request: Request): Promi
   return {
     services,
     userId: await getRequestUserId(services, request),
-    networkAddress: request.ip,
+    networkAddress: request.ip && toNetworkAddress(request.ip),
   };
 }

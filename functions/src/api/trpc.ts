@@ -11,7 +11,7 @@ export interface ApiContext {
   services: Services;
   /** The uid of the verified ID token, or `null` without one. */
   userId: string | null;
-  /** The caller's IP address. Absent for a call made in the same process. */
+  /** The caller's IPv4 address or IPv6 prefix. Absent for a call made in the same process. */
   networkAddress?: string;
 }
 
