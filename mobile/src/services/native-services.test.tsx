@@ -104,6 +104,14 @@ describe('secure storage', () => {
     expect(keychain.size).toBe(0);
   });
 
+  test('treats a value that cannot be decrypted as missing', async () => {
+    const storage = await createFilledStorage();
+    SecureStore.getItemAsync.mockRejectedValueOnce(new Error('Could not decrypt the value'));
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+    expect(await storage.getItem(KEY)).toBeNull();
+  });
+
   test('ignores keychain entries that survived a reinstall', async () => {
     await createFilledStorage();
 

@@ -14,6 +14,17 @@ function getChunkKey(key: string, version: number, index: number): string {
 }
 
 /**
+ * Android's keystore can fail to decrypt an entry on every launch. Firebase Auth never finishes
+ * initializing if its storage rejects, so an unreadable chunk counts as missing.
+ */
+function readChunk(chunkKey: string): Promise<string | null> {
+  return SecureStore.getItemAsync(chunkKey, OPTIONS).catch((error: unknown) => {
+    console.error('Reading from secure storage failed.', error);
+    return null;
+  });
+}
+
+/**
  * Stores values in the keychain or keystore, in chunks. The list of a value's chunk keys goes in
  * `manifestStorage`, and is written last, so an interrupted write leaves the previous value. That
  * list is deleted with the app, so a reinstall starts signed out although keychain entries survive.
@@ -30,9 +41,7 @@ export function createSecureStorage(manifestStorage: KeyValueStorage): KeyValueS
   return {
     async getItem(key) {
       const chunkKeys = await getChunkKeys(key);
-      const chunks = await Promise.all(
-        chunkKeys.map((chunkKey) => SecureStore.getItemAsync(chunkKey, OPTIONS)),
-      );
+      const chunks = await Promise.all(chunkKeys.map(readChunk));
       // A backup restored on another phone has the manifest without the chunks.
       return chunks.length === 0 || chunks.includes(null) ? null : chunks.join('');
     },
