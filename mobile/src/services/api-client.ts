@@ -15,11 +15,24 @@ interface ApiClientOptions {
   clock: ServerClock;
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () =>
+      reject(new Error('Aborted while waiting for the ID token.')),
+    );
+  });
+}
+
 export function createApiClient({ apiUrl, auth, clock }: ApiClientOptions): ApiClient {
   async function fetchWithTimeout(url: RequestInfo | URL, init?: RequestInit) {
-    const sentAtMs = Date.now();
     // Expo's `fetch` resolves on the headers, so the timeout must stay armed for the body.
-    const response = await fetch(url, { ...init, signal: AbortSignal.timeout(API_TIMEOUT_MS) });
+    const signal = AbortSignal.timeout(API_TIMEOUT_MS);
+    // Firebase Auth's own timeout for a token refresh is 60 s on React Native.
+    const idToken = await Promise.race([auth.getIdToken(), rejectOnAbort(signal)]);
+    const headers = { ...init?.headers, ...(idToken && { authorization: `Bearer ${idToken}` }) };
+
+    const sentAtMs = Date.now();
+    const response = await fetch(url, { ...init, headers, signal });
     const serverTimeMs = Number(response.headers.get('x-server-time'));
     if (serverTimeMs > 0) {
       clock.recordServerTime({ serverTimeMs, sentAtMs, receivedAtMs: Date.now() });
@@ -34,13 +47,7 @@ export function createApiClient({ apiUrl, auth, clock }: ApiClientOptions): ApiC
         fetch: fetchWithTimeout,
         // A query in the URL would put addresses in the platform's request log.
         methodOverride: 'POST',
-        async headers() {
-          const idToken = await auth.getIdToken();
-          return {
-            [API_VERSION_HEADER]: String(API_VERSION),
-            ...(idToken && { authorization: `Bearer ${idToken}` }),
-          };
-        },
+        headers: { [API_VERSION_HEADER]: String(API_VERSION) },
       }),
     ],
   });
