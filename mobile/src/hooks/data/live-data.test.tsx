@@ -14,12 +14,12 @@ function RideStatus() {
   return <Text>{data === null ? 'unreadable' : (data?.status ?? 'loading')}</Text>;
 }
 
-function RideIds() {
+function RideIds({ limit = 2 }) {
   const { data, hasMore, loadMore } = usePagedQuery({
     collection: 'rides',
     where: [['riderId', '==', RIDER_ID]],
     orderBy: [['scheduledAt', 'desc']],
-    limit: 2,
+    limit,
   });
   return (
     <>
@@ -82,6 +82,19 @@ describe('usePagedQuery', () => {
     await userEvent.press(screen.getByRole('button', { name: 'More' }));
 
     expect(screen.getByText('abc')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'More' })).toBeNull();
+  });
+
+  test('ends the list at Firestore’s maximum limit of 10,000', async () => {
+    const manyRides = Array.from({ length: 10_001 }, (_, index) => ({
+      ...rides[0],
+      id: `${index}`,
+    }));
+    await renderScreen(() => <RideIds limit={6000} />, { documents: { rides: manyRides } });
+
+    await userEvent.press(screen.getByRole('button', { name: 'More' }));
+
+    expect(screen.getByText(/99989999$/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'More' })).toBeNull();
   });
 

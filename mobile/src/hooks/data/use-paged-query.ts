@@ -5,6 +5,9 @@ import type { CollectionName, DocumentOf, QuerySpec } from '../../services/docum
 import type { LiveResult } from './use-listener';
 import { useLiveQuery } from './use-live-query';
 
+/** Hosted Firestore ends a listener whose limit is higher with an error. The emulator does not. */
+const MAX_LISTENER_LIMIT = 10_000;
+
 export interface PagedResult<Document> extends LiveResult<Document[]> {
   hasMore: boolean;
   isLoadingMore: boolean;
@@ -32,16 +35,21 @@ export function usePagedQuery<Name extends CollectionName>(
   const limit = paging?.limit ?? spec?.limit ?? 0;
   const result = useLiveQuery(spec && { ...spec, limit });
   const isLoadingMore = paging !== null && result.isPending;
+  const hasNextPage = result.data?.length === limit && limit < MAX_LISTENER_LIMIT;
 
   return {
     ...result,
     data: isLoadingMore ? paging.previousData : result.data,
     isPending: result.isPending && !isLoadingMore,
-    hasMore: isLoadingMore || result.data?.length === limit,
+    hasMore: isLoadingMore || hasNextPage,
     isLoadingMore,
     loadMore() {
-      if (result.data?.length !== limit) return;
-      setPaging({ specHash, limit: limit * 2, previousData: result.data });
+      if (!result.data || !hasNextPage) return;
+      setPaging({
+        specHash,
+        limit: Math.min(limit * 2, MAX_LISTENER_LIMIT),
+        previousData: result.data,
+      });
     },
   };
 }
