@@ -11,9 +11,10 @@ function getTitleKey({ cancelledBy, riderId }: Ride, userId: string) {
   return cancelledBy === riderId ? 'outcome.cancelledByRider' : 'outcome.cancelledByDriver';
 }
 
-function getFeeKey({ cancellationFeeMinor, riderId }: Ride, userId: string) {
-  if (cancellationFeeMinor === 0) return 'outcome.noFee';
-  return userId === riderId ? 'outcome.feeOwed' : 'outcome.feeEarned';
+function getFeeKey({ cancellationFeeMinor, riderId, replacedByRideId }: Ride, userId: string) {
+  const isRider = userId === riderId;
+  if (cancellationFeeMinor > 0) return isRider ? 'outcome.feeOwed' : 'outcome.feeEarned';
+  return isRider && replacedByRideId ? 'outcome.noFeeAndReplaced' : 'outcome.noFee';
 }
 
 /** Why a cancelled or expired ride did not happen, and what it cost. */

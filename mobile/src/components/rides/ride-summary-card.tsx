@@ -25,6 +25,11 @@ import { RideStatusTag } from './ride-status-tag';
 /** Below this, the action wraps onto its own line. */
 const MIN_DETAILS_WIDTH = 140;
 
+function getOtherPartyKey({ status }: Ride, isDriver: boolean) {
+  if (!isDriver || isCancelledOrExpired(status)) return 'summary.withOtherParty';
+  return status === 'completed' ? 'summary.droveRider' : 'summary.drivingRider';
+}
+
 /** One of the user's own rides, as rider or driver. It opens Ride detail. */
 export function RideSummaryCard({ ride, action }: { ride: Ride; action?: ReactNode }) {
   const { t } = useTranslation(['rides', 'common', 'safety']);
@@ -37,14 +42,13 @@ export function RideSummaryCard({ ride, action }: { ride: Ride; action?: ReactNo
 
   const getAddress = ({ address }: Waypoint) =>
     !isDriver && address === home?.address ? t('summary.home') : address;
-  const driverKey = ride.status === 'completed' ? 'summary.droveRider' : 'summary.drivingRider';
   const partyIcon = isDriver ? 'car-outline' : 'person-outline';
   const time = formatRideTime(ride.scheduledAt);
   const pickup = getAddress(ride.pickup);
   const destination = getAddress(ride.destination);
   const details = joinDetails(
     ride.passenger && t('safety:passenger.chosen', { passenger: ride.passenger.name }),
-    name && t(isDriver ? driverKey : 'summary.withDriver', { name }),
+    name && t(getOtherPartyKey(ride, isDriver), { name }),
     ride.recurrence && formatWeekdays(ride.recurrence.weekdays),
     t('common:seats', { count: ride.seats }),
     !isCancelledOrExpired(ride.status) && formatMoney(ride.contributionMinor, ride.currency),

@@ -53,6 +53,13 @@ test('describes a completed drive in the past tense', async () => {
   expect(await screen.findByText(/^Drove Jonas/)).toBeOnTheScreen();
 });
 
+test('does not describe a cancelled drive as "Driving"', async () => {
+  const ride = createRideTo('To school', '2027-01-15T07:40', { status: 'cancelled' });
+  await renderScreen(HistoryScreen, { userId: DRIVER_ID, documents: { rides: [ride] } });
+
+  expect(await screen.findByText(/^With Maya/)).toBeOnTheScreen();
+});
+
 test("groups rides by the community's month", async () => {
   await renderHistory();
 

@@ -30,6 +30,12 @@ async function renderDetail(rides, requestRide = jest.fn()) {
 }
 
 describe('Request again', () => {
+  test('states the time and price as conditional on the tap', async () => {
+    await renderDetail([CANCELLED_RIDE]);
+
+    expect(await screen.findByText('If you ask again: Today, 07:40 · €3.90')).toBeVisible();
+  });
+
   test('posts the same trip, time, passenger and price in one tap', async () => {
     const { requestRide, navigate } = await renderDetail([CANCELLED_RIDE]);
 

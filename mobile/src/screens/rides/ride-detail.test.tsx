@@ -153,6 +153,21 @@ test('shows the driver who cancelled, why, and that the fee is theirs', async ()
   ).toBeVisible();
 });
 
+test.each([
+  [RIDER_ID, 'Plans changed. There’s no fee, and we posted your request again.'],
+  [DRIVER_ID, 'Plans changed. There’s no fee.'],
+])('on a replaced ride, %s reads "%s"', async (userId, expectedMessage) => {
+  const ride = createMatchedRide({
+    status: 'cancelled',
+    cancelledBy: DRIVER_ID,
+    cancellationReason: 'plansChanged',
+    replacedByRideId: 'ride-2',
+  });
+  await renderDetail(ride, { userId });
+
+  expect(await screen.findByText(expectedMessage)).toBeVisible();
+});
+
 test('explains a ride that the user may not read', async () => {
   await renderDetail(createRide(), {
     failures: { rides: createFirestoreError('permission-denied') },
