@@ -73,7 +73,7 @@ function printInstructions({ lanAddress }: DevOptions, inviteCode: string | null
     }
     console.log(`Invite code: ${inviteCode}`);
   }
-  console.log('Any other email signs in too; its code appears here and in the dev panel.');
+  console.log('Any email signs in; its code appears here and in the dev panel.');
   console.log('Press Ctrl-C to stop.\n');
 }
 
