@@ -6,10 +6,14 @@ import { Button } from '../src/components/shared/button';
 import { useAddressPicker } from '../src/hooks/addresses/use-address-picker';
 import { addressScreens } from '../src/navigation/address-routes';
 import { renderScreen } from './render-screen';
+import { createMembership } from './sample-documents';
 
 export const SCHOOL = { address: 'Albert-Einstein-Gymnasium', lat: 53.566243, lng: 13.268048 };
 export const AIRPORT = { address: 'Flughafen Trollenhagen', lat: 53.604494, lng: 13.299445 };
 export const AREA = { name: 'Neubrandenburg', center: { lat: 53.5574, lng: 13.2603 } };
+export const HOUSE = { address: 'Ringstraße 4', lat: 53.55, lng: 13.24 };
+export const PAN_CENTER = { lat: 53.57, lng: 13.25 };
+export const APPLICANT_DOCUMENTS = { memberships: [createMembership({ status: 'pending' })] };
 
 const Stack = createNativeStackNavigator();
 

@@ -2,15 +2,17 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
   AIRPORT,
+  APPLICANT_DOCUMENTS,
   AREA,
+  HOUSE,
   openPicker,
+  PAN_CENTER,
   panMap,
   pressButton,
   SCHOOL,
 } from '../../../tests/address-picker-actions';
 import {
   createCommunity,
-  createMembership,
   createRide,
   createUserDetails,
   DRIVER_ID,
@@ -18,10 +20,6 @@ import {
   RIDER_ID,
 } from '../../../tests/sample-documents';
 import { createTestLocationService, DEVICE_POSITION } from '../../../tests/test-location-service';
-
-const HOUSE = { address: 'Ringstraße 4', lat: 53.55, lng: 13.24 };
-const PAN_CENTER = { lat: 53.57, lng: 13.25 };
-const APPLICANT_DOCUMENTS = { memberships: [createMembership({ status: 'pending' })] };
 
 describe('before typing', () => {
   test('offers home', async () => {

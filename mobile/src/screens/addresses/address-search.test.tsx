@@ -2,18 +2,16 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   AIRPORT,
+  APPLICANT_DOCUMENTS,
   createSuggestion,
+  HOUSE,
   openPicker,
+  PAN_CENTER,
   panMap,
   pressButton,
   typeQuery,
 } from '../../../tests/address-picker-actions';
-import { createMembership } from '../../../tests/sample-documents';
 import { createRefusal } from '../../../tests/test-api';
-
-const HOUSE = { address: 'Ringstraße 4', lat: 53.55, lng: 13.24 };
-const PAN_CENTER = { lat: 53.57, lng: 13.25 };
-const APPLICANT_DOCUMENTS = { memberships: [createMembership({ status: 'pending' })] };
 
 describe('search', () => {
   test('returns a result that shows its locality and distance', async () => {
